@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import { accept, conflict, create, including, passageCommand, refuse, wait } from '../command';
+import type { Outcome, PassageContext } from '../command';
+import { calendarDate, id, name, noteText, participants, text } from '../fields';
+import { STEPS, type Check, type Entry } from '../model';
+import { isOwnWork } from '../workflow';
+import { revive } from './takes';
+
+/** One response: typed, or the id of a voice note that its author has recorded. */
+const note = z.union([z.object({ id, text: noteText.min(1) }), z.object({ id, takeId: id })]);
+const notes = z.array(note).max(100);
+export type Note = z.infer<typeof note>;
+
+const decision = z.object({ passageId: id, checkId: id, submissionId: id, notes });
+const questionnaire = {
+  step: z.enum(STEPS),
+  backSubmissionId: id.nullable(),
+  questions: z.array(z.object({ id, text: text(2_000), type: z.enum(['yesno', 'text']) })).max(100),
+  answers: z.record(id, z.union([z.boolean(), noteText])),
+};
+
+function respond({ actor, scope, entry }: PassageContext, checkId: string, said: Note[]): Outcome {
+  const writes = [];
+  for (const [index, one] of said.entries()) {
+    const response = { ...entry(one.id), checkId, index, text: null, audioTakeId: null };
+    if ('text' in one) {
+      writes.push(create('response', { ...response, text: one.text }));
+      continue;
+    }
+    const take = scope.get('take', one.takeId);
+    if (!take) return wait();
+    if (take.authorId !== actor.id || take.kind !== 'note') return refuse('notYours');
+    writes.push(revive(take, { shared: true }), create('response', { ...response, audioTakeId: take.id }));
+  }
+  return accept(...writes);
+}
+
+/** Stores a check with its notes, whether or not it still moves the passage. */
+function record(context: PassageContext, checkId: string, said: Note[], check: Omit<Check, keyof Entry>): Outcome {
+  const { passage, scope, entry, change } = context;
+  const heard = [check.submissionId, check.backSubmissionId];
+  if (heard.some((submissionId) => submissionId && !scope.get('submission', submissionId))) return wait();
+  if (check.backSubmissionId && check.step !== 'backTranslation') return refuse('badArguments');
+  if (check.outcome === 'redoBackTranslation' && !check.backSubmissionId) return refuse('badArguments');
+  if (check.outcome !== 'approved' && said.length === 0) return refuse('noteNeeded');
+
+  const responses = respond(context, checkId, said);
+  if (responses.result.status !== 'accepted') return responses;
+  const writes = [create('check', { ...entry(checkId), ...check }), ...responses.writes];
+  if (check.effect !== 'late') return accept(...writes);
+  const flags = check.outcome === 'approved' ? passage.flags : including(passage.flags, 'lateReturn');
+  return conflict('lateDecision', ...writes, change({ flags }));
+}
+
+function isAwaited({ standing }: PassageContext, check: Pick<Check, 'step' | 'submissionId' | 'backSubmissionId'>) {
+  const backId = check.step === 'backTranslation' ? (standing.back?.id ?? null) : null;
+  return standing.step === check.step && standing.draft?.id === check.submissionId && backId === check.backSubmissionId;
+}
+
+export const decideCheck = passageCommand({
+  args: decision.extend({ ...questionnaire, outcome: z.enum(['approved', 'returned', 'redoBackTranslation']) }),
+  needs: 'review',
+  run(context, { passageId, checkId, notes, ...check }) {
+    if (isOwnWork(context.actor.id, context.passage, check.step)) return refuse('selfReview');
+    if (check.step === 'backTranslation' && !check.backSubmissionId) return refuse('badArguments');
+    const effect = isAwaited(context, check) ? 'counts' : 'late';
+    return record(context, checkId, notes, { ...check, effect, inPerson: null });
+  },
+});
+
+export const logInPersonCheck = passageCommand({
+  args: decision.extend({
+    ...questionnaire,
+    submissionId: id.nullable(),
+    outcome: z.enum(['approved', 'returned']),
+    inPerson: z.object({ heldOn: calendarDate, place: name, participants, ledBy: name }),
+    /** The coordinator saw this step as the current one, and must be told if it no longer is. */
+    meantToCount: z.boolean(),
+  }),
+  needs: 'coordinate',
+  run(context, { passageId, checkId, notes, meantToCount, ...check }) {
+    const otherwise = meantToCount ? 'late' : 'noted';
+    return record(context, checkId, notes, { ...check, effect: isAwaited(context, check) ? 'counts' : otherwise });
+  },
+});
+
+/** Final approval, a return in its place, or the reopening of an approved passage. */
+export const decideFinal = passageCommand({
+  args: decision.extend({ outcome: z.enum(['approved', 'returned', 'reopened']) }),
+  needs: 'coordinate',
+  run(context, { checkId, submissionId, outcome, notes }) {
+    const { status, draft } = context.standing;
+    const awaited = draft?.id === submissionId && status === (outcome === 'reopened' ? 'approved' : 'readyForApproval');
+    const unasked = { backSubmissionId: null, questions: [], answers: {}, inPerson: null };
+    const effect = awaited ? 'counts' : 'late';
+    return record(context, checkId, notes, { ...unasked, step: 'final', submissionId, outcome, effect });
+  },
+});
+
+export const replyToCheck = passageCommand({
+  args: z.object({ passageId: id, checkId: id, notes: notes.min(1) }),
+  needs: 'reply',
+  run: (context, { checkId, notes }) =>
+    context.scope.get('check', checkId) ? respond(context, checkId, notes) : wait(),
+});

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+/** Each input's rule, declared once for the forms, the phone and the server. */
+
+export const ID_LENGTH = 16;
+export const LINK_TOKEN_LENGTH = 21;
+
+/** Ids become file names, so they hold nothing that a path could read. */
+export const id = z.string().regex(/^[A-Za-z0-9_-]{8,40}$/);
+export const linkToken = z.string().regex(/^[A-Za-z0-9_-]{21}$/);
+export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+export const timeMs = z.int().min(0).max(8e15);
+
+export const text = (maxLength: number) =>
+  z
+    .string()
+    .max(maxLength)
+    .refine((value) => !value.includes('\0'));
+
+export const name = text(100).trim().min(1);
+export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
+export const signInCode = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/);
+export const languageCode = text(35).trim();
+export const noteText = text(10_000).trim();
+
+export const reference = text(200).trim().min(1);
+export const longText = text(100_000);
+export const keyTerms = z.array(z.object({ term: text(200).min(1), gloss: text(5_000) })).max(200);
+
+export const participants = z.int().min(1).max(10_000);
+export const calendarDate = z.iso.date();

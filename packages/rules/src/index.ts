@@ -1,0 +1,16 @@
+export { applyOp } from './apply';
+export { commands, recordingOf, type ArgsOf, type CommandCall, type CommandName } from './commands';
+export type { Note } from './commands/checks';
+export { isLastAdmin } from './commands/people';
+export { canWithdraw } from './commands/submissions';
+export * as fields from './fields';
+export { ID_LENGTH, LINK_TOKEN_LENGTH } from './fields';
+export * from './joining';
+export * from './limits';
+export * from './model';
+export * from './op';
+export * from './permissions';
+export * from './protocol';
+export * from './scope';
+export * from './visibility';
+export * from './workflow';

@@ -1,0 +1,238 @@
+import type { Op } from './op';
+
+export const ROLES = ['translator', 'reviewer', 'coordinator', 'admin'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const STATUSES = [
+  'notStarted',
+  'recording',
+  'submitted',
+  'inPeerReview',
+  'backTranslation',
+  'communityCheck',
+  'consultantCheck',
+  'readyForApproval',
+  'approved',
+] as const;
+export type Status = (typeof STATUSES)[number];
+
+/** The checks that a project can put between submission and final approval. */
+export const STEPS = ['peer', 'backTranslation', 'community', 'consultant'] as const;
+export type Step = (typeof STEPS)[number];
+export const DEFAULT_STEPS: Step[] = ['peer', 'backTranslation', 'community'];
+
+export type NextStep =
+  | 'record'
+  | 'peerReview'
+  | 'recordBackTranslation'
+  | 'checkBackTranslation'
+  | 'communityCheck'
+  | 'consultantCheck'
+  | 'finalApproval'
+  | 'done';
+
+export type Flag = 'lateReturn' | 'lateSubmission' | 'sourceChanged';
+
+export interface Organization {
+  id: string;
+  name: string;
+  createdAt: number;
+}
+
+export interface Member {
+  id: string;
+  displayName: string;
+  roles: Role[];
+  /** Work sent under a role that was since taken away is held for an admin, not refused. */
+  formerRoles: Role[];
+  active: boolean;
+}
+
+/** A member's email address, apart from the member because only admins may see it. */
+export interface Contact {
+  id: string;
+  email: string;
+}
+
+export interface Invite {
+  id: string;
+  tokenHash: string;
+  role: Role;
+  expiresAt: number;
+  maxUses: number;
+  uses: number;
+  revoked: boolean;
+  createdBy: string;
+}
+
+export interface Language {
+  id: string;
+  name: string;
+  code: string;
+}
+
+export interface Project {
+  id: string;
+  languageId: string;
+  name: string;
+  steps: Step[];
+  archived: boolean;
+}
+
+export interface Passage {
+  id: string;
+  projectId: string;
+  reference: string;
+  /** A USFM book code, or null for a reference that names no book. */
+  book: string | null;
+  chapter: number | null;
+  /** Sorts passages in Bible order. */
+  order: number;
+  archived: boolean;
+  /** `status`, `next` and `returned` are the workflow's result, stored so that lists need only this row. */
+  status: Status;
+  next: NextStep;
+  returned: boolean;
+  flags: Flag[];
+  assigneeId: string | null;
+  backTranslatorId: string | null;
+  keptTakeId: string | null;
+  keptBackTakeId: string | null;
+  submissionId: string | null;
+  backSubmissionId: string | null;
+  recordedBy: string[];
+  backTranslatedBy: string[];
+  /** Counts the changes to this passage. Its rows take their `position` from it, since clocks order nothing. */
+  changes: number;
+  updatedAt: number;
+}
+
+export interface KeyTerm {
+  term: string;
+  gloss: string;
+}
+
+/** What a passage gives to study. It has the passage's id. */
+export interface PassageText {
+  id: string;
+  sourceText: string;
+  guide: string;
+  terms: KeyTerm[];
+  /** The op that last changed anything here, and the one that last changed the source text. */
+  editId: string;
+  sourceEditId: string;
+}
+
+/** What everything in a passage's story has. */
+export interface Entry {
+  id: string;
+  authorId: string;
+  position: number;
+  createdAt: number;
+}
+
+export type TranslationKind = 'draft' | 'backTranslation';
+export type TakeKind = TranslationKind | 'note';
+
+export const SOUND_FAULTS = ['silent', 'quiet', 'distorted', 'cutOff', 'unplayable'] as const;
+export type SoundFault = (typeof SOUND_FAULTS)[number];
+
+export interface Audio {
+  size: number;
+  sha256: string;
+  /** `aac` is a recording that could not be parsed, kept whole. */
+  format: 'm4a' | 'aac';
+  durationMs: number;
+}
+
+export interface TakePart {
+  takeId: string;
+  fromMs: number;
+  toMs: number;
+}
+
+export interface Take extends Entry {
+  kind: TakeKind;
+  audio: Audio;
+  /** What it was made from: the source text's `sourceEditId` for a draft, the submission for a back translation. */
+  basisId?: string;
+  /** The hands-free sitting that it came from. */
+  sittingId?: string;
+  /** The ranges that a join, a trim or a mend made it from. */
+  parts?: TakePart[];
+  fault?: SoundFault;
+  /** Far quieter than the speaker's voice, so probably not speech: kept, but put away. */
+  faint?: boolean;
+  /** Submitted or sent as a note, and so heard by the whole team from then on. */
+  shared: boolean;
+  /** Set by the server once it holds the audio. */
+  uploaded: boolean;
+  deletedAt: number | null;
+}
+
+export interface Submission extends Entry {
+  kind: TranslationKind;
+  takeId: string;
+  recordedBy: string[];
+  /** For a back translation, the draft submission that it translates. */
+  draftId: string | null;
+  /** A reviewer has opened it. */
+  opened: boolean;
+  withdrawn: boolean;
+  /** Another submission reached the server first. */
+  late: boolean;
+}
+
+export interface Question {
+  id: string;
+  text: string;
+  type: 'yesno' | 'text';
+}
+
+export type Answers = Record<string, boolean | string>;
+
+export interface Check extends Entry {
+  step: Step | 'final';
+  submissionId: string | null;
+  backSubmissionId: string | null;
+  /** `redoBackTranslation` returns the back translation alone; `returned` and `reopened` return the translation. */
+  outcome: 'approved' | 'returned' | 'redoBackTranslation' | 'reopened';
+  /** `late` lost a race with another decision; `noted` is an in-person check outside the current step. */
+  effect: 'counts' | 'late' | 'noted';
+  questions: Question[];
+  answers: Answers;
+  inPerson: { heldOn: string; place: string; participants: number; ledBy: string } | null;
+}
+
+export interface Response extends Entry {
+  checkId: string;
+  /** Orders the responses that were sent together. */
+  index: number;
+  text: string | null;
+  audioTakeId: string | null;
+}
+
+/** An op whose author had lost the right to it, waiting for an admin. It has the op's id. */
+export interface HeldOp {
+  id: string;
+  op: Op;
+  heldAt: number;
+}
+
+export interface Tables {
+  organization: Organization;
+  member: Member;
+  contact: Contact;
+  invite: Invite;
+  language: Language;
+  project: Project;
+  passage: Passage;
+  text: PassageText;
+  take: Take;
+  submission: Submission;
+  check: Check;
+  response: Response;
+  heldOp: HeldOp;
+}
+
+export type Table = keyof Tables;

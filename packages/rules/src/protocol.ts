@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { email, id, linkToken, name, signInCode } from './fields';
+import { ROLES, type Table, type Tables } from './model';
+import { opResultSchema, opSchema } from './op';
+
+/** The HTTP API's bodies. The server checks requests against them, and the phone checks replies. */
+
+export const MAX_PUSH_OPS = 500;
+export const MAX_PUSH_BYTES = 8_000_000;
+export const MAX_CHUNK_BYTES = 4_000_000;
+
+export const ERROR_CODES = [
+  'alreadyMember',
+  'audioDamaged',
+  'audioNotUploaded',
+  'badRequest',
+  'busy',
+  'codeRefused',
+  'forbidden',
+  'linkInvalid',
+  'mailUnavailable',
+  'notFound',
+  'serverError',
+  'tooLarge',
+  'tooManyTries',
+  'unauthorized',
+] as const;
+export type ErrorCode = (typeof ERROR_CODES)[number];
+
+/** The body of every answer that is not a success. */
+export const errorReply = z.object({ error: z.enum(ERROR_CODES), message: z.string() });
+
+export const requestCodeBody = z.object({ email });
+export const verifyCodeBody = z.object({ email, code: signInCode, deviceId: id });
+export const refreshBody = z.object({ refreshToken: z.string().max(100) });
+export const refreshReply = z.object({ accessToken: z.string() });
+export const sessionReply = refreshReply.extend({ refreshToken: z.string(), userId: id, email: z.string().nullable() });
+export type SessionReply = z.infer<typeof sessionReply>;
+
+/** What a `/join/<token>` link offers. */
+export const linkReply = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('invite'), orgName: z.string(), role: z.enum(ROLES) }),
+  z.object({ kind: z.literal('newOrganization'), orgName: z.string().nullable() }),
+  z.object({ kind: z.literal('signIn'), orgName: z.string(), displayName: z.string() }),
+]);
+export type Link = z.infer<typeof linkReply>;
+
+export const acceptLinkBody = z.object({
+  deviceId: id,
+  /** A secret that the phone repeats when it tries again, so that a lost reply spends nothing. */
+  attempt: linkToken,
+  displayName: name.optional(),
+  orgName: name.optional(),
+});
+/** `session` is null when the caller was signed in and stays so. */
+export const acceptLinkReply = z.object({ orgId: id, session: sessionReply.nullable() });
+
+export const signInLinkReply = z.object({ token: linkToken, expiresAt: z.number() });
+export const devicesReply = z.object({
+  devices: z.array(z.object({ id, memberId: id, deviceId: id, signedInAt: z.number(), lastSeenAt: z.number() })),
+});
+
+/** Table, scope, id, version, and the data or null for a tombstone. */
+export type WireRow = [table: Table, scope: string, id: string, version: number, data: Tables[Table] | null];
+
+export const pullReply = z.object({
+  cursor: z.string(),
+  /** Another page follows. */
+  more: z.boolean(),
+  /** The database was put back from an older copy, and these pages start again from nothing. */
+  restored: z.boolean(),
+  /** Every membership of the caller. `removed` is the explicit word that wipes an organization from a phone. */
+  orgs: z.array(z.object({ orgId: id, memberId: id, removed: z.boolean(), rows: z.custom<WireRow[]>(Array.isArray) })),
+});
+export type PullReply = z.infer<typeof pullReply>;
+
+export const cursorField = z.string().max(20_000).optional();
+export const pushBody = z.object({ since: cursorField, ops: z.array(opSchema).max(MAX_PUSH_OPS) });
+/** One result for each op, in order, then what a pull from `since` would give. */
+export const pushReply = pullReply.extend({ results: z.array(opResultSchema) });
+export type PushReply = z.infer<typeof pushReply>;
+
+/** How much of a take the server has. `stored` means checked, and safe on its disk. */
+export const uploadReply = z.object({ offset: z.int().min(0), stored: z.boolean() });

@@ -1,0 +1,3 @@
+export * from './migrate';
+export * from './records';
+export * from './run-ops';
