@@ -1,0 +1,183 @@
+import {
+  acceptLinkReply,
+  devicesReply,
+  LINK_TOKEN_LENGTH,
+  linkReply,
+  sessionReply,
+  signInLinkReply,
+  type Link,
+  type SessionReply,
+} from '@obt/rules';
+import { z } from 'zod';
+import type { Seat } from './device';
+import { forgetSeat, hasUnsentWork } from './local/forget';
+import { readPreference, THIS_PHONE, writePreference } from './local/preferences';
+import type { Parts } from './parts';
+import { refreshTokenKey, type Call } from './remote/api';
+import type { Syncer } from './remote/syncer';
+import { CURRENT_KEY, listPeople, type Current } from './views/people';
+
+const nothing = z.object({});
+
+export interface Joining {
+  serverUrl: string;
+  token: string;
+  /** The person on this phone who is joining. Without one, the link makes a new person. */
+  userId?: string;
+  displayName?: string;
+  orgName?: string;
+}
+
+/** The people on this phone, and all that needs the server at once. Its methods throw `ServerError`. */
+export class Accounts {
+  constructor(
+    private readonly parts: Parts,
+    private readonly syncer: Syncer,
+  ) {}
+
+  async requestCode(serverUrl: string, email: string): Promise<void> {
+    await this.parts.api.anonymously(serverUrl, post('/auth/request-code', { email }), nothing);
+  }
+
+  async signIn(serverUrl: string, email: string, code: string): Promise<void> {
+    const { api, deviceId } = this.parts;
+    const call = post('/auth/verify-code', { email, code, deviceId });
+    await this.admit(serverUrl, await api.anonymously(serverUrl, call, sessionReply));
+  }
+
+  /** The person carries on under the account of that email address, with their memberships. */
+  async addEmail(serverUrl: string, { userId, orgId }: Seat, email: string, code: string): Promise<void> {
+    const { api, deviceId } = this.parts;
+    const session = await api.as(userId, post('/auth/add-email', { email, code, deviceId }), sessionReply);
+    await this.admit(serverUrl, session, orgId);
+  }
+
+  describeLink(serverUrl: string, token: string): Promise<Link> {
+    return this.parts.api.anonymously(serverUrl, { method: 'GET', path: linkPath(token) }, linkReply);
+  }
+
+  /** A link that this phone has tried may be spent by that very try, and is worth trying again. */
+  async hasTried(token: string): Promise<boolean> {
+    return (await this.parts.device.secrets.get(await this.attemptKey(token))) !== undefined;
+  }
+
+  async acceptLink({ serverUrl, token, userId, ...names }: Joining): Promise<void> {
+    const { api, device, deviceId } = this.parts;
+    const attemptKey = await this.attemptKey(token);
+    const attempt = (await device.secrets.get(attemptKey)) ?? device.randomId(LINK_TOKEN_LENGTH);
+    await device.secrets.set(attemptKey, attempt);
+
+    const call = post(`${linkPath(token)}/accept`, { deviceId, attempt, ...names });
+    const { orgId, session } = await (userId
+      ? api.as(userId, call, acceptLinkReply)
+      : api.anonymously(serverUrl, call, acceptLinkReply));
+    if (session) await this.admit(serverUrl, session, orgId);
+    else if (userId) await this.enter({ userId, orgId });
+    await device.secrets.remove(attemptKey);
+  }
+
+  /** Works offline, and never touches the outbox. Null shows the list of people. */
+  async switchTo(current: Current | null): Promise<void> {
+    await writePreference(this.parts.device.db, THIS_PHONE, CURRENT_KEY, current ?? undefined);
+    this.parts.changes.emit({ type: 'people' });
+  }
+
+  /** Takes a person and their data off this phone. False, with nothing changed, while their work is unsent. */
+  async signOut(userId: string): Promise<boolean> {
+    for (const { memberId } of await this.seatsOf(userId)) {
+      if (await hasUnsentWork(this.parts.device.db, memberId)) return false;
+    }
+    return this.forget(userId);
+  }
+
+  /** A token for an invite link, and the hash that is all the server will know of it. */
+  async newInviteToken(): Promise<{ token: string; tokenHash: string }> {
+    const token = this.parts.device.randomId(LINK_TOKEN_LENGTH);
+    return { token, tokenHash: await this.hash(token) };
+  }
+
+  createSignInLink({ userId, orgId }: Seat, memberId: string) {
+    return this.parts.api.as(userId, post(`/orgs/${orgId}/members/${memberId}/sign-in-link`, {}), signInLinkReply);
+  }
+
+  async devices({ userId, orgId }: Seat) {
+    return (await this.parts.api.as(userId, { method: 'GET', path: `/orgs/${orgId}/devices` }, devicesReply)).devices;
+  }
+
+  async revokeDevice({ userId, orgId }: Seat, id: string): Promise<void> {
+    await this.parts.api.as(userId, { method: 'DELETE', path: `/orgs/${orgId}/devices/${id}` }, nothing);
+  }
+
+  private async admit(serverUrl: string, session: SessionReply, orgId?: string): Promise<void> {
+    const { api, device } = this.parts;
+    const { userId, email } = session;
+    await device.secrets.set(refreshTokenKey(userId), session.refreshToken);
+    api.rememberAccess(userId, session.accessToken);
+    const signedIn = { server_url: serverUrl, email, expired: 0 } as const;
+    await device.db
+      .insertInto('people')
+      .values({ user_id: userId, ...signedIn })
+      .onConflict((conflict) => conflict.doUpdateSet(signedIn))
+      .execute();
+    await this.enter({ userId, orgId });
+  }
+
+  /** Shows the person their organization as soon as its first page is here, while the rest follows. */
+  private async enter(current: Current): Promise<void> {
+    const { changes, device } = this.parts;
+    await writePreference(device.db, THIS_PHONE, CURRENT_KEY, current);
+    let unsubscribe = () => {};
+    const firstPage = new Promise<void>((resolve) => {
+      unsubscribe = changes.subscribe(async ({ type }) => {
+        const seats = type === 'people' ? await this.seatsOf(current.userId) : [];
+        if (seats.some(({ orgId }) => orgId === (current.orgId ?? orgId))) resolve();
+      });
+    });
+    await Promise.race([this.syncer.catchUp(), firstPage]);
+    unsubscribe();
+    await this.forgetReplacedBy(current.userId);
+    changes.emit({ type: 'people' });
+  }
+
+  /** Someone who signs in again another way appears once, and their outbox goes on under the new session. */
+  private async forgetReplacedBy(userId: string): Promise<void> {
+    const memberIds = (await this.seatsOf(userId)).map(({ memberId }) => memberId);
+    for (const other of await listPeople(this.parts.device.db)) {
+      const seats = other.userId === userId ? [] : await this.seatsOf(other.userId);
+      if (seats.length > 0 && seats.every(({ memberId }) => memberIds.includes(memberId)))
+        await this.forget(other.userId);
+    }
+  }
+
+  private async forget(userId: string): Promise<boolean> {
+    const { api, changes, device } = this.parts;
+    for (const seat of await this.seatsOf(userId)) {
+      if (!(await forgetSeat(device, seat))) return false;
+      changes.emit({ type: 'rows', orgId: seat.orgId, scopes: 'all' });
+    }
+    await api.endSession(userId);
+    if ((await readPreference<Current>(device.db, THIS_PHONE, CURRENT_KEY))?.userId === userId)
+      await this.switchTo(null);
+    changes.emit({ type: 'people' });
+    return true;
+  }
+
+  private seatsOf(userId: string): Promise<Seat[]> {
+    return this.parts.device.db
+      .selectFrom('seats')
+      .select(['user_id as userId', 'org_id as orgId', 'member_id as memberId'])
+      .where('user_id', '=', userId)
+      .execute();
+  }
+
+  private hash(token: string): Promise<string> {
+    return this.parts.device.sha256(Uint8Array.from(token, (character) => character.charCodeAt(0)));
+  }
+
+  private async attemptKey(token: string): Promise<string> {
+    return `attempt.${await this.hash(token)}`;
+  }
+}
+
+const post = (path: string, json: object): Call => ({ method: 'POST', path, json });
+const linkPath = (token: string) => `/invites/${encodeURIComponent(token)}`;

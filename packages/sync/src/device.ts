@@ -1,0 +1,43 @@
+import type { Kysely } from 'kysely';
+import type { PhoneTables } from './local/tables';
+
+export interface Request {
+  url: string;
+  method: 'GET' | 'POST' | 'DELETE';
+  headers: Record<string, string>;
+  body?: string | Uint8Array;
+  timeoutMs: number;
+}
+
+/** All that a phone needs from the world, so that a test can hold six of them. */
+export interface Device {
+  db: Kysely<PhoneTables>;
+  files: {
+    /** Writes the file whole or not at all. */
+    write(fileId: string, bytes: Uint8Array): Promise<void>;
+    read(fileId: string): Promise<Uint8Array | undefined>;
+    remove(fileId: string): Promise<void>;
+  };
+  secrets: {
+    get(key: string): Promise<string | undefined>;
+    set(key: string, value: string): Promise<void>;
+    remove(key: string): Promise<void>;
+  };
+  /** Rejects when no answer comes. */
+  send(request: Request): Promise<{ status: number; body: Uint8Array }>;
+  clock: {
+    now(): number;
+    /** Returns the function that cancels it. */
+    after(delayMs: number, run: () => void): () => void;
+  };
+  randomId(length: number): string;
+  sha256(bytes: Uint8Array): Promise<string>;
+  decodeText(utf8: Uint8Array): string;
+}
+
+/** One person's place in one organization. */
+export interface Seat {
+  userId: string;
+  orgId: string;
+  memberId: string;
+}

@@ -1,0 +1,13 @@
+export type { Joining } from './accounts';
+export type { Change } from './changes';
+export type { Device, Request, Seat } from './device';
+export { audioFileId } from './local/audio';
+export { readPreference, THIS_PHONE, writePreference } from './local/preferences';
+export type { PhoneDb, PhoneTables } from './local/tables';
+export { Phone, type Recording } from './phone';
+export { failedWith, ServerError } from './remote/api';
+export type { Connection } from './remote/syncer';
+export * from './views/passages';
+export { readPresence, type Current, type Membership, type Person, type Presence } from './views/people';
+export { readHeldOps, readPassage, readTeam, type PassageView, type Team } from './views/scopes';
+export { listNotices, readAudioPlace, type AudioPlace, type Notice, type SyncStatus } from './views/status';

@@ -1,0 +1,88 @@
+import { ID_LENGTH, OP_FORMAT, recordingOf, scopeOf, type CommandCall, type Op, type OpResult } from '@obt/rules';
+import { sql } from 'kysely';
+import type { Device, Seat } from '../device';
+import { cover, runOnPhone } from './overlay';
+import type { PhoneDb } from './tables';
+
+export interface Enqueued {
+  /** The first result that was not `accepted`, if any. */
+  result: OpResult;
+  /** Empty when the commands were turned down and nothing was written. */
+  ops: Op[];
+}
+
+/** Runs commands and writes them to the outbox, all or none. */
+export async function enqueue(
+  trx: PhoneDb,
+  { clock, randomId, deviceId }: Pick<Device, 'clock' | 'randomId'> & { deviceId: string },
+  { orgId, memberId }: Seat,
+  calls: readonly CommandCall[],
+): Promise<Enqueued> {
+  const last = await sql<{ seq: number }>`select seq from sqlite_sequence where name = 'ops'`.execute(trx);
+  const firstSeq = (last.rows[0]?.seq ?? 0) + 1;
+  const stamp = { orgId, memberId, deviceId, format: OP_FORMAT, at: Math.max(0, Math.round(clock.now())) };
+  const ops = calls.map((call, index): Op => ({ id: randomId(ID_LENGTH), ...stamp, seq: firstSeq + index, ...call }));
+
+  const { results, rows } = await runOnPhone(trx, orgId, ops);
+  const result = results.find(({ status }) => status !== 'accepted') ?? { status: 'accepted' };
+  // Audio always goes in. So does a lone op that was late or held, since it has left its mark.
+  const stands = result.status === 'accepted' || ops.some(recordingOf) || (ops.length === 1 && rows.length > 0);
+  if (!stands) return { result, ops: [] };
+
+  await sql`
+    insert into ops (seq, id, org_id, member_id, scope, op, confirmed, unread)
+    select value ->> '$[1].seq', value ->> '$[1].id', ${orgId}, ${memberId}, value ->> 0, value ->> 1, 0, 0
+    from json_each(${JSON.stringify(ops.map((op) => [scopeOf(op), op]))})
+  `.execute(trx);
+  await cover(trx, orgId, rows);
+  return { result, ops };
+}
+
+export interface Answer {
+  op: Op;
+  result: OpResult;
+}
+
+/** A result that repeats the one before, as after a restore, makes no new notice. */
+export async function recordAnswers(trx: PhoneDb, answers: readonly Answer[]): Promise<void> {
+  if (answers.length === 0) return;
+  const values = answers.map(({ op, result }) => [op.seq, result.status, 'reason' in result ? result.reason : null]);
+  await sql`
+    update ops set
+      confirmed = answer.value ->> 1 != 'waiting',
+      unread = case when status is answer.value ->> 1 then unread
+        else answer.value ->> 1 not in ('accepted', 'waiting') end,
+      status = answer.value ->> 1,
+      reason = answer.value ->> 2
+    from json_each(${JSON.stringify(values)}) as answer where seq = answer.value ->> 0
+  `.execute(trx);
+}
+
+const BATCH_OPS = 250;
+const BATCH_CHARACTERS = 300_000;
+
+/** The next unconfirmed ops after `afterSeq` that are all one member's, so that people's work goes up in order. */
+export async function nextBatch(db: PhoneDb, afterSeq: number): Promise<Op[]> {
+  const candidates = await db
+    .selectFrom('ops')
+    .select(['op', 'member_id'])
+    .where('seq', 'in', (eb) =>
+      eb
+        .selectFrom('ops')
+        .select('seq')
+        .where('confirmed', '=', 0)
+        .where(sql`+seq`, '>', afterSeq)
+        .orderBy(sql`+seq`)
+        .limit(BATCH_OPS),
+    )
+    .orderBy('seq')
+    .execute();
+  const batch: Op[] = [];
+  let characters = 0;
+  for (const { op, member_id } of candidates) {
+    if (member_id !== candidates[0]?.member_id || characters > BATCH_CHARACTERS) break;
+    batch.push(JSON.parse(op) as Op);
+    characters += op.length;
+  }
+  return batch;
+}

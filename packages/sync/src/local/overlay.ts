@@ -1,0 +1,62 @@
+import { TEAM_SCOPE, type Op, type ScopedRow } from '@obt/rules';
+import { anyOf, runOps, writeRows, type Ran } from '@obt/store';
+import { sql } from 'kysely';
+import type { PhoneDb } from './tables';
+
+/** What a phone shows is its confirmed rows plus its unconfirmed ops. This file keeps that true. */
+
+export const runOnPhone = (trx: PhoneDb, orgId: string, ops: Op[]): Promise<Ran> =>
+  runOps(trx, orgId, ops, (op) => op.at);
+
+/** Shows rows that unconfirmed ops wrote, and puts aside the confirmed rows that they cover. */
+export async function cover(trx: PhoneDb, orgId: string, rows: ScopedRow[]): Promise<void> {
+  if (rows.length === 0) return;
+  const keys = JSON.stringify(rows.map(({ scope, table, id }) => [scope, table, id]));
+  await sql`
+    insert or ignore into shadows
+    select ${orgId}, value ->> 0, value ->> 1, value ->> 2, coalesce(version, 0), coalesce(audience, ''), data
+    from json_each(${keys}) left join records
+      on org_id = ${orgId} and scope = value ->> 0 and kind = value ->> 1 and records.id = value ->> 2
+  `.execute(trx);
+  await writeRows(
+    trx,
+    orgId,
+    rows.map((row) => ({ ...row, version: 0 })),
+  );
+}
+
+/**
+ * Takes the unconfirmed ops off these scopes, lets `changeConfirmed` change rows and ops, and runs again the ops that
+ * are still unconfirmed. Returns the scopes that may look different.
+ */
+export async function rebuild(
+  trx: PhoneDb,
+  orgId: string,
+  touched: ReadonlySet<string> | 'all',
+  changeConfirmed: () => Promise<void>,
+): Promise<ReadonlySet<string> | 'all'> {
+  // Every command reads the team's rows, so a change there reaches every op.
+  const scopes = touched === 'all' || touched.has(TEAM_SCOPE) ? 'all' : touched;
+  const inScopes = sql<boolean>`org_id = ${orgId} ${scopes === 'all' ? sql`` : sql`and scope in ${anyOf(scopes)}`}`;
+
+  await sql`
+    insert into records select * from shadows where ${inScopes}
+    on conflict do update set version = excluded.version, audience = excluded.audience, data = excluded.data
+  `.execute(trx);
+  await trx.deleteFrom('shadows').where(inScopes).execute();
+
+  await changeConfirmed();
+
+  const unconfirmed = await trx
+    .selectFrom('ops')
+    .select('op')
+    .where('confirmed', '=', 0)
+    .where(inScopes)
+    .orderBy('seq')
+    .execute();
+  if (unconfirmed.length > 0) {
+    const ops = unconfirmed.map(({ op }) => JSON.parse(op) as Op);
+    await cover(trx, orgId, (await runOnPhone(trx, orgId, ops)).rows);
+  }
+  return scopes;
+}

@@ -1,0 +1,47 @@
+import { anyOf } from '@obt/store';
+import { rebuild } from './overlay';
+import { readPreference, THIS_PHONE, writePreference } from './preferences';
+import type { PhoneDb } from './tables';
+
+/** When a server's database is put back from an older copy, its phones tell it again what it has forgotten. */
+
+const restoringKey = (serverUrl: string) => `restoring ${serverUrl}`;
+
+/** Unconfirms every row, op and file of that server. The rows stay on show until `finishRestore`. */
+export async function beginRestore(trx: PhoneDb, serverUrl: string): Promise<void> {
+  const seats = await trx
+    .selectFrom('seats')
+    .innerJoin('people', 'people.user_id', 'seats.user_id')
+    .select('org_id')
+    .distinct()
+    .where('server_url', '=', serverUrl)
+    .execute();
+  const orgIds = seats.map(({ org_id }) => org_id);
+  const orgs = anyOf(orgIds);
+  await trx.updateTable('records').set({ version: 0 }).where('org_id', 'in', orgs).execute();
+  await trx.updateTable('shadows').set({ version: 0 }).where('org_id', 'in', orgs).execute();
+  await trx.updateTable('audio').set({ on_server: 0 }).where('org_id', 'in', orgs).execute();
+  await trx
+    .updateTable('ops')
+    .set({ confirmed: 0 })
+    .where('org_id', 'in', orgs)
+    .where('status', 'is not', 'refused')
+    .execute();
+  await trx.updateTable('people').set({ cursor: null }).where('server_url', '=', serverUrl).execute();
+  await writePreference(trx, THIS_PHONE, restoringKey(serverUrl), orgIds);
+}
+
+/** Once everyone on this phone has caught up, drops the rows that the server did not send again. */
+export async function finishRestore(db: PhoneDb, serverUrl: string): Promise<string[]> {
+  const orgIds = await readPreference<string[]>(db, THIS_PHONE, restoringKey(serverUrl));
+  if (!orgIds) return [];
+  await db.transaction().execute(async (trx) => {
+    for (const orgId of orgIds) {
+      await rebuild(trx, orgId, 'all', async () => {
+        await trx.deleteFrom('records').where('org_id', '=', orgId).where('version', '=', 0).execute();
+      });
+    }
+    await writePreference(trx, THIS_PHONE, restoringKey(serverUrl), undefined);
+  });
+  return orgIds;
+}

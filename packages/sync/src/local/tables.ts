@@ -1,0 +1,107 @@
+import type { NextStep, OpResult, Reason, Status } from '@obt/rules';
+import { RECORDS_TABLE, type Migration, type RecordColumns, type StoreTables } from '@obt/store';
+import type { Generated, Kysely } from 'kysely';
+
+type Bit = 0 | 1;
+
+export interface PhoneTables extends StoreTables {
+  /** The confirmed state of each row that an unconfirmed op has changed in `records`. */
+  shadows: RecordColumns;
+  /** The outbox. Confirmed ops stay, to be offered again to a server that has forgotten them. */
+  ops: {
+    seq: Generated<number>;
+    id: string;
+    org_id: string;
+    member_id: string;
+    scope: string;
+    op: string;
+    confirmed: Bit;
+    status: OpResult['status'] | null;
+    reason: Reason | null;
+    unread: Bit;
+  };
+  people: {
+    user_id: string;
+    server_url: string;
+    email: string | null;
+    cursor: string | null;
+    /** The server no longer takes this person's refresh token. */
+    expired: Bit;
+    synced_at: number | null;
+  };
+  /** `audiences` is what the member could see at the end of this person's last pull, as JSON. */
+  seats: { user_id: string; org_id: string; member_id: string; removed: Bit; audiences: string | null };
+  /** The audio on this phone. `op_id` is the op that brought it, if it was recorded here. */
+  audio: { org_id: string; take_id: string; passage_id: string; op_id: string | null; size: number; on_server: Bit };
+  download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
+  /** Values that never sync. `owner` is the member that they leave with, or empty for the phone's own. */
+  preferences: { owner: string; key: string; value: string };
+  /** Kept by triggers, so that lists and counts never parse a row. */
+  passage_list: {
+    org_id: string;
+    id: string;
+    project_id: string;
+    book: string | null;
+    sort_order: number;
+    status: Status;
+    next: NextStep;
+    archived: Bit;
+    returned: Bit;
+    flagged: Bit;
+    assignee_id: string | null;
+    back_translator_id: string | null;
+    recorded_by: string;
+    back_translated_by: string;
+    updated_at: number;
+  };
+}
+
+export type PhoneDb = Kysely<PhoneTables>;
+
+const UNLIST = `delete from passage_list where org_id = old.org_id and id = old.id;`;
+const LIST = `
+  insert into passage_list
+  select new.org_id, new.id, new.data ->> 'projectId', new.data ->> 'book', new.data ->> 'order',
+    new.data ->> 'status', new.data ->> 'next', new.data ->> 'archived', new.data ->> 'returned',
+    json_array_length(new.data, '$.flags') > 0, new.data ->> 'assigneeId', new.data ->> 'backTranslatorId',
+    new.data ->> 'recordedBy', new.data ->> 'backTranslatedBy', new.data ->> 'updatedAt'
+  where new.data is not null;`;
+
+export const PHONE_MIGRATIONS: Migration[] = [
+  [
+    RECORDS_TABLE,
+    `create index held_ops on records (org_id) where kind = 'heldOp'`,
+    RECORDS_TABLE.replace('records', 'shadows'),
+    `create table ops (
+      seq integer primary key autoincrement, id text not null unique, org_id text not null, member_id text not null,
+      scope text not null, op text not null, confirmed integer not null, status text, reason text,
+      unread integer not null)`,
+    `create index unconfirmed_ops on ops (confirmed, org_id, scope)`,
+    `create index ops_by_status on ops (status, member_id)`,
+    `create table people (
+      user_id text primary key, server_url text not null, email text, cursor text, expired integer not null,
+      synced_at integer)`,
+    `create table seats (
+      user_id text not null, org_id text not null, member_id text not null, removed integer not null, audiences text,
+      primary key (user_id, org_id))`,
+    `create table audio (
+      org_id text not null, take_id text not null, passage_id text not null, op_id text, size integer not null,
+      on_server integer not null, primary key (org_id, take_id))`,
+    `create index unsent_audio on audio (on_server)`,
+    `create table download_parts (
+      org_id text not null, take_id text not null, start integer not null, bytes blob not null,
+      primary key (org_id, take_id, start))`,
+    `create table preferences (owner text not null, key text not null, value text not null, primary key (owner, key))`,
+    `create table passage_list (
+      org_id text not null, id text not null, project_id text not null, book text, sort_order integer not null,
+      status text not null, next text not null, archived integer not null, returned integer not null,
+      flagged integer not null, assignee_id text, back_translator_id text, recorded_by text not null,
+      back_translated_by text not null, updated_at integer not null, primary key (org_id, id)) without rowid`,
+    `create index passages_in_order on passage_list (org_id, project_id, archived, sort_order, book)`,
+    `create index passages_by_status on passage_list (org_id, archived, project_id, status, updated_at)`,
+    `create index passages_by_next on passage_list (org_id, next, status, sort_order)`,
+    `create trigger list_new after insert on records when new.kind = 'passage' begin ${LIST} end`,
+    `create trigger list_changed after update on records when new.kind = 'passage' begin ${UNLIST} ${LIST} end`,
+    `create trigger list_gone after delete on records when old.kind = 'passage' begin ${UNLIST} end`,
+  ],
+];

@@ -1,0 +1,135 @@
+import type { Seat } from '../device';
+import { forgetSeat } from '../local/forget';
+import type { Parts } from '../parts';
+import { failedWith } from './api';
+import { exchangeRecords } from './exchange';
+import { Lane } from './lane';
+import type { Transfers } from './transfers';
+
+const POLL_MS = 20_000;
+const RETRY_MS = [5_000, 30_000, 120_000, 600_000];
+/** One bad answer is bad luck; this many in a row is worth showing. */
+const FAILURES_TO_SHOW = 3;
+
+/** Stands for a user id when the phone's own database fails. */
+const EVERYONE = '';
+
+export type Connection = 'online' | 'offline' | 'failing';
+
+/** Decides when to sync. Audio has a lane of its own, so that a long upload never holds up a decision. */
+export class Syncer {
+  private readonly records = new Lane(() => this.syncRecords());
+  private readonly audio = new Lane(() => this.syncAudio());
+  private recordFailures = new Map<string, unknown>();
+  private audioFailure: unknown;
+  private failuresInARow = { records: 0, audio: 0 };
+  private mayLackAudio = true;
+  private isAutomatic = false;
+  private cancelTimer: (() => void) | undefined;
+
+  constructor(
+    private readonly parts: Parts,
+    private readonly transfers: Transfers,
+  ) {
+    parts.changes.subscribe(({ type }) => (this.mayLackAudio ||= type === 'rows'));
+  }
+
+  connectionOf(userId: string): Connection {
+    const failure = this.recordFailures.get(userId) ?? this.recordFailures.get(EVERYONE) ?? this.audioFailure;
+    if (failedWith(failure, 'unreachable')) return 'offline';
+    return failure && this.failures() >= FAILURES_TO_SHOW ? 'failing' : 'online';
+  }
+
+  /** Syncs now, and from now on by itself. For when the app comes to the front. */
+  start(): void {
+    this.isAutomatic = true;
+    void this.now();
+  }
+
+  /** Stops syncing by itself. Resolves when what is under way has ended. */
+  async stop(): Promise<void> {
+    this.isAutomatic = false;
+    this.cancelTimer?.();
+    await this.records.idle();
+    await this.audio.idle();
+  }
+
+  afterWrite(): void {
+    if (this.isAutomatic) void this.records.run();
+  }
+
+  /** Records only, for when someone is waiting on the screen. */
+  catchUp(): Promise<void> {
+    return this.records.run();
+  }
+
+  /** Records, then audio. It never rejects: `connectionOf` tells how it went. */
+  async now(): Promise<void> {
+    await this.records.run();
+    await this.audio.idle();
+  }
+
+  private failures(): number {
+    return Math.max(this.failuresInARow.records, this.failuresInARow.audio);
+  }
+
+  private async syncRecords(): Promise<void> {
+    this.cancelTimer?.();
+    let anyGotThrough = false;
+    try {
+      this.recordFailures = await exchangeRecords(this.parts);
+      anyGotThrough = (await this.seats()).some(({ userId }) => !this.recordFailures.has(userId));
+    } catch (error) {
+      this.recordFailures = new Map([[EVERYONE, error]]);
+    }
+    const failed = this.recordFailures.size > 0 && !anyGotThrough;
+    this.failuresInARow.records = failed ? this.failuresInARow.records + 1 : 0;
+    if (anyGotThrough) void this.audio.run();
+    this.settle();
+  }
+
+  private async syncAudio(): Promise<void> {
+    try {
+      await this.transfers.uploadAll().finally(() => this.wipeRemoved());
+      if (this.mayLackAudio) {
+        this.mayLackAudio = false;
+        await this.transfers.downloadAhead((await this.seats()).filter(({ removed }) => !removed));
+      }
+      this.audioFailure = undefined;
+      this.failuresInARow.audio = 0;
+    } catch (error) {
+      this.mayLackAudio = true;
+      this.audioFailure = error;
+      this.failuresInARow.audio += 1;
+    }
+    this.settle();
+  }
+
+  private async wipeRemoved(): Promise<void> {
+    for (const seat of await this.seats()) {
+      if (seat.removed && (await forgetSeat(this.parts.device, seat))) {
+        this.parts.changes.emit({ type: 'people' }, { type: 'rows', orgId: seat.orgId, scopes: 'all' });
+      }
+    }
+  }
+
+  private async seats(): Promise<(Seat & { removed: number })[]> {
+    return this.parts.device.db
+      .selectFrom('seats')
+      .innerJoin('people', 'people.user_id', 'seats.user_id')
+      .select(['seats.user_id as userId', 'org_id as orgId', 'member_id as memberId', 'removed'])
+      .where('expired', '=', 0)
+      .execute();
+  }
+
+  /** Tells the screens, and sets the next round. Trouble with audio alone never slows the records. */
+  private settle(): void {
+    this.parts.changes.emit({ type: 'sync' });
+    this.cancelTimer?.();
+    if (!this.isAutomatic) return;
+    const retryMs = (failures: number) => RETRY_MS[Math.min(failures, RETRY_MS.length) - 1] ?? POLL_MS;
+    const { records, audio } = this.failuresInARow;
+    const delayMs = records > 0 ? retryMs(records) : Math.min(POLL_MS, retryMs(audio));
+    this.cancelTimer = this.parts.device.clock.after(delayMs, () => void this.records.run());
+  }
+}

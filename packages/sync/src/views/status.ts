@@ -1,0 +1,93 @@
+import type { Op, OpResult } from '@obt/rules';
+import { anyOf } from '@obt/store';
+import { sql } from 'kysely';
+import { unsentAudio } from '../local/audio';
+import type { PhoneDb } from '../local/tables';
+import type { Connection } from '../remote/syncer';
+
+export interface SyncStatus {
+  badge: 'error' | 'pending' | 'offline' | 'synced';
+  /** Changes and recordings that the server lacks. A take counts once. */
+  pending: number;
+  unsentBytes: number;
+  unreadNotices: number;
+  connection: Connection;
+  expired: boolean;
+  syncedAt: number | null;
+}
+
+/** Covers all of one person's organizations. */
+export async function readSyncStatus(db: PhoneDb, userId: string, connection: Connection): Promise<SyncStatus> {
+  const theirs = db.selectFrom('seats').select('member_id').where('user_id', '=', userId);
+  const ops = db.selectFrom('ops').where('member_id', 'in', theirs);
+  const audio = unsentAudio(db).where('ops.member_id', 'in', theirs);
+  const unread = ops.where('status', 'in', NOTICED).where('unread', '=', 1);
+  const count = sql<number>`count(*)`.as('count');
+  const found = await db
+    .selectFrom('people')
+    .select([
+      'expired',
+      'synced_at',
+      ops.where('confirmed', '=', 0).select(count).as('ops'),
+      audio.where('ops.confirmed', '=', 1).select(count).as('files'),
+      audio.select(sql<number>`total(size)`.as('bytes')).as('bytes'),
+      unread.select(count).as('notices'),
+      unread.where('status', '=', 'refused').select(count).as('refusals'),
+    ])
+    .where('user_id', '=', userId)
+    .executeTakeFirst();
+
+  const pending = (found?.ops ?? 0) + (found?.files ?? 0);
+  const expired = found?.expired === 1;
+  const isError = expired || connection === 'failing' || Boolean(found?.refusals);
+  const calm = connection === 'offline' ? 'offline' : 'synced';
+  return {
+    badge: isError ? 'error' : pending > 0 ? 'pending' : calm,
+    pending,
+    unsentBytes: found?.bytes ?? 0,
+    unreadNotices: found?.notices ?? 0,
+    connection,
+    expired,
+    syncedAt: found?.synced_at ?? null,
+  };
+}
+
+const NOTICED = ['conflict', 'refused', 'held'] as const;
+
+/** An op that did not simply land, with the words and audio that it still holds. */
+export interface Notice {
+  op: Op;
+  result: Exclude<OpResult, { status: 'accepted' }>;
+  unread: boolean;
+}
+
+export async function listNotices(db: PhoneDb, memberId: string, limit: number): Promise<Notice[]> {
+  const noticed = await db
+    .selectFrom('ops')
+    .select(['op', 'status', 'reason', 'unread'])
+    .where('status', 'in', [...NOTICED, 'waiting'])
+    .where('member_id', '=', memberId)
+    .orderBy('unread', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(limit)
+    .execute();
+  return noticed.map(({ op, status, reason, unread }) => ({
+    op: JSON.parse(op) as Op,
+    result: { status, reason } as Notice['result'],
+    unread: unread === 1,
+  }));
+}
+
+export async function markRead(db: PhoneDb, opIds: string[]): Promise<void> {
+  await db.updateTable('ops').set({ unread: 0 }).where('id', 'in', anyOf(opIds)).execute();
+}
+
+/** `onPhone` is safe here and not yet sent; `sent` is here and on the server. */
+export type AudioPlace = 'onPhone' | 'sent' | 'elsewhere';
+
+export async function readAudioPlace(db: PhoneDb, orgId: string, takeId: string): Promise<AudioPlace> {
+  const query = db.selectFrom('audio').select('on_server').where('org_id', '=', orgId).where('take_id', '=', takeId);
+  const found = await query.executeTakeFirst();
+  if (!found) return 'elsewhere';
+  return found.on_server ? 'sent' : 'onPhone';
+}
