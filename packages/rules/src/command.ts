@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Entry, Member, Passage, Table, Tables } from './model';
+import type { Entry, Member, Passage, Step, Table, Tables } from './model';
 import type { Op, OpResult, Reason } from './op';
 import type { Permission } from './permissions';
 import { row, TEAM_SCOPE, type Row, type Scope } from './scope';
@@ -54,6 +54,7 @@ export function teamCommand<Schema extends z.ZodType>(definition: Command<Schema
 
 export interface PassageContext extends Context {
   passage: Passage;
+  steps: readonly Step[];
   standing: Standing;
   /** The author, place and time of a row that this op adds to the passage's story. */
   entry(id: string): Entry;
@@ -77,6 +78,7 @@ export function passageCommand<Schema extends z.ZodType<{ passageId: string }>>(
       const passageContext: PassageContext = {
         ...context,
         passage,
+        steps: project.steps,
         standing: standingOf(project.steps, passage, scope),
         entry: (id) => ({ id, authorId: actor.id, position: passage.changes, createdAt: op.at }),
         change: (fields) => row('passage', { ...passage, ...fields }),

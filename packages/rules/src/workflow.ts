@@ -29,6 +29,12 @@ export function countingChecks(scope: Scope, submissionId: string | null): Check
   return scope.all('check').filter((check) => check.effect === 'counts' && check.submissionId === submissionId);
 }
 
+export function isSentBack(scope: Scope, back: Submission): boolean {
+  return countingChecks(scope, back.draftId).some(
+    (check) => check.outcome === 'redoBackTranslation' && check.backSubmissionId === back.id,
+  );
+}
+
 /** The one place that decides a status. It reads only rows that every role can see. */
 export function standingOf(steps: readonly Step[], passage: Passage, scope: Scope): Standing {
   const draft = scope.get('submission', passage.submissionId);
@@ -39,7 +45,7 @@ export function standingOf(steps: readonly Step[], passage: Passage, scope: Scop
   }
 
   const offered = scope.get('submission', passage.backSubmissionId);
-  const backReturned = checks.some((c) => c.outcome === 'redoBackTranslation' && c.backSubmissionId === offered?.id);
+  const backReturned = offered?.draftId === draft.id && isSentBack(scope, offered);
   const back = offered?.draftId === draft.id && !backReturned ? offered : null;
   const passed = (step: Step | 'final') =>
     checks.some(
@@ -54,6 +60,16 @@ export function standingOf(steps: readonly Step[], passage: Passage, scope: Scop
     return { ...standing, status: 'backTranslation', next: 'recordBackTranslation', returned: backReturned };
   }
   return { ...standing, ...AT_STEP[step] };
+}
+
+/** Whether this decision is about the step and the submissions that the passage stands at. */
+export function isAwaited(
+  { step, status, draft, back }: Standing,
+  check: Pick<Check, 'step' | 'submissionId' | 'backSubmissionId' | 'outcome'>,
+): boolean {
+  const atStep = check.outcome === 'reopened' ? status === 'approved' : step === check.step;
+  const backId = check.step === 'backTranslation' ? (back?.id ?? null) : null;
+  return atStep && draft?.id === check.submissionId && backId === check.backSubmissionId;
 }
 
 /** The statuses that a passage of this project goes through, in order. */

@@ -3,7 +3,7 @@ import { accept, conflict, create, including, passageCommand, refuse, wait } fro
 import type { Outcome, PassageContext } from '../command';
 import { calendarDate, id, name, noteText, participants, text } from '../fields';
 import { STEPS, type Check, type Entry } from '../model';
-import { isOwnWork } from '../workflow';
+import { isAwaited, isOwnWork } from '../workflow';
 import { revive } from './takes';
 
 /** One response: typed, or the id of a voice note that its author has recorded. */
@@ -52,18 +52,13 @@ function record(context: PassageContext, checkId: string, said: Note[], check: O
   return conflict('lateDecision', ...writes, change({ flags }));
 }
 
-function isAwaited({ standing }: PassageContext, check: Pick<Check, 'step' | 'submissionId' | 'backSubmissionId'>) {
-  const backId = check.step === 'backTranslation' ? (standing.back?.id ?? null) : null;
-  return standing.step === check.step && standing.draft?.id === check.submissionId && backId === check.backSubmissionId;
-}
-
 export const decideCheck = passageCommand({
   args: decision.extend({ ...questionnaire, outcome: z.enum(['approved', 'returned', 'redoBackTranslation']) }),
   needs: 'review',
   run(context, { passageId, checkId, notes, ...check }) {
     if (isOwnWork(context.actor.id, context.passage, check.step)) return refuse('selfReview');
     if (check.step === 'backTranslation' && !check.backSubmissionId) return refuse('badArguments');
-    const effect = isAwaited(context, check) ? 'counts' : 'late';
+    const effect = isAwaited(context.standing, check) ? 'counts' : 'late';
     return record(context, checkId, notes, { ...check, effect, inPerson: null });
   },
 });
@@ -80,7 +75,10 @@ export const logInPersonCheck = passageCommand({
   needs: 'coordinate',
   run(context, { passageId, checkId, notes, meantToCount, ...check }) {
     const otherwise = meantToCount ? 'late' : 'noted';
-    return record(context, checkId, notes, { ...check, effect: isAwaited(context, check) ? 'counts' : otherwise });
+    return record(context, checkId, notes, {
+      ...check,
+      effect: isAwaited(context.standing, check) ? 'counts' : otherwise,
+    });
   },
 });
 
@@ -89,11 +87,9 @@ export const decideFinal = passageCommand({
   args: decision.extend({ outcome: z.enum(['approved', 'returned', 'reopened']) }),
   needs: 'coordinate',
   run(context, { checkId, submissionId, outcome, notes }) {
-    const { status, draft } = context.standing;
-    const awaited = draft?.id === submissionId && status === (outcome === 'reopened' ? 'approved' : 'readyForApproval');
-    const unasked = { backSubmissionId: null, questions: [], answers: {}, inPerson: null };
-    const effect = awaited ? 'counts' : 'late';
-    return record(context, checkId, notes, { ...unasked, step: 'final', submissionId, outcome, effect });
+    const check = { step: 'final', submissionId, backSubmissionId: null, outcome } as const;
+    const effect = isAwaited(context.standing, check) ? 'counts' : 'late';
+    return record(context, checkId, notes, { ...check, effect, questions: [], answers: {}, inPerson: null });
   },
 });
 

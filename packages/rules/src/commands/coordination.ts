@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { accept, conflict, passageCommand, refuse, wait, without } from '../command';
+import { accept, conflict, passageCommand, refuse, wait, without, type PassageContext } from '../command';
 import { id } from '../fields';
-import type { Passage } from '../model';
+import type { Check, Submission } from '../model';
 import { can } from '../permissions';
-import { row } from '../scope';
+import { row, Scope } from '../scope';
+import { isAwaited, isSentBack, standingOf } from '../workflow';
+import { revive } from './takes';
 
 /** An assignment guides and does not lock. */
 export const assignPassage = passageCommand({
@@ -31,43 +33,67 @@ export const countLateReturn = passageCommand({
     const check = scope.get('check', checkId);
     if (!check) return wait();
     if (check.effect === 'noted' || check.outcome === 'approved') return refuse('badArguments');
-    if (check.submissionId !== standing.draft?.id) return conflict('olderDraft');
+    const backRedone = check.outcome === 'redoBackTranslation' && check.backSubmissionId !== standing.back?.id;
+    if (check.submissionId !== standing.draft?.id || backRedone) return conflict('olderDraft');
     const flags = without(passage.flags, 'lateReturn');
     return accept(row('check', { ...check, effect: 'counts' }), change({ flags }));
   },
 });
 
+/** Goes through late checks in the order that they came, counting those that would have counted had `draft` stood. */
+function recount({ passage, steps, scope }: PassageContext, draft: Submission, backs: Submission[], checks: Check[]) {
+  const trial = new Scope(scope.id, [
+    ...scope.all('submission').map((submission) => row('submission', submission)),
+    ...scope.all('check').map((check) => row('check', check)),
+  ]);
+  const backInForce = () => backs.find((back) => !isSentBack(trial, back)) ?? backs.at(-1);
+  const counted: Check[] = [];
+  for (const check of checks.sort((a, b) => a.position - b.position)) {
+    const inForce = { ...passage, submissionId: draft.id, backSubmissionId: backInForce()?.id ?? null };
+    if (!isAwaited(standingOf(steps, inForce, trial), check)) continue;
+    trial.write([row('check', { ...check, effect: 'counts' })]);
+    counted.push(check);
+  }
+  return { back: backInForce(), counted };
+}
+
 /** Puts a late submission in force, with the checks that were made of it. */
 export const countLateSubmission = passageCommand({
   args: z.object({ passageId: id, submissionId: id }),
   needs: 'coordinate',
-  run({ passage, scope, standing, change }, { submissionId }) {
+  run(context, { submissionId }) {
+    const { passage, scope, standing, change } = context;
     const submission = scope.get('submission', submissionId);
-    const take = scope.get('take', submission?.takeId);
-    if (!submission || !take) return wait();
+    if (!submission) return wait();
     if (!submission.late || submission.withdrawn) return conflict('alreadyDecided');
     if (standing.status === 'approved') return conflict('approved');
     const isDraft = submission.kind === 'draft';
-    if (!isDraft && submission.draftId !== standing.draft?.id) return conflict('olderDraft');
+    const draft = isDraft ? submission : standing.draft;
+    if (!draft || (!isDraft && submission.draftId !== draft.id)) return conflict('olderDraft');
 
-    const back = isDraft
-      ? scope.all('submission').find((other) => other.draftId === submissionId && !other.withdrawn)
-      : submission;
-    const inForce: Partial<Passage> = {
-      ...(isDraft && { submissionId, keptTakeId: take.id }),
-      backSubmissionId: back?.id ?? null,
-      keptBackTakeId: back?.takeId ?? null,
-    };
+    const backs = scope
+      .all('submission')
+      .filter((other) => (isDraft ? other.draftId === draft.id && !other.withdrawn : other === submission))
+      .sort((a, b) => Number(a.late) - Number(b.late) || a.position - b.position);
+    const lateChecks = scope.all('check').filter((c) => c.effect === 'late' && c.submissionId === draft.id);
+    const itsChecks = lateChecks.filter((check) => isDraft || check.backSubmissionId === submissionId);
+    const { back, counted } = recount(context, draft, backs, itsChecks);
+
     const replaced = isDraft ? standing.draft : standing.back;
-    const itsChecks = scope
-      .all('check')
-      .filter((c) => c.effect === 'late' && (isDraft ? c.submissionId : c.backSubmissionId) === submissionId);
+    const inForce = back ? [draft, back] : [draft];
+    const returnStillLate = lateChecks.some((check) => check.outcome !== 'approved' && !counted.includes(check));
     return accept(
-      row('take', { ...take, deletedAt: null }),
       ...(replaced ? [row('submission', { ...replaced, late: true })] : []),
-      ...[submission, back ?? submission].map((counted) => row('submission', { ...counted, late: false })),
-      ...itsChecks.map((check) => row('check', { ...check, effect: 'counts' })),
-      change({ ...inForce, flags: without(passage.flags, 'lateSubmission') }),
+      ...inForce.map((one) => row('submission', { ...one, late: false })),
+      ...inForce.flatMap((one) => scope.get('take', one.takeId) ?? []).map((take) => revive(take)),
+      ...counted.map((check) => row('check', { ...check, effect: 'counts' })),
+      change({
+        submissionId: draft.id,
+        keptTakeId: draft.takeId,
+        backSubmissionId: back?.id ?? null,
+        keptBackTakeId: back?.takeId ?? null,
+        flags: without(returnStillLate ? passage.flags : without(passage.flags, 'lateReturn'), 'lateSubmission'),
+      }),
     );
   },
 });
