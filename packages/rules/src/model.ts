@@ -179,7 +179,7 @@ export interface Submission extends Entry {
   /** A reviewer has opened it. */
   opened: boolean;
   withdrawn: boolean;
-  /** Another submission reached the server first. */
+  /** Another submission, or the keeping of another take, reached the server first. */
   late: boolean;
 }
 

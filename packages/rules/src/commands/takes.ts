@@ -64,9 +64,9 @@ export function withOwnTake(
   return kinds.includes(take.kind) ? use(take) : refuse('badArguments');
 }
 
-/** An op that uses a take brings it back from the trash. */
+/** An op that uses a take brings it back from the trash, and from among the faint ones. */
 export const revive = (take: Take, fields: Partial<Take> = {}): Write =>
-  row('take', { ...take, ...fields, deletedAt: null });
+  row('take', { ...take, ...fields, ...(take.faint && { faint: false }), deletedAt: null });
 
 export const keepTake = passageCommand({
   args: takeArgs,
@@ -77,7 +77,7 @@ export const keepTake = passageCommand({
       const isDraft = take.kind === 'draft';
       const submitted = isDraft ? standing.draft : standing.back;
       if (submitted && submitted.takeId !== takeId) return conflict('alreadySubmitted');
-      if (!isDraft && take.basisId !== standing.draft?.id) return conflict('olderDraft');
+      if (!isDraft && (!standing.draft || take.basisId !== standing.draft.id)) return conflict('olderDraft');
       return accept(revive(take), change(isDraft ? { keptTakeId: takeId } : { keptBackTakeId: takeId }));
     }),
 });
@@ -116,7 +116,5 @@ export const restoreTake = passageCommand({
   args: takeArgs,
   needs: 'reply',
   run: (context, { takeId }) =>
-    withOwnTake(context, takeId, ['draft', 'backTranslation', 'note'], (take) =>
-      accept(revive(take, take.faint ? { faint: false } : {})),
-    ),
+    withOwnTake(context, takeId, ['draft', 'backTranslation', 'note'], (take) => accept(revive(take))),
 });
