@@ -13,13 +13,15 @@ interface Place {
 
 /** Runs an op, on a phone or on the server: changes `scope`, and returns the rows that it wrote. */
 export function applyOp(op: Op, place: Place): { result: OpResult; rows: Row[] } {
-  const { result, writes } = decide(op, place, { checkRoles: true });
+  const { result, writes } = decide(op, place, []);
   const rows = writes.map(({ table, id, data }) => ({ table, id, data }) as Row);
   place.scope.write(rows);
   return { result, rows: rows.length > 0 && result.status !== 'held' ? [...rows, ...restate(place)] : rows };
 }
 
-function decide(op: Op, place: Place, { checkRoles }: { checkRoles: boolean }): Outcome {
+/** `restorers` are the ids of the ops that are letting this one in. With any, its author's roles no longer matter. */
+function decide(op: Op, place: Place, restorers: string[]): Outcome {
+  if (restorers.includes(op.id)) return refuse('badArguments');
   if (op.format > OP_FORMAT || !Object.hasOwn(commands, op.command)) return wait('tooNew');
   const command: Command = commands[op.command as keyof typeof commands];
   const args = command.args.safeParse(op.args);
@@ -27,16 +29,21 @@ function decide(op: Op, place: Place, { checkRoles }: { checkRoles: boolean }): 
 
   const actor = place.team.get('member', op.memberId);
   if (!actor) return wait();
-  if (checkRoles && !can(actor, command.needs)) {
+  if (restorers.length === 0 && !can(actor, command.needs)) {
     if (!rolesAllow([...actor.roles, ...actor.formerRoles], command.needs)) return refuse('forbidden');
     const held = row('heldOp', { id: op.id, op, heldAt: place.now });
     return { result: { status: 'held', reason: 'rightLost' }, writes: [held] };
   }
 
-  const runAsAuthor = (other: Op) => decide(other, place, { checkRoles: false });
+  const runAsAuthor = (other: Op) => decide(other, place, [...restorers, op.id]);
   const outcome = command.run({ ...place, op, actor, runAsAuthor }, args.data);
-  const overwrites = outcome.writes.some(({ isNew, table, id }) => isNew && place.scope.get(table, id));
-  return overwrites ? refuse('idTaken') : outcome;
+  return overwrites(outcome, place.scope) ? refuse('idTaken') : outcome;
+}
+
+function overwrites({ writes }: Outcome, scope: Scope): boolean {
+  const created = writes.filter(({ isNew }) => isNew);
+  const distinct = new Set(created.map(({ table, id }) => `${table} ${id}`));
+  return distinct.size < created.length || created.some(({ table, id }) => scope.get(table, id));
 }
 
 /** No command sets a status: after each one, the workflow works it out again. */
