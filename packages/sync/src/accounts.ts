@@ -9,8 +9,9 @@ import {
   type SessionReply,
 } from '@obt/rules';
 import { z } from 'zod';
-import type { Seat } from './device';
+import { hashAscii, type Seat } from './device';
 import { forgetSeat, hasUnsentWork } from './local/forget';
+import { pinOpens, storePin } from './local/pin';
 import { readPreference, THIS_PHONE, writePreference } from './local/preferences';
 import type { Parts } from './parts';
 import { refreshTokenKey, type Call } from './remote/api';
@@ -56,9 +57,13 @@ export class Accounts {
     return this.parts.api.anonymously(serverUrl, { method: 'GET', path: linkPath(token) }, linkReply);
   }
 
-  /** A link that this phone has tried may be spent by that very try, and is worth trying again. */
-  async hasTried(token: string): Promise<boolean> {
-    return (await this.parts.device.secrets.get(await this.attemptKey(token))) !== undefined;
+  /** Finishes a join whose reply was lost, and which has spent the link. False if this phone made none. */
+  async resumeLink(serverUrl: string, token: string): Promise<boolean> {
+    const { db, secrets } = this.parts.device;
+    if (!(await secrets.get(await this.attemptKey(token)))) return false;
+    const tried = await readPreference<{ userId?: string }>(db, THIS_PHONE, await this.attemptKey(token));
+    await this.acceptLink({ serverUrl, token, userId: tried?.userId });
+    return true;
   }
 
   async acceptLink({ serverUrl, token, userId, ...names }: Joining): Promise<void> {
@@ -66,6 +71,7 @@ export class Accounts {
     const attemptKey = await this.attemptKey(token);
     const attempt = (await device.secrets.get(attemptKey)) ?? device.randomId(LINK_TOKEN_LENGTH);
     await device.secrets.set(attemptKey, attempt);
+    await writePreference(device.db, THIS_PHONE, attemptKey, { userId });
 
     const call = post(`${linkPath(token)}/accept`, { deviceId, attempt, ...names });
     const { orgId, session } = await (userId
@@ -74,11 +80,24 @@ export class Accounts {
     if (session) await this.admit(serverUrl, session, orgId);
     else if (userId) await this.enter({ userId, orgId });
     await device.secrets.remove(attemptKey);
+    await writePreference(device.db, THIS_PHONE, attemptKey, undefined);
   }
 
   /** Works offline, and never touches the outbox. Null shows the list of people. */
   async switchTo(current: Current | null): Promise<void> {
     await writePreference(this.parts.device.db, THIS_PHONE, CURRENT_KEY, current ?? undefined);
+    this.parts.changes.emit({ type: 'people' });
+  }
+
+  /** Switches to a person, if they have no PIN or this is it. */
+  async unlock(current: Current, pin?: string): Promise<boolean> {
+    if (!(await pinOpens(this.parts.device, current.userId, pin))) return false;
+    await this.switchTo(current);
+    return true;
+  }
+
+  async setPin(userId: string, pin: string | null): Promise<void> {
+    await storePin(this.parts.device, userId, pin);
     this.parts.changes.emit({ type: 'people' });
   }
 
@@ -93,7 +112,7 @@ export class Accounts {
   /** A token for an invite link, and the hash that is all the server will know of it. */
   async newInviteToken(): Promise<{ token: string; tokenHash: string }> {
     const token = this.parts.device.randomId(LINK_TOKEN_LENGTH);
-    return { token, tokenHash: await this.hash(token) };
+    return { token, tokenHash: await hashAscii(this.parts.device, token) };
   }
 
   createSignInLink({ userId, orgId }: Seat, memberId: string) {
@@ -113,7 +132,7 @@ export class Accounts {
     const { userId, email } = session;
     await device.secrets.set(refreshTokenKey(userId), session.refreshToken);
     api.rememberAccess(userId, session.accessToken);
-    const signedIn = { server_url: serverUrl, email, expired: 0 } as const;
+    const signedIn = { server_url: serverUrl, email, expired: 0, pin_hash: null } as const;
     await device.db
       .insertInto('people')
       .values({ user_id: userId, ...signedIn })
@@ -170,12 +189,8 @@ export class Accounts {
       .execute();
   }
 
-  private hash(token: string): Promise<string> {
-    return this.parts.device.sha256(Uint8Array.from(token, (character) => character.charCodeAt(0)));
-  }
-
   private async attemptKey(token: string): Promise<string> {
-    return `attempt.${await this.hash(token)}`;
+    return `attempt.${await hashAscii(this.parts.device, token)}`;
   }
 }
 

@@ -41,3 +41,6 @@ export interface Seat {
   orgId: string;
   memberId: string;
 }
+
+export const hashAscii = (device: Device, text: string): Promise<string> =>
+  device.sha256(Uint8Array.from(text, (character) => character.charCodeAt(0)));

@@ -28,6 +28,7 @@ export interface PhoneTables extends StoreTables {
     /** The server no longer takes this person's refresh token. */
     expired: Bit;
     synced_at: number | null;
+    pin_hash: string | null;
   };
   /** `audiences` is what the member could see at the end of this person's last pull, as JSON. */
   seats: { user_id: string; org_id: string; member_id: string; removed: Bit; audiences: string | null };
@@ -80,7 +81,7 @@ export const PHONE_MIGRATIONS: Migration[] = [
     `create index ops_by_status on ops (status, member_id)`,
     `create table people (
       user_id text primary key, server_url text not null, email text, cursor text, expired integer not null,
-      synced_at integer)`,
+      synced_at integer, pin_hash text)`,
     `create table seats (
       user_id text not null, org_id text not null, member_id text not null, removed integer not null, audiences text,
       primary key (user_id, org_id))`,

@@ -24,6 +24,7 @@ export interface Person {
   expired: boolean;
   /** Until the first sync ends, having no memberships says nothing. */
   hasSynced: boolean;
+  hasPin: boolean;
   memberships: Membership[];
 }
 
@@ -43,6 +44,7 @@ export async function listPeople(db: PhoneDb): Promise<Person[]> {
     email: person.email,
     expired: person.expired === 1,
     hasSynced: person.synced_at !== null,
+    hasPin: person.pin_hash !== null,
     memberships: memberships.filter(({ userId }) => userId === person.user_id),
   }));
 }

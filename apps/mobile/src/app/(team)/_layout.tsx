@@ -1,0 +1,2 @@
+export { Failure as ErrorBoundary } from '@/features/shell/AppShell';
+export { TeamShell as default } from '@/features/shell/TeamShell';

@@ -1,0 +1,4 @@
+import { MemberDetails } from '@/features/team/MemberDetails';
+import { needing } from '@/shared/guards';
+
+export default needing('manage', MemberDetails);

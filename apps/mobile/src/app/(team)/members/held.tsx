@@ -1,0 +1,4 @@
+import { HeldWork } from '@/features/team/HeldWork';
+import { needing } from '@/shared/guards';
+
+export default needing('manage', HeldWork);

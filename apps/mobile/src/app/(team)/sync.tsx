@@ -1,0 +1,1 @@
+export { SyncDetails as default } from '@/features/settings/SyncDetails';

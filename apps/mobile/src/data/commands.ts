@@ -1,0 +1,26 @@
+import type { ArgsOf, CommandCall, CommandName } from '@obt/rules';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '@/ui';
+import { useMe } from './presence';
+import { useServices } from './services';
+
+/** Runs commands as the current member. Each resolves, once the screens show it, to whether it was accepted. */
+export function useCommands() {
+  const { t } = useTranslation();
+  const { phone, queries } = useServices();
+  const me = useMe();
+  const toast = useToast();
+
+  async function runAll(calls: CommandCall[]): Promise<boolean> {
+    const result = await phone.runAll(me, calls);
+    await queries.refetchQueries({ queryKey: ['rows'], type: 'active', stale: true }, { cancelRefetch: false });
+    if (result.status !== 'accepted') toast({ text: t(`reason.${result.reason}`), icon: 'warning' });
+    return result.status === 'accepted';
+  }
+
+  return {
+    runAll,
+    run: <Name extends CommandName>(command: Name, args: ArgsOf<Name>) => runAll([{ command, args } as CommandCall]),
+    newId: () => phone.newId(),
+  };
+}

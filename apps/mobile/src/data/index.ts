@@ -1,0 +1,6 @@
+export { useCommands } from './commands';
+export { usePreference } from './preferences';
+export { MembershipContext, useCan, useMe, usePresence } from './presence';
+export { useList, useNameOf, usePassage, useTeam } from './rows';
+export { keepInSync, openServices, ServicesContext, usePhone, useServices, type Services } from './services';
+export { serverErrorText, useAudioPlace, useNotices, useSyncStatus } from './sync';

@@ -1,0 +1,36 @@
+import { TEAM_SCOPE } from '@obt/rules';
+import { readPassage, readTeam, type PhoneDb, type Seat } from '@obt/sync';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useMe } from './presence';
+import { ALL_PASSAGES, usePhone } from './services';
+
+/** Each hook here gives undefined while it loads, and reads again when its rows change. */
+
+type View<Args extends unknown[], Result> = (db: PhoneDb, seat: Seat, ...args: Args) => Promise<Result>;
+
+function useRows<Result>(scope: string, key: unknown[], read: View<[], Result>) {
+  const { db } = usePhone();
+  const me = useMe();
+  return useQuery({
+    queryKey: ['rows', me.orgId, scope, me.memberId, ...key],
+    queryFn: () => read(db, me),
+    placeholderData: scope === ALL_PASSAGES ? keepPreviousData : undefined,
+  }).data;
+}
+
+/** A view over many passages, such as `useList('books', listBooks, filter)`. The name must be the view's alone. */
+export function useList<Args extends unknown[], Result>(name: string, view: View<Args, Result>, ...args: Args) {
+  return useRows(ALL_PASSAGES, [name, ...args], (db, seat) => view(db, seat, ...args));
+}
+
+export const useTeam = () => useRows(TEAM_SCOPE, [], readTeam);
+
+/** Null when this phone doesn't have it. */
+export const usePassage = (passageId: string) => useRows(passageId, [], (db, seat) => readPassage(db, seat, passageId));
+
+export function useNameOf(): (memberId: string | null) => string {
+  const { t } = useTranslation();
+  const team = useTeam();
+  return (memberId) => team?.members.find(({ id }) => id === memberId)?.displayName ?? t('common.someone');
+}

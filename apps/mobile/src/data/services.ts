@@ -1,0 +1,54 @@
+import { TEAM_SCOPE } from '@obt/rules';
+import { Phone, type Change } from '@obt/sync';
+import { QueryClient } from '@tanstack/react-query';
+import { createContext, use } from 'react';
+import { openDevice } from '@/platform/device';
+import { onConnectionChange, onFrontChange } from '@/platform/network';
+
+/** What lives for as long as the app does. */
+export interface Services {
+  phone: Phone;
+  queries: QueryClient;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('Screens must be rendered inside the app shell');
+  return services;
+}
+
+export const usePhone = () => useServices().phone;
+
+export async function openServices(onWaiting: () => void): Promise<Services> {
+  const phone = await Phone.open(await openDevice({ onWaiting }));
+  // Queries read this phone's database, which says when it has changed and needs no network.
+  const defaults = { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true } as const;
+  const queries = new QueryClient({ defaultOptions: { queries: defaults } });
+  phone.changes.subscribe((change) => void queries.invalidateQueries({ predicate: (q) => isHit(q.queryKey, change) }));
+  return { phone, queries };
+}
+
+/** Stands in a query key for "any passage". */
+export const ALL_PASSAGES = 'passages';
+
+function isHit([type, orgId, scope]: readonly unknown[], change: Change): boolean {
+  if (change.type !== 'rows') return type === change.type;
+  const touches = (id: unknown) => change.scopes === 'all' || change.scopes.has(String(id));
+  if (type === 'people') return touches(TEAM_SCOPE);
+  return type === 'rows' && orgId === change.orgId && (scope === ALL_PASSAGES || touches(scope) || touches(TEAM_SCOPE));
+}
+
+/** Syncs while the app is in front. Returns the function that ends it. */
+export function keepInSync({ sync }: Phone): () => void {
+  sync.start();
+  const listeners = [
+    onConnectionChange(() => void sync.now()),
+    onFrontChange((inFront) => (inFront ? sync.start() : void sync.stop())),
+  ];
+  return () => {
+    for (const stopListening of listeners) stopListening();
+    void sync.stop();
+  };
+}

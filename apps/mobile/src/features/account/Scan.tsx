@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ownServerUrl } from '@/platform/network';
+import { QrScanner } from '@/platform/QrScanner';
+import { openSystemSettings } from '@/platform/systemSettings';
+import { parseJoinLink } from '@/shared/links';
+import { Banner, Button, Screen, Text, TextField } from '@/ui';
+
+export function Scan() {
+  const { t } = useTranslation();
+  const [unavailable, setUnavailable] = useState<'denied' | 'missing'>();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState<string>();
+
+  function open(text: string) {
+    const link = parseJoinLink(text);
+    if (!link) return setProblem(t('account.notAnInvite'));
+    // A page may only speak to the server that it came from.
+    if (ownServerUrl && link.server !== ownServerUrl) return setProblem(t('account.otherServer', link));
+    router.replace({ pathname: '/join/[token]', params: link });
+  }
+
+  return (
+    <Screen
+      title={t('account.scan')}
+      footer={typed && <Button kind="main" icon="next" label={t('account.openLink')} onPress={() => open(typed)} />}
+    >
+      {unavailable ? (
+        <Banner
+          icon="info"
+          tone="caution"
+          text={t(unavailable === 'denied' ? 'account.cameraDenied' : 'account.cameraMissing')}
+        >
+          {unavailable === 'denied' && openSystemSettings && (
+            <Button kind="strong" icon="settings" label={t('account.openSettings')} onPress={openSystemSettings} />
+          )}
+        </Banner>
+      ) : (
+        <>
+          <QrScanner onScan={open} onUnavailable={setUnavailable} />
+          <Text centered>{t('account.scanHint')}</Text>
+        </>
+      )}
+      <TextField
+        label={t('account.pasteLink')}
+        value={typed}
+        error={problem}
+        onChangeText={setTyped}
+        onSubmitEditing={() => open(typed)}
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,158 @@
+import type { Passage } from '@obt/rules';
+import { listFlagged, listNextSteps, tallyPassages, type Team } from '@obt/sync';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan, useList, useMe, useTeam } from '@/data';
+import { nextStepHref, passageHref } from '@/shared/nextStep';
+import { NoticeBanner } from '@/shared/NoticeBanner';
+import { SyncBadge } from '@/shared/SyncBadge';
+import { sumTallies } from '@/shared/tally';
+import { Avatar, Banner, Button, EmptyState, ListRow, Loading, Pebble, ProgressBar, Screen, Section } from '@/ui';
+import { space, STAGE_OF_NEXT, stageLook, Tag, Tap, Text } from '@/ui';
+import { Shortcuts } from './Shortcuts';
+
+const FIRST_SHOWN = 4;
+const MORE_SHOWN = 20;
+
+export function Home() {
+  const { t } = useTranslation();
+  const { member, organization } = useMe();
+  const isAdmin = useCan('manage');
+  const team = useTeam();
+  const [limit, setLimit] = useState(FIRST_SHOWN);
+  const nextSteps = useList('nextSteps', listNextSteps, limit + 1);
+  if (!team || !nextSteps) return <Loading />;
+
+  const open = (passage: Passage) => router.push(nextStepHref(member, passage) ?? passageHref(passage.id));
+  const hasProjects = team.projects.some(({ archived }) => !archived);
+  const [first] = nextSteps;
+  const footer = first ? (
+    <Button
+      kind="main"
+      icon={STAGE_OF_NEXT[first.next]}
+      label={t('home.doStep', { step: t(`nextStep.${first.next}`), reference: first.reference })}
+      onPress={() => open(first)}
+    />
+  ) : (
+    isAdmin &&
+    !hasProjects && (
+      <Button kind="main" icon="add" label={t('home.newProject')} onPress={() => router.push('/setup/new')} />
+    )
+  );
+
+  return (
+    <Screen
+      title={member.displayName}
+      subtitle={organization.name}
+      start={
+        <Tap
+          label={t('settings.title')}
+          onPress={() => router.push('/settings')}
+          style={{ padding: space.xs, marginEnd: space.xs }}
+        >
+          <Avatar memberId={member.id} size={48} badge="settings" />
+        </Tap>
+      }
+      end={<SyncBadge />}
+      footer={footer}
+    >
+      <NoticeBanner />
+      <Shortcuts />
+      {!hasProjects && (
+        <EmptyState
+          icon="book"
+          title={t(isAdmin ? 'home.noProjects' : 'home.waitingForAdmin')}
+          text={t(isAdmin ? 'home.noProjectsText' : 'home.waitingForAdminText')}
+        />
+      )}
+      {hasProjects && (
+        <>
+          <Section title={t('home.nextSteps')}>
+            {!first && <Banner icon="done" tone="good" text={t('home.nothingWaits')} />}
+            {nextSteps.slice(0, limit).map((passage) => (
+              <ListRow
+                key={passage.id}
+                start={<Pebble {...stageLook(STAGE_OF_NEXT[passage.next])} lit />}
+                title={passage.reference}
+                detail={t(`nextStep.${passage.next}`)}
+                onPress={() => open(passage)}
+              >
+                {passage.returned && <Tag icon="returned" tone="danger" label={t('home.returned')} />}
+                <ProjectName team={team} passage={passage} />
+              </ListRow>
+            ))}
+            {nextSteps.length > limit && (
+              <Button
+                kind="bare"
+                icon="down"
+                label={t('common.showMore')}
+                onPress={() => setLimit(limit + MORE_SHOWN)}
+              />
+            )}
+          </Section>
+          <Flagged />
+          <Projects team={team} />
+        </>
+      )}
+    </Screen>
+  );
+}
+
+/** The same reference can stand in several projects. */
+function ProjectName({ team, passage }: { team: Team; passage: Passage }) {
+  const project = team.projects.find(({ id }) => id === passage.projectId);
+  const language = team.languages.find(({ id }) => id === project?.languageId);
+  if (team.projects.length < 2 || !project) return null;
+  return (
+    <Text variant="detail" quiet>
+      {[language?.name, project.name].join(' · ')}
+    </Text>
+  );
+}
+
+function Flagged() {
+  const { t } = useTranslation();
+  const flagged = useList('flagged', listFlagged, MORE_SHOWN);
+  if (!useCan('coordinate') || !flagged?.length) return null;
+  return (
+    <Section title={t('home.flagged')}>
+      {flagged.map(({ id, reference, flags }) => (
+        <ListRow
+          key={id}
+          start={<Pebble icon="flag" tone="caution" />}
+          title={reference}
+          detail={flags.map((flag) => t(`flag.${flag}`)).join('. ')}
+          onPress={() => router.push(`${passageHref(id)}?tab=checks`)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+function Projects({ team }: { team: Team }) {
+  const { t } = useTranslation();
+  const tallies = useList('tallies', tallyPassages) ?? [];
+  return (
+    <Section title={t('home.projects')}>
+      {team.projects
+        .filter(({ archived }) => !archived)
+        .map(({ id, name, languageId }) => {
+          const { approved, total, percent } = sumTallies(tallies, [id]);
+          const language = team.languages.find((candidate) => candidate.id === languageId);
+          const done = t('home.approvedOf', { approved, total });
+          return (
+            <ListRow
+              key={id}
+              start={<Pebble icon="book" />}
+              title={name}
+              detail={[language?.name, done].join(' · ')}
+              onPress={() => router.push(`/project/${id}`)}
+            >
+              <ProgressBar label={done} percent={percent} height={8} />
+            </ListRow>
+          );
+        })}
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import { can } from '@obt/rules';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/data';
+import { Pebble, Row, space, Tap, Text, useStoneStyle } from '@/ui';
+
+const SHORTCUTS = [
+  { href: '/progress', icon: 'progress', label: 'progress.title', needs: 'coordinate' },
+  { href: '/members', icon: 'community', label: 'team.members', needs: 'manage' },
+  { href: '/setup', icon: 'edit', label: 'home.setup', needs: 'manage' },
+] as const;
+
+export function Shortcuts() {
+  const { t } = useTranslation();
+  const { member } = useMe();
+  const stone = useStoneStyle();
+  const shortcuts = SHORTCUTS.filter(({ needs }) => can(member, needs));
+  if (shortcuts.length === 0) return null;
+  const flexDirection = shortcuts.length === 1 ? 'row' : 'column';
+  return (
+    <Row gap="s" style={{ alignItems: 'stretch' }}>
+      {shortcuts.map(({ href, icon, label }) => (
+        <Tap
+          key={href}
+          label={t(label)}
+          onPress={() => router.push(href)}
+          style={[stone, { flex: 1, flexDirection, alignItems: 'center', gap: space.s, padding: space.s + 2 }]}
+        >
+          <Pebble icon={icon} size={44} />
+          <Text variant={shortcuts.length === 1 ? 'label' : 'tag'} centered>
+            {t(label)}
+          </Text>
+        </Tap>
+      ))}
+    </Row>
+  );
+}

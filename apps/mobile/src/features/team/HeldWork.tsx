@@ -1,0 +1,39 @@
+import { scopeOf, TEAM_SCOPE } from '@obt/rules';
+import { readHeldOps } from '@obt/sync';
+import { useTranslation } from 'react-i18next';
+import { useCommands, useList, useNameOf } from '@/data';
+import { formatWhen } from '@/i18n/format';
+import { OpSummary } from '@/shared/OpSummary';
+import { SyncBadge } from '@/shared/SyncBadge';
+import { Avatar, Button, EmptyState, Loading, Row, Screen, Stone, Text } from '@/ui';
+
+export function HeldWork() {
+  const { t } = useTranslation();
+  const { run } = useCommands();
+  const nameOf = useNameOf();
+  const held = useList('held', readHeldOps);
+  if (!held) return <Loading />;
+  return (
+    <Screen title={t('team.held')} end={<SyncBadge />}>
+      {held.length === 0 ? (
+        <EmptyState icon="done" tone="good" title={t('team.heldEmpty')} />
+      ) : (
+        <Text quiet>{t('team.heldText')}</Text>
+      )}
+      {held.map(({ op, heldAt }) => {
+        const scope = scopeOf(op);
+        const restore = () => run('restoreHeld', { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope });
+        return (
+          <Stone key={op.id} role="listitem">
+            <Row gap="s">
+              <Avatar memberId={op.memberId} size={32} />
+              <Text variant="detail" quiet>{`${nameOf(op.memberId)} · ${formatWhen(t, heldAt)}`}</Text>
+            </Row>
+            <OpSummary op={op} />
+            <Button icon="check" label={t('team.restore')} onPress={restore} />
+          </Stone>
+        );
+      })}
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Member } from '@obt/rules';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { serverErrorText, useMe, usePhone } from '@/data';
+import { formatDate, formatWhen } from '@/i18n/format';
+import { joinLink } from '@/shared/links';
+import { Banner, Button, IconButton, ListRow, Pebble, Section, Sheet, Text, useToast } from '@/ui';
+import { ShareButton, SharedLink } from './SharedLink';
+
+/** Where a member is signed in. Only the server knows, so this needs a connection. */
+export function Phones({ member }: { member: Member }) {
+  const { t } = useTranslation();
+  const { accounts, deviceId } = usePhone();
+  const me = useMe();
+  const toast = useToast();
+  const [sheet, setSheet] = useState<{ link: string } | { revokeId: string }>();
+  const { data, error, refetch } = useQuery({
+    queryKey: ['devices', me.orgId],
+    queryFn: () => accounts.devices(me),
+    gcTime: 0,
+    throwOnError: false,
+  });
+  const devices = data?.filter(({ memberId }) => memberId === member.id);
+  const close = () => setSheet(undefined);
+  const tell = (failure: unknown) => toast({ text: serverErrorText(t, failure), icon: 'warning' });
+
+  const makeLink = () =>
+    accounts
+      .createSignInLink(me, member.id)
+      .then(({ token }) => setSheet({ link: joinLink(me.person.serverUrl, token) }), tell);
+
+  async function revoke(id: string) {
+    await accounts.revokeDevice(me, id).then(() => refetch(), tell);
+    close();
+  }
+
+  return (
+    <Section title={t('team.phones')}>
+      {error && <Banner icon="offline" tone="plain" text={serverErrorText(t, error)} />}
+      {devices?.length === 0 && <Text quiet>{t('team.noPhones')}</Text>}
+      {devices?.map((device) => (
+        <ListRow
+          key={device.id}
+          start={<Pebble icon="phone" />}
+          title={
+            device.deviceId === deviceId
+              ? t('team.thisPhone')
+              : t('team.phone', { date: formatDate(t, device.signedInAt) })
+          }
+          detail={t('team.lastContact', { when: formatWhen(t, device.lastSeenAt) })}
+          end={
+            // Revoking the session in use would lock its own admin out.
+            (member.id !== me.memberId || device.deviceId !== deviceId) && (
+              <IconButton
+                kind="danger"
+                icon="close"
+                label={t('team.revokePhone')}
+                onPress={() => setSheet({ revokeId: device.id })}
+              />
+            )
+          }
+        />
+      ))}
+      <Button icon="qr" label={t('team.newPhone')} onPress={makeLink} />
+      {sheet && 'link' in sheet && (
+        <Sheet title={t('team.newPhone')} onClose={close}>
+          <SharedLink link={sheet.link} />
+          <Text centered>{t('team.newPhoneText', { name: member.displayName })}</Text>
+          <ShareButton link={sheet.link} />
+        </Sheet>
+      )}
+      {sheet && 'revokeId' in sheet && (
+        <Sheet title={t('team.revokePhone')} onClose={close}>
+          <Text>{t('team.revokePhoneText')}</Text>
+          <Button kind="danger" icon="close" label={t('team.revoke')} onPress={() => revoke(sheet.revokeId)} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet, TextField } from '@/ui';
+
+const PIN_LENGTH = 4;
+
+interface Props {
+  title: string;
+  hint?: string;
+  /** Resolves to whether the PIN was taken. */
+  onPin(pin: string): Promise<boolean>;
+  onClose(): void;
+}
+
+export function PinSheet({ title, hint, onPin, onClose }: Props) {
+  const { t } = useTranslation();
+  const [pin, setPin] = useState('');
+  const [wrong, setWrong] = useState(false);
+
+  async function type(text: string) {
+    const digits = text.replace(/\D/g, '');
+    setPin(digits);
+    setWrong(false);
+    if (digits.length < PIN_LENGTH || (await onPin(digits))) return;
+    setPin('');
+    setWrong(true);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <TextField
+        label={t('account.pin')}
+        hint={hint ?? t('account.pinForgotten')}
+        error={wrong ? t('account.pinWrong') : undefined}
+        value={pin}
+        onChangeText={type}
+        maxLength={PIN_LENGTH}
+        inputMode="numeric"
+        autoComplete="off"
+        secureTextEntry
+        autoFocus
+      />
+    </Sheet>
+  );
+}

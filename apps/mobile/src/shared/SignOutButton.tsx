@@ -1,0 +1,44 @@
+import type { Person } from '@obt/sync';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhone, useSyncStatus } from '@/data';
+import { Banner, Button, Sheet, Text, useToast } from '@/ui';
+
+export function SignOutButton({ person }: { person: Person }) {
+  const { t } = useTranslation();
+  const { accounts } = usePhone();
+  const toast = useToast();
+  const [asking, setAsking] = useState(false);
+  const blocked = useSyncStatus(person.userId)?.pending !== 0;
+
+  async function signOut() {
+    setAsking(false);
+    if (!(await accounts.signOut(person.userId))) toast({ text: t('account.signOutBlocked'), icon: 'pending' });
+  }
+
+  return (
+    <>
+      <Button
+        kind="danger"
+        icon="signOut"
+        label={t('account.signOut')}
+        disabled={blocked}
+        onPress={() => setAsking(true)}
+      />
+      {blocked && (
+        <Text variant="detail" quiet centered>
+          {t('account.signOutBlocked')}
+        </Text>
+      )}
+      {asking && (
+        <Sheet title={t('account.signOut')} onClose={() => setAsking(false)}>
+          <Text>{t('account.signOutText')}</Text>
+          {!person.email && person.memberships.length > 0 && (
+            <Banner icon="warning" tone="caution" text={t('account.signOutNoEmail')} />
+          )}
+          <Button kind="danger" icon="signOut" label={t('account.signOut')} onPress={signOut} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import { fields } from '@obt/rules';
+import { z } from 'zod';
+
+/** Links and QR codes carry the server's address, so a phone needs nothing typed. */
+export const joinLink = (serverUrl: string, token: string) => `${serverUrl}/join/${token}`;
+
+export function parseJoinLink(text: string): { server: string; token: string } | undefined {
+  const [, server, token] = /(https?:\/\/[^\s/?#@]+)\/join\/([\w-]+)/i.exec(text) ?? [];
+  return server && token && fields.linkToken.safeParse(token).success ? { server, token } : undefined;
+}
+
+/** A server's address as people type it, with or without `https://`. */
+export const serverAddress = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^(https?:\/\/)?[\w.-]+(:\d+)?\/?$/)
+  .transform((address) => (address.includes('://') ? address : `https://${address}`).replace(/\/$/, ''));

@@ -1,0 +1,19 @@
+import type { Status } from '@obt/rules';
+import type { Tally } from '@obt/sync';
+
+/** Adds up the tallies of some projects. */
+export function sumTallies(tallies: Tally[], projectIds: string[]) {
+  const chosen = tallies.filter(({ projectId }) => projectIds.includes(projectId));
+  const count = (status?: Status) =>
+    chosen.reduce((sum, tally) => sum + (!status || tally.status === status ? tally.passages : 0), 0);
+  const total = count();
+  const approved = count('approved');
+  return {
+    count,
+    total,
+    approved,
+    // Rounded down, so that 100% means finished.
+    percent: total && Math.floor((100 * approved) / total),
+    updatedAt: Math.max(0, ...chosen.map(({ updatedAt }) => updatedAt)),
+  };
+}

@@ -1,0 +1,103 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Path } from 'react-native-svg';
+import { IconButton } from './Button';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+import { usePalette } from './theme';
+import { size, space } from './tokens';
+
+export const columnStyle = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
+const SHORE_HEIGHT = 14;
+
+/** Back, or Home when the screen was opened by a link. */
+export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Replaces the back button; null leaves nothing there. */
+  start?: ReactNode;
+  end?: ReactNode;
+  onBack?(): unknown;
+  /** Fixed under the title, on the water. */
+  header?: ReactNode;
+  /** Fixed at the bottom: the main action. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  subtitle,
+  start,
+  end,
+  onBack = goBack,
+  header,
+  footer,
+  scroll = true,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const sides = { paddingLeft: insets.left, paddingRight: insets.right };
+  const bottom = { paddingBottom: insets.bottom + space.l };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[{ flex: 1, backgroundColor: palette.ground }, sides]}>
+      <View style={{ backgroundColor: palette.water, paddingTop: insets.top + space.xs }}>
+        <Column gap="xs" style={[columnStyle, { paddingHorizontal: space.s }]}>
+          <Row gap="xs" style={{ minHeight: size.touch }}>
+            {start === undefined ? <IconButton icon="back" label={t('common.back')} onPress={onBack} /> : start}
+            <View style={{ flex: 1, paddingStart: start === null ? space.s : 0 }}>
+              <Text variant="title" numberOfLines={2}>
+                {title}
+              </Text>
+              {subtitle ? (
+                <Text variant="detail" quiet numberOfLines={1}>
+                  {subtitle}
+                </Text>
+              ) : null}
+            </View>
+            {end}
+          </Row>
+          {header}
+        </Column>
+      </View>
+      <Svg
+        aria-hidden
+        viewBox="0 0 400 14"
+        preserveAspectRatio="none"
+        width="100%"
+        height={SHORE_HEIGHT}
+        style={{ marginTop: -1, marginBottom: -SHORE_HEIGHT, zIndex: 1 }}
+      >
+        <Path d="M0 0H400V5C350 15 300 13 250 7C190 0 150 14 90 12C55 11 25 5 0 8Z" fill={palette.water} />
+      </Svg>
+      {scroll ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            columnStyle,
+            { flexGrow: 1, padding: space.l, paddingTop: space.xl, gap: space.m },
+            !footer && bottom,
+          ]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[columnStyle, { flex: 1 }, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
+      )}
+      {footer ? (
+        <Column gap="s" style={[columnStyle, { paddingHorizontal: space.l, paddingTop: space.s }, bottom]}>
+          {footer}
+        </Column>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}

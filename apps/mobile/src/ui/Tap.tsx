@@ -1,0 +1,56 @@
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useToast } from './Toast';
+
+const DOUBLE_TAP_MS = 350;
+
+export interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  /** What a screen reader says. */
+  label: string;
+  /** May be async: the control is busy until it ends, and a failure is shown. */
+  onPress(): unknown;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode | ((busy: boolean) => ReactNode);
+}
+
+/** Everything that can be pressed. A double tap acts once. */
+export function Tap({ label, onPress, style, children, disabled, ...rest }: TapProps) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [busy, setBusy] = useState(false);
+  const last = useRef({ at: -Infinity, running: false });
+
+  async function press() {
+    const at = performance.now();
+    if (last.current.running || at - last.current.at < DOUBLE_TAP_MS) return;
+    last.current = { at, running: true };
+    try {
+      const outcome = onPress();
+      if (outcome instanceof Promise) {
+        setBusy(true);
+        await outcome;
+      }
+    } catch (error) {
+      console.error(error);
+      toast({ text: t('common.saveFailed'), icon: 'warning' });
+    } finally {
+      last.current.running = false;
+      setBusy(false);
+    }
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled}
+      {...rest}
+      onPress={press}
+      style={({ pressed }) => [style, disabled && { opacity: 0.45 }, pressed && { opacity: 0.7 }]}
+    >
+      {typeof children === 'function' ? children(busy) : children}
+    </Pressable>
+  );
+}

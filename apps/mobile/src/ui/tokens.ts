@@ -1,0 +1,81 @@
+/** A pair for a tinted shape and what is drawn on it. Either may be the background of the other. */
+export interface Tone {
+  soft: string;
+  strong: string;
+}
+
+export const light = {
+  ground: '#F7F1E6',
+  water: '#D5EBE8',
+  stone: '#FFFDF8',
+  line: '#D9CFBC',
+  outline: '#6F8285',
+  ink: '#0B2F35',
+  quietInk: '#344D52',
+  scrim: '#0B2F3599',
+  action: '#FF9470',
+  onAction: '#0A2226',
+  live: '#7A1410',
+  onLive: '#FFF4EE',
+  tones: {
+    river: { soft: '#D5EBE8', strong: '#0B4F57' },
+    plain: { soft: '#ECE4D4', strong: '#34474B' },
+    good: { soft: '#CDEDD3', strong: '#0F4B22' },
+    caution: { soft: '#FCE7B8', strong: '#5A3A00' },
+    danger: { soft: '#FCDFDA', strong: '#82160F' },
+    record: { soft: '#FCE0B0', strong: '#623800' },
+    peer: { soft: '#D3E6FA', strong: '#123F73' },
+    backTranslation: { soft: '#E6DCF7', strong: '#45277F' },
+    community: { soft: '#E3EBBE', strong: '#3B4708' },
+    consultant: { soft: '#F8DAE8', strong: '#741A48' },
+    final: { soft: '#C4ECE8', strong: '#084A4D' },
+  } satisfies Record<string, Tone>,
+};
+
+export type Palette = typeof light;
+export type ToneName = keyof Palette['tones'];
+
+export const dark: Palette = {
+  ...light,
+  ground: '#0C1A1D',
+  water: '#12343A',
+  stone: '#182B2F',
+  line: '#2F474C',
+  outline: '#86A0A3',
+  ink: '#F3EFE6',
+  quietInk: '#BDCFCF',
+  scrim: '#000000B3',
+  tones: {
+    river: { soft: '#163E45', strong: '#9ADBD8' },
+    plain: { soft: '#283B3F', strong: '#D2DDDB' },
+    good: { soft: '#153D22', strong: '#A6E5B4' },
+    caution: { soft: '#42310A', strong: '#F9D78C' },
+    danger: { soft: '#4F1814', strong: '#FFC2B8' },
+    record: { soft: '#472E08', strong: '#FBD08A' },
+    peer: { soft: '#153454', strong: '#B3D6FB' },
+    backTranslation: { soft: '#352459', strong: '#D8C6FA' },
+    community: { soft: '#303A0E', strong: '#D3E393' },
+    consultant: { soft: '#4D1834', strong: '#F9C0DB' },
+    final: { soft: '#0E3D3F', strong: '#98E6DF' },
+  },
+};
+
+/** A QR code must be dark on light in either theme, or cameras miss it. */
+export const qrColors = { dark: '#000000', light: '#FFFFFF' };
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 40 };
+export const radius = { field: 18, stone: 24, pill: 999 };
+export const size = { icon: 26, smallIcon: 20, touch: 56, record: 96, column: 720 };
+
+export const font = { reading: 'Nunito_600SemiBold', heading: 'Nunito_800ExtraBold' };
+
+export const type = {
+  display: { fontFamily: font.heading, fontSize: 36, lineHeight: 44 },
+  title: { fontFamily: font.heading, fontSize: 24, lineHeight: 30 },
+  heading: { fontFamily: font.heading, fontSize: 20, lineHeight: 26 },
+  scripture: { fontFamily: font.reading, fontSize: 21, lineHeight: 34 },
+  body: { fontFamily: font.reading, fontSize: 18, lineHeight: 26 },
+  label: { fontFamily: font.heading, fontSize: 18, lineHeight: 24 },
+  detail: { fontFamily: font.reading, fontSize: 16, lineHeight: 22 },
+  tag: { fontFamily: font.heading, fontSize: 15, lineHeight: 20 },
+};
