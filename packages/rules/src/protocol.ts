@@ -37,7 +37,10 @@ export const refreshReply = z.object({ accessToken: z.string() });
 export const sessionReply = refreshReply.extend({ refreshToken: z.string(), userId: id, email: z.string().nullable() });
 export type SessionReply = z.infer<typeof sessionReply>;
 
-/** What a `/join/<token>` link offers. */
+/** Links and QR codes carry the server's address, so a phone needs nothing typed. */
+export const joinLink = (serverUrl: string, token: string) => `${serverUrl}/join/${token}`;
+
+/** What such a link offers. */
 export const linkReply = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('invite'), orgName: z.string(), role: z.enum(ROLES) }),
   z.object({ kind: z.literal('newOrganization'), orgName: z.string().nullable() }),

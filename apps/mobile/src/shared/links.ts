@@ -1,9 +1,6 @@
 import { fields } from '@obt/rules';
 import { z } from 'zod';
 
-/** Links and QR codes carry the server's address, so a phone needs nothing typed. */
-export const joinLink = (serverUrl: string, token: string) => `${serverUrl}/join/${token}`;
-
 export function parseJoinLink(text: string): { server: string; token: string } | undefined {
   const [, server, token] = /(https?:\/\/[^\s/?#@]+)\/join\/([\w-]+)/i.exec(text) ?? [];
   return server && token && fields.linkToken.safeParse(token).success ? { server, token } : undefined;

@@ -1,0 +1,48 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { authRoutes } from './auth/routes';
+import { MINUTE_MS, type App, type AppOptions } from './context';
+import { answerError, Refusal } from './errors';
+import { inviteRoutes } from './invites/routes';
+import { mediaRoutes } from './media/routes';
+import { loadKey } from './secrets';
+import { syncRoutes } from './sync/routes';
+import { webRoutes } from './web/routes';
+
+const SMALL_BODY_BYTES = 10_000;
+
+export async function createApp(options: AppOptions): Promise<App> {
+  const context = { ...options, key: await loadKey(options.db) };
+  const app = Fastify({
+    bodyLimit: SMALL_BODY_BYTES,
+    // Long, because a request may be crossing a 2G link.
+    requestTimeout: 10 * MINUTE_MS,
+    forceCloseConnections: true,
+    trustProxy: (_, hop) => options.behindProxy === true && hop === 0,
+  }).withTypeProvider<ZodTypeProvider>();
+  app.decorateRequest('caller', null);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError(options.log));
+  app.setNotFoundHandler(() => {
+    throw new Refusal('notFound');
+  });
+
+  await app.register(async (api: App) => {
+    await api.register(compress, {
+      encodings: ['br', 'gzip'],
+      globalDecompression: false,
+      customTypes: /^application\/json/,
+    });
+    api.addHook('onRequest', async (_, reply) => {
+      reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    });
+    authRoutes(api, context);
+    inviteRoutes(api, context);
+    syncRoutes(api, context);
+    await api.register(async (media: App) => mediaRoutes(media, context));
+  });
+  const { webDir } = options;
+  if (webDir) await app.register((web) => webRoutes(web, webDir));
+  return app;
+}

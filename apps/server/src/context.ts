@@ -1,0 +1,40 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { CodeSender } from './auth/code-sender';
+import type { Db } from './db/tables';
+import type { MediaStore } from './media/store';
+
+export interface AppOptions {
+  db: Db;
+  media: MediaStore;
+  /** Without one, nobody can sign in by email. */
+  codeSender: CodeSender | undefined;
+  clock(): number;
+  log(line: string): void;
+  /** The built browser app. */
+  webDir?: string;
+  /** Take the caller's address from X-Forwarded-For. */
+  behindProxy?: boolean;
+}
+
+export interface Context extends AppOptions {
+  key: Buffer;
+}
+
+export type App = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

@@ -1,0 +1,47 @@
+import type { ErrorCode } from '@obt/rules';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isBusy } from './db/open';
+
+const ANSWERS: Record<ErrorCode, [status: number, message: string]> = {
+  alreadyMember: [409, 'That email address belongs to another member of the organization.'],
+  audioDamaged: [422, "The audio doesn't match the size and SHA-256 in its op. Send it again from the start."],
+  audioNotUploaded: [409, "This take's audio hasn't reached the server yet."],
+  badRequest: [400, "The request couldn't be read."],
+  busy: [503, 'The database is busy. Try again.'],
+  codeRefused: [400, 'The code is wrong, used or expired.'],
+  forbidden: [403, "Your role doesn't allow this."],
+  linkInvalid: [410, 'Invite no longer valid'],
+  mailUnavailable: [503, "This server can't send email."],
+  notFound: [404, 'Not found.'],
+  serverError: [500, 'The server has a problem.'],
+  tooLarge: [413, 'The body is larger than this route allows.'],
+  tooManyTries: [429, 'Too many tries. Wait, then try again.'],
+  unauthorized: [401, 'Sign in first.'],
+};
+
+export class Refusal extends Error {
+  constructor(
+    readonly reason: ErrorCode,
+    message = ANSWERS[reason][1],
+  ) {
+    super(message);
+  }
+}
+
+function asRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isBusy(error)) return new Refusal('busy');
+  if (error.statusCode === 413) return new Refusal('tooLarge');
+  if (error.validation) return new Refusal('badRequest', error.message);
+  return new Refusal(error.statusCode && error.statusCode < 500 ? 'badRequest' : 'serverError');
+}
+
+export function answerError(log: (line: string) => void) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
+    const { reason, message } = asRefusal(error);
+    // The route's pattern and not its URL, which may hold a token.
+    if (reason === 'serverError' || reason === 'busy')
+      log(`${request.method} ${request.routeOptions.url}: ${error.stack}`);
+    return reply.code(ANSWERS[reason][0]).type('application/json').send({ error: reason, message });
+  };
+}

@@ -1,0 +1,11 @@
+import { DatabaseTooNew } from '@obt/store';
+import { createProgram } from './cli/program';
+import { UsageError } from './cli/settings';
+
+try {
+  await createProgram(process.env, console.log).parseAsync();
+} catch (error) {
+  if (!(error instanceof UsageError || error instanceof DatabaseTooNew)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}
