@@ -14,8 +14,15 @@ export function foldedTakeIds(takes: readonly Take[]): Set<string> {
   return new Set(takes.flatMap((take) => (take.deletedAt === null && take.parts?.map((part) => part.takeId)) || []));
 }
 
-export function takesLeft(takes: readonly Take[], kind: TranslationKind): number {
+/** A passage's drafts, or the back translations of one submission. */
+export function takesOfKind(takes: readonly Take[], kind: TranslationKind, basisId?: string): Take[] {
+  return takes.filter((take) => take.kind === kind && (kind === 'draft' || take.basisId === basisId));
+}
+
+export function takesLeft(takes: readonly Take[], kind: TranslationKind, basisId?: string): number {
   const folded = foldedTakeIds(takes);
-  const counted = takes.filter((t) => t.kind === kind && t.deletedAt === null && !t.faint && !folded.has(t.id));
+  const counted = takesOfKind(takes, kind, basisId).filter(
+    (t) => t.deletedAt === null && !t.faint && !folded.has(t.id),
+  );
   return Math.max(0, MAX_TAKES - counted.length);
 }

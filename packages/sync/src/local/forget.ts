@@ -49,8 +49,9 @@ export async function dropUnseenAudio({ db, files }: Device, orgId: string): Pro
 
 export async function hasUnsentWork(db: PhoneDb, memberId: string): Promise<boolean> {
   const op = db.selectFrom('ops').select('id').where('confirmed', '=', 0).where('member_id', '=', memberId);
-  const audio = unsentAudio(db).select('take_id').where('ops.member_id', '=', memberId);
-  return Boolean((await op.limit(1).executeTakeFirst()) ?? (await audio.limit(1).executeTakeFirst()));
+  const audio = unsentAudio(db).select('take_id as id').where('ops.member_id', '=', memberId);
+  const sitting = db.selectFrom('sittings').select('id').where('member_id', '=', memberId);
+  return (await op.unionAll(audio).unionAll(sitting).limit(1).execute()).length > 0;
 }
 
 /** Wipes an organization for one person, leaving what others on this phone need. False if work is still unsent. */

@@ -35,6 +35,23 @@ export interface PhoneTables extends StoreTables {
   /** The audio on this phone. `op_id` is the op that brought it, if it was recorded here. */
   audio: { org_id: string; take_id: string; passage_id: string; op_id: string | null; size: number; on_server: Bit };
   download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
+  /** A run of the microphone that has not all become takes. Its audio before `done_ms` is dealt with. */
+  sittings: {
+    id: string;
+    member_id: string;
+    request: string;
+    file_uri: string | null;
+    read_bytes: number;
+    done_ms: number;
+    finished: Bit;
+  };
+  sitting_pieces: {
+    sitting_id: string;
+    holds: 'frames' | 'levels';
+    start_ms: number;
+    end_ms: number;
+    bytes: Uint8Array;
+  };
   /** Values that never sync. `owner` is the member that they leave with, or empty for the phone's own. */
   preferences: { owner: string; key: string; value: string };
   /** Kept by triggers, so that lists and counts never parse a row. */
@@ -92,6 +109,11 @@ export const PHONE_MIGRATIONS: Migration[] = [
     `create table download_parts (
       org_id text not null, take_id text not null, start integer not null, bytes blob not null,
       primary key (org_id, take_id, start))`,
+    `create table sittings (
+      id text primary key, member_id text not null, request text not null, file_uri text, read_bytes integer not null,
+      done_ms real not null, finished integer not null)`,
+    `create table sitting_pieces (
+      sitting_id text not null, holds text not null, start_ms real not null, end_ms real not null, bytes blob not null)`,
     `create table preferences (owner text not null, key text not null, value text not null, primary key (owner, key))`,
     `create table passage_list (
       org_id text not null, id text not null, project_id text not null, book text, sort_order integer not null,

@@ -58,13 +58,17 @@ export function listBooks(db: PhoneDb, seat: Seat, filter: PassageFilter) {
 
 /** Every passage of a project with its texts, archived ones too, for an import to compare with. */
 export async function listContent(db: PhoneDb, seat: Seat, projectId: string) {
-  const { rows } = await sql<{ passage: string; text: string }>`
-    select passage.data ->> 'reference' as passage, text.data as text from passage_list as list
+  const { rows } = await sql<{ reference: string; sort_order: number; text: string }>`
+    select passage.data ->> 'reference' as reference, sort_order, text.data as text from passage_list as list
     cross join records as passage on (passage.org_id, passage.scope, passage.kind) = (list.org_id, list.id, 'passage')
     cross join records as text on (text.org_id, text.scope, text.kind) = (list.org_id, list.id, 'text')
     where list.org_id = ${seat.orgId} and project_id = ${projectId} and text.data is not null order by sort_order
   `.execute(db);
-  return rows.map(({ passage, text }) => ({ ...(JSON.parse(text) as PassageText), reference: passage }));
+  return rows.map(({ reference, sort_order, text }) => ({
+    ...(JSON.parse(text) as PassageText),
+    reference,
+    order: sort_order,
+  }));
 }
 
 export interface Tally {

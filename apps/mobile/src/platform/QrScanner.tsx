@@ -1,0 +1,32 @@
+import { Camera, CameraView } from 'expo-camera';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { system } from './system';
+
+interface Props {
+  onScan(text: string): void;
+  onUnavailable(reason: 'denied' | 'missing'): void;
+}
+
+export function QrScanner({ onScan, onUnavailable }: Props) {
+  const [ready, setReady] = useState(false);
+  const giveUp = useEffectEvent(onUnavailable);
+  useEffect(() => {
+    Promise.all([Camera.requestCameraPermissionsAsync(), system.prepareScanner()]).then(
+      ([{ granted }]) => (granted ? setReady(true) : giveUp('denied')),
+      () => giveUp('missing'),
+    );
+  }, []);
+  return (
+    <View style={{ width: '100%', aspectRatio: 1 }}>
+      {ready && (
+        <CameraView
+          style={{ flex: 1 }}
+          barcodeScannerSettings={{ barcodeTypes: ['qr'] }}
+          onBarcodeScanned={({ data }) => onScan(data)}
+          onMountError={() => onUnavailable('missing')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteIntrospector, SqliteQueryCompiler } from 'kysely';
+import type { DatabaseConnection, Driver } from 'kysely';
+
+/**
+ * One connection, lent to one caller at a time. With expo-sqlite's own transactions, a write made while another is open
+ * joins it, and vanishes if that one rolls back.
+ */
+function driverFor(database: SQLiteDatabase): Driver {
+  const connection: DatabaseConnection = {
+    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
+      rows: await database.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]),
+    }),
+    streamQuery() {
+      throw new Error('expo-sqlite has no streaming');
+    },
+  };
+  const run = (sql: string) => async () => void (await connection.executeQuery(CompiledQuery.raw(sql)));
+  let free = Promise.resolve();
+  let release = () => {};
+  return {
+    init: async () => {},
+    async acquireConnection() {
+      const turn = free;
+      let releaseThis = () => {};
+      free = new Promise((resolve) => (releaseThis = resolve));
+      await turn;
+      release = releaseThis;
+      return connection;
+    },
+    releaseConnection: async () => release(),
+    beginTransaction: run('begin immediate'),
+    commitTransaction: run('commit'),
+    // SQLite has already rolled back after some errors, such as a full disk.
+    rollbackTransaction: async () => void ((await database.isInTransactionAsync()) && (await run('rollback')())),
+    destroy: () => database.closeAsync(),
+  };
+}
+
+export async function openDatabase<Tables>(pragmas: string): Promise<Kysely<Tables>> {
+  const database = await openDatabaseAsync('obt.db');
+  // A commit must outlive a flat battery, and what is wiped must not linger in free pages.
+  await database.execAsync(
+    `${pragmas}; pragma synchronous = full; pragma secure_delete = fast; pragma temp_store = memory`,
+  );
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => driverFor(database),
+      createAdapter: () => new SqliteAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}

@@ -1,0 +1,76 @@
+import { Watched } from '@obt/sync';
+import { storage } from './storage';
+import { loadTrack } from './track';
+import type { Playback, Track } from './types';
+
+const SLOW_RATE = 0.7;
+
+/** The app's one player, so that there is one sound at a time. */
+export class Player {
+  readonly playback = new Watched<Playback | null>(null);
+  readonly isSlow = new Watched(false);
+  private loaded: { fileId: string; track: Promise<Track>; release(): void } | undefined;
+  private untilMs = Infinity;
+
+  /** Goes on from where it paused, unless given a place to start. */
+  async play(fileId: string, fromMs?: number, untilMs = Infinity): Promise<void> {
+    if (this.loaded?.fileId !== fileId || this.playback.get()?.failed) this.load(fileId);
+    const { loaded } = this;
+    this.untilMs = untilMs;
+    this.update({ playing: true, ...(fromMs !== undefined && { positionMs: fromMs }) });
+    const track = await loaded?.track;
+    if (this.loaded !== loaded) return;
+    if (fromMs !== undefined) await track?.seek(fromMs);
+    if (this.loaded !== loaded) return;
+    track?.setRate(this.isSlow.get() ? SLOW_RATE : 1);
+    await track?.play();
+  }
+
+  pause(): void {
+    this.update({ playing: false });
+    this.withTrack((track) => track.pause());
+  }
+
+  setSlow(isSlow: boolean): void {
+    this.isSlow.set(isSlow);
+    // On iOS, setting the rate of a paused player starts it.
+    if (this.playback.get()?.playing) this.withTrack((track) => track.setRate(isSlow ? SLOW_RATE : 1));
+  }
+
+  stop(): void {
+    this.loaded?.release();
+    this.loaded = undefined;
+    this.playback.set(null);
+  }
+
+  private load(fileId: string): void {
+    this.stop();
+    const source = storage.playableUrl(fileId);
+    const whileCurrent =
+      <Args extends unknown[]>(react: (...args: Args) => void) =>
+      (...args: Args) =>
+        this.loaded?.track === track && react(...args);
+    const track: Promise<Track> = source.then(({ url }) =>
+      loadTrack(url, {
+        onProgress: whileCurrent((positionMs, playing) =>
+          positionMs >= this.untilMs ? this.stop() : this.update({ positionMs, playing }),
+        ),
+        onEnd: whileCurrent(() => this.stop()),
+        onError: whileCurrent(() => this.update({ playing: false, failed: true })),
+      }),
+    );
+    const release = () => void Promise.all([track, source]).then((both) => both.forEach((each) => each.release()));
+    this.loaded = { fileId, track, release };
+    this.playback.set({ fileId, playing: false, positionMs: 0, failed: false });
+  }
+
+  private withTrack(use: (track: Track) => void): void {
+    const { loaded } = this;
+    void loaded?.track.then((track) => this.loaded === loaded && use(track));
+  }
+
+  private update(change: Partial<Playback>): void {
+    const playback = this.playback.get();
+    if (playback) this.playback.set({ ...playback, ...change });
+  }
+}

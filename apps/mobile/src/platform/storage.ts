@@ -1,0 +1,38 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import { openDatabase } from './database';
+import type { Storage } from './types';
+
+// The document folder, since the system empties the cache. iOS players go by a file's extension.
+const takesFolder = () => new Directory(Paths.document, 'takes');
+const takeFile = (fileId: string) => new File(takesFolder(), `${fileId}.m4a`);
+
+const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const storage: Storage = {
+  openDatabase: () => openDatabase('pragma journal_mode = wal'),
+  files: {
+    async write(fileId, bytes) {
+      takesFolder().create({ idempotent: true, intermediates: true });
+      const partial = new File(takesFolder(), `${fileId}.part`);
+      partial.create({ overwrite: true });
+      partial.write(bytes);
+      await partial.move(takeFile(fileId), { overwrite: true });
+    },
+    async read(fileId) {
+      const file = takeFile(fileId);
+      return file.exists ? file.bytes() : undefined;
+    },
+    async remove(fileId) {
+      const file = takeFile(fileId);
+      if (file.exists) file.delete();
+    },
+  },
+  secrets: {
+    get: async (key) => (await SecureStore.getItemAsync(key, keychain)) ?? undefined,
+    set: (key, value) => SecureStore.setItemAsync(key, value, keychain),
+    remove: (key) => SecureStore.deleteItemAsync(key, keychain),
+  },
+  playableUrl: async (fileId) => ({ url: takeFile(fileId).uri, release() {} }),
+  freeBytes: async () => Paths.availableDiskSpace,
+};

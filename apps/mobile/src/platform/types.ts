@@ -1,0 +1,47 @@
+import type { Device } from '@obt/sync';
+import type { Kysely } from 'kysely';
+
+/** Each capability is `x.ts` for phones and `x.web.ts` for the browser, behind one type from here. */
+
+export interface Storage {
+  /** `onWaiting` is called if another tab of the browser has the database. */
+  openDatabase<Tables>(onWaiting: () => void): Promise<Kysely<Tables>>;
+  files: Device['files'];
+  secrets: Device['secrets'];
+  playableUrl(fileId: string): Promise<{ url: string; release(): void }>;
+  freeBytes(): Promise<number>;
+}
+
+export interface System {
+  /** The server that served this page. A phone has none. */
+  ownServerUrl: string | undefined;
+  openSettings: (() => void) | undefined;
+  description: string;
+  shareText(text: string): Promise<'shared' | 'copied'>;
+  pickFile(): Promise<{ name: string; size: number; bytes(): Promise<Uint8Array> } | undefined>;
+  /** Readies the QR reader. */
+  prepareScanner(): Promise<void>;
+  /** Keeps the app itself for use offline. */
+  install(): void;
+}
+
+export interface Playback {
+  fileId: string;
+  playing: boolean;
+  positionMs: number;
+  failed: boolean;
+}
+
+/** One loaded file, as the platform plays it. */
+export interface Track {
+  play(): Promise<void>;
+  pause(): void;
+  seek(positionMs: number): Promise<void>;
+  setRate(rate: number): void;
+  release(): void;
+}
+
+export type LoadTrack = (
+  url: string,
+  listener: { onProgress(positionMs: number, playing: boolean): void; onEnd(): void; onError(): void },
+) => Track;

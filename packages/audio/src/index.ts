@@ -1,0 +1,6 @@
+export { FrameScanner, soundFromAdts } from './adts';
+export { VoiceDetector, type Stretch } from './detector';
+export * from './levels';
+export { readLevels, readM4a, writeM4a } from './m4a';
+export { concatBytes, cut, durationMsOf, FormatsDiffer, join, type Format, type Sound } from './sound';
+export { checkSound, type Fault } from './sound-check';

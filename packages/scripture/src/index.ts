@@ -1,0 +1,5 @@
+export { englishBookName } from './books';
+export * from './plan';
+export { parseReference } from './references';
+export * from './sheet';
+export * from './terms';
