@@ -1,18 +1,26 @@
 import { FLOOR_DB, percentile, READING_MS } from './levels';
 
-const readings = (ms: number) => Math.round(ms / READING_MS);
 const P = (name: string, value: number) => Number((globalThis as any).TUNE?.[name] ?? value);
+const readings = (ms: number) => Math.round(ms / READING_MS);
 
 const CONFIRM = readings(300);
-/** Syllables dip, so the 300 ms may be spread over this long. */
-const CONFIRM_WITHIN = () => P('within', 12);
-/** An unconfirmed sound this long could still be a word. */
-const SHORTEST_KEPT = readings(150);
+/** Syllables dip, so those 300 ms may be spread over this long. */
+const CONFIRM_WITHIN = () => P('within', 15);
 const SILENCE = readings(1_500);
 const LEAD_IN = () => P('lead', 16);
-const TAIL = () => P('tail', 22);
-const ROOM_MEMORY = readings(8_000);
+const TAIL = () => P('tail', 24);
+const ROOM_MEMORY = () => P('memory', 160);
 const NOTHING_HEARD = readings(15_000);
+
+/** A gated microphone's exact silence says nothing of the room. */
+const QUIETEST_ROOM_DB = -80;
+/** The threshold lies this share of the way from the room up to the voice, within these bounds above the room. */
+const THRESHOLD = () => ({ share: P('share', 0.6), leastDb: P('least', 4), mostDb: P('most', 24) });
+/** Sound this far above the room is kept even when it is under the threshold: it may be a quiet second speaker. */
+const NOTICED_DB = 12;
+const FAINT_BELOW_VOICE_DB = () => P('faint', 9);
+/** This much speech counts fully in learning the voice, and a bark or a bump hardly at all. */
+const TEACHING = () => P('long', 120);
 
 export interface Stretch {
   startMs: number;
@@ -28,11 +36,13 @@ export interface DetectorOptions {
   maxStretchMs: number;
 }
 
+/** Times are counts of readings. */
 interface Open {
   start: number;
   lastSound: number;
+  soundCount: number;
   confirmed: boolean;
-  /** Where it was loud, and how loud. */
+  /** When it was last above the threshold, and how loud it has been. */
   loudAt: number[];
   loudDb: number[];
 }
@@ -41,7 +51,7 @@ interface Open {
 export class VoiceDetector {
   thresholdDb: number;
   private recentDb: number[] = [];
-  private smoothedDb: number[] = [];
+  private historyDb: number[] = [];
   private voiceDb: number | undefined;
   private open: Open | undefined;
   private now = 0;
@@ -63,28 +73,33 @@ export class VoiceDetector {
 
   /** Audio before this will be in no later stretch. */
   get neededFromMs(): number {
-    return READING_MS * (this.open?.start ?? Math.max(this.usedUpTo, this.now - LEAD_IN()));
+    return READING_MS * (this.open?.start ?? this.leadInBefore(this.now));
   }
 
   /** Gives the stretch that this reading ends, if any. */
   hear(readingDb: number): Stretch | undefined {
     this.now += 1;
+    // The median of three takes out clicks.
     this.recentDb = [...this.recentDb.slice(-2), Math.max(FLOOR_DB, readingDb)];
     const db = percentile(this.recentDb, 0.5);
-    this.smoothedDb = [...this.smoothedDb.slice(1 - ROOM_MEMORY), db];
-    const { startDb, continueDb } = this.thresholds();
-    this.thresholdDb = startDb;
+    this.historyDb = [...this.historyDb.slice(1 - ROOM_MEMORY()), db];
+    const roomDb = Math.max(QUIETEST_ROOM_DB, percentile(this.historyDb, P('pct', 0.15)));
+    this.thresholdDb = this.options.thresholdDb ?? this.thresholdOver(roomDb);
 
-    if (db > startDb) this.noteLoud(db);
-    if (!this.open) return undefined;
-    if (db > continueDb) this.open.lastSound = this.now;
-    if (this.open.confirmed) this.lastSpeech = this.now;
-    if (this.now - this.open.lastSound >= SILENCE) return this.finish();
-    if ((this.now - this.open.start) * READING_MS < this.options.maxStretchMs) return undefined;
-    const goingOn = { ...this.open, start: this.now, loudAt: [], loudDb: [] };
-    const stretch = this.close(this.open, this.now);
-    this.open = goingOn;
-    return stretch;
+    const isLoud = db > this.thresholdDb;
+    if (isLoud || (!this.isSpeaking && db > roomDb + NOTICED_DB)) {
+      const start = this.leadInBefore(this.now);
+      this.open ??= { start, lastSound: 0, soundCount: 0, confirmed: false, loudAt: [], loudDb: [] };
+      this.open.lastSound = this.now;
+      this.open.soundCount += 1;
+    }
+    const { open } = this;
+    if (!open) return undefined;
+    const before = isLoud ? this.noteLoud(open, db) : undefined;
+    if (open.confirmed) this.lastSpeech = this.now;
+    if (this.now - open.lastSound >= SILENCE) return this.finish();
+    const isFull = (this.now - open.start) * READING_MS >= this.options.maxStretchMs;
+    return before ?? (isFull ? this.split(open, this.now) : undefined);
   }
 
   /** For a reading taken while something plays, which belongs in no take. */
@@ -99,48 +114,44 @@ export class VoiceDetector {
   finish(): Stretch | undefined {
     const { open } = this;
     this.open = undefined;
-    if (!open || (!open.confirmed && open.loudDb.length < SHORTEST_KEPT)) return undefined;
+    // Half of what confirms speech could still be a short word.
+    if (!open || open.soundCount < CONFIRM / 2) return undefined;
     const end = Math.min(this.now, open.lastSound + TAIL());
-    return end > open.start ? this.close(open, end) : undefined;
+    return end > open.start ? this.split(open, end) : undefined;
   }
 
-  private noteLoud(db: number): void {
-    const start = Math.max(this.usedUpTo, this.now - LEAD_IN());
-    const open = (this.open ??= { start, lastSound: this.now, confirmed: false, loudAt: [], loudDb: [] });
+  private leadInBefore(reading: number): number {
+    return Math.max(this.usedUpTo, reading - LEAD_IN());
+  }
+
+  private thresholdOver(roomDb: number): number {
+    const spokenDb = this.open?.confirmed ? percentile(this.open.loudDb.slice(-ROOM_MEMORY()), 0.8) : undefined;
+    const voiceDb = this.voiceDb ?? spokenDb;
+    if (voiceDb === undefined) return roomDb + P('first', 7);
+    return roomDb + Math.max(THRESHOLD().leastDb, Math.min(THRESHOLD().mostDb, THRESHOLD().share * (voiceDb - roomDb)));
+  }
+
+  /** When this confirms speech that follows a long murmur, gives the murmur as a stretch of its own. */
+  private noteLoud(open: Open, db: number): Stretch | undefined {
     open.loudAt = [...open.loudAt.slice(1 - CONFIRM), this.now];
     open.loudDb.push(db);
-    open.confirmed ||= open.loudAt.length === CONFIRM && this.now - (open.loudAt[0] as number) < CONFIRM_WITHIN();
+    const [first = 0] = open.loudAt;
+    if (open.confirmed || open.loudAt.length < CONFIRM || this.now - first >= CONFIRM_WITHIN()) return undefined;
+    const start = this.leadInBefore(first);
+    const murmur = start - open.start > P('murmur', 15) ? this.split(open, start) : undefined;
+    open.confirmed = true;
+    return murmur;
   }
 
-  private close({ start, confirmed, loudDb }: Open, end: number): Stretch {
-    const db = loudDb.length > 0 ? percentile(loudDb, 0.8) : (this.voiceDb ?? 0);
-    const follows = this.options.thresholdDb === undefined;
-    const faint = !confirmed || (follows && db < (this.voiceDb ?? db) - P('faint', 12));
-    if (!faint) {
-      // A long stretch says more about the voice than a bark or a bump does.
-      const weight = Math.min(P('learn', 0.5), loudDb.length / P('long', 120));
-      this.voiceDb = this.voiceDb === undefined ? db : this.voiceDb + weight * (db - this.voiceDb);
-    }
-    this.usedUpTo = end;
+  /** Gives the open stretch up to `end`, and lets it go on from there. */
+  private split(open: Open, end: number): Stretch {
+    const { start, confirmed, loudDb } = open;
+    const db = loudDb.length > 0 ? percentile(loudDb, 0.8) : this.voiceDb;
+    const belowVoiceDb = db === undefined ? 0 : (this.voiceDb ?? db) - db;
+    const faint = !confirmed || (this.options.thresholdDb === undefined && belowVoiceDb > FAINT_BELOW_VOICE_DB());
+    if (!faint) this.voiceDb = this.voiceDb === undefined ? db : this.voiceDb - Math.min(0.5, loudDb.length / TEACHING()) * belowVoiceDb;
+    open.loudDb = [];
+    open.start = this.usedUpTo = end;
     return { startMs: start * READING_MS, endMs: end * READING_MS, faint };
-  }
-
-  private thresholds(): { startDb: number; continueDb: number } {
-    const fixed = this.options.thresholdDb;
-    if (fixed !== undefined) return { startDb: fixed, continueDb: fixed };
-    // Speech never holds one level for long, so a level that does is the room, even one that has only just begun.
-    const lately = this.smoothedDb.slice(-P('steadyN', 24));
-    const isSteady = percentile(lately, 0.95) - percentile(lately, 0.05) < P('steady', 4);
-    const remembered = percentile(this.smoothedDb, P('pct', 0.15));
-    const roomDb = Math.max(remembered, P('floor', -80));
-    if (isSteady && lately.length >= P('steadyN', 24) && percentile(lately, 0.5) > remembered + P('jump', 3))
-      this.smoothedDb = lately;
-    const spoken = this.open?.confirmed ? percentile(this.open.loudDb.slice(-ROOM_MEMORY), 0.8) : undefined;
-    const voiceDb = this.voiceDb ?? spoken ?? roomDb;
-    const rangeDb = voiceDb - roomDb;
-    return {
-      startDb: roomDb + Math.max(P('minStart', 6), Math.min(P('maxStart', 20), P('start', 0.4) * rangeDb)),
-      continueDb: roomDb + Math.max(P('minCont', 4), Math.min(P('maxCont', 16), P('cont', 0.3) * rangeDb)),
-    };
   }
 }

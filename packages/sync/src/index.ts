@@ -17,3 +17,4 @@ export * from './recording/microphone';
 export { Recorder, type RecorderState, type StopCause } from './recording/recorder';
 export type { RecordingRequest } from './recording/sittings';
 export { Watched } from './watched';
+export { SILENT_METER } from './recording/run';

@@ -4,7 +4,7 @@ import { useToast } from '@/ui';
 import { useMe } from './presence';
 import { useServices } from './services';
 
-/** Runs commands as the current member. Each resolves, once the screens show it, to whether it was accepted. */
+/** Runs commands as the current member. Each resolves, once the screens show it, to whether it was kept. */
 export function useCommands() {
   const { t } = useTranslation();
   const { phone, queries } = useServices();
@@ -15,7 +15,7 @@ export function useCommands() {
     const result = await phone.runAll(me, calls);
     await queries.refetchQueries({ queryKey: ['rows'], type: 'active', stale: true }, { cancelRefetch: false });
     if (result.status !== 'accepted') toast({ text: t(`reason.${result.reason}`), icon: 'warning' });
-    return result.status === 'accepted';
+    return result.status === 'accepted' || result.reason === 'lateDecision';
   }
 
   return {

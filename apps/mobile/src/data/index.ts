@@ -1,3 +1,4 @@
+export { usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
 export { useCommands } from './commands';
 export { usePreference } from './preferences';
 export { MembershipContext, useCan, useMe, usePresence } from './presence';

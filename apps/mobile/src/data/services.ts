@@ -1,14 +1,19 @@
 import { TEAM_SCOPE } from '@obt/rules';
-import { Phone, type Change } from '@obt/sync';
+import { Phone, Recorder, type Change } from '@obt/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { openDevice } from '@/platform/device';
+import { microphone } from '@/platform/microphone';
 import { onConnectionChange, onFrontChange } from '@/platform/network';
+import { Player } from '@/platform/player';
+import { storage } from '@/platform/storage';
 
 /** What lives for as long as the app does. */
 export interface Services {
   phone: Phone;
   queries: QueryClient;
+  player: Player;
+  recorder: Recorder;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -22,12 +27,15 @@ export function useServices(): Services {
 export const usePhone = () => useServices().phone;
 
 export async function openServices(onWaiting: () => void): Promise<Services> {
-  const phone = await Phone.open(await openDevice({ onWaiting }));
+  const phone = await Phone.open(await openDevice(onWaiting));
   // Queries read this phone's database, which says when it has changed and needs no network.
   const defaults = { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true } as const;
   const queries = new QueryClient({ defaultOptions: { queries: defaults } });
   phone.changes.subscribe((change) => void queries.invalidateQueries({ predicate: (q) => isHit(q.queryKey, change) }));
-  return { phone, queries };
+  const player = new Player();
+  const isPlaying = () => player.playback.get()?.playing ?? false;
+  const recorder = new Recorder(phone, { microphone, freeBytes: storage.freeBytes, isPlaying });
+  return { phone, queries, player, recorder };
 }
 
 /** Stands in a query key for "any passage". */

@@ -6,13 +6,13 @@ import { Text } from './Text';
 import { usePalette } from './theme';
 import { radius, size, space, type ToneName } from './tokens';
 
-interface Props extends Omit<TapProps, 'children'> {
+export interface ButtonProps extends Omit<TapProps, 'children'> {
   icon: IconName;
   /** `main` is the one thing to do now, at the bottom of the screen; `bare` has no surface. */
   kind?: 'main' | 'bare' | 'strong' | ToneName;
 }
 
-function useButtonColors(kind: NonNullable<Props['kind']>) {
+export function useButtonColors(kind: NonNullable<ButtonProps['kind']>) {
   const { action, onAction, tones } = usePalette();
   if (kind === 'main') return { backgroundColor: action, color: onAction };
   if (kind === 'bare') return { backgroundColor: 'transparent', color: tones.river.strong };
@@ -22,7 +22,7 @@ function useButtonColors(kind: NonNullable<Props['kind']>) {
 
 const pill = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill } as const;
 
-export function Button({ icon, kind = 'river', style, ...tap }: Props) {
+export function Button({ icon, kind = 'river', style, ...tap }: ButtonProps) {
   const { backgroundColor, color } = useButtonColors(kind);
   const minHeight = kind === 'main' ? size.touch + space.s : size.touch;
   const shape = { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s } as const;
@@ -40,7 +40,7 @@ export function Button({ icon, kind = 'river', style, ...tap }: Props) {
   );
 }
 
-export function IconButton({ icon, kind = 'bare', hollow, style, ...tap }: Props & { hollow?: boolean }) {
+export function IconButton({ icon, kind = 'bare', hollow, style, ...tap }: ButtonProps & { hollow?: boolean }) {
   const { backgroundColor, color } = useButtonColors(kind);
   return (
     <Tap {...tap} style={[pill, { backgroundColor, width: size.touch, height: size.touch }, style]}>

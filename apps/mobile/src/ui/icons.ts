@@ -2,6 +2,8 @@
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { ArrowCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowCounterClockwise';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
+import { ArrowLineLeftIcon } from 'phosphor-react-native/src/icons/ArrowLineLeft';
+import { ArrowLineRightIcon } from 'phosphor-react-native/src/icons/ArrowLineRight';
 import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
@@ -108,6 +110,8 @@ export const ICONS = {
   language: TranslateIcon,
   lock: LockSimpleIcon,
   loud: SpeakerHighIcon,
+  markEnd: ArrowLineRightIcon,
+  markStart: ArrowLineLeftIcon,
   microphoneOff: MicrophoneSlashIcon,
   more: DotsThreeOutlineIcon,
   next: ArrowRightIcon,

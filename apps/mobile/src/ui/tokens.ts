@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 /** A pair for a tinted shape and what is drawn on it. Either may be the background of the other. */
 export interface Tone {
   soft: string;
@@ -10,11 +12,13 @@ export const light = {
   stone: '#FFFDF8',
   line: '#D9CFBC',
   outline: '#6F8285',
+  waveform: '#4F9A9C',
   ink: '#0B2F35',
   quietInk: '#344D52',
   scrim: '#0B2F3599',
   action: '#FF9470',
   onAction: '#0A2226',
+  beforeLive: '#0B2F35',
   live: '#7A1410',
   onLive: '#FFF4EE',
   tones: {
@@ -42,6 +46,7 @@ export const dark: Palette = {
   stone: '#182B2F',
   line: '#2F474C',
   outline: '#86A0A3',
+  waveform: '#4F9A9C',
   ink: '#F3EFE6',
   quietInk: '#BDCFCF',
   scrim: '#000000B3',
@@ -67,7 +72,9 @@ export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 40 };
 export const radius = { field: 18, stone: 24, pill: 999 };
 export const size = { icon: 26, smallIcon: 20, touch: 56, record: 96, column: 720 };
 
-export const font = { reading: 'Nunito_600SemiBold', heading: 'Nunito_800ExtraBold' };
+/** A phone falls back by itself for letters that the typeface lacks. A browser must be told to what. */
+const fallback = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+const font = { reading: `Nunito_600SemiBold${fallback}`, heading: `Nunito_800ExtraBold${fallback}` };
 
 export const type = {
   display: { fontFamily: font.heading, fontSize: 36, lineHeight: 44 },

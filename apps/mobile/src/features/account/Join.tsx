@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { serverErrorText, usePhone, usePresence } from '@/data';
-import { ownServerUrl } from '@/platform/network';
+import { system } from '@/platform/system';
 import { serverAddress } from '@/shared/links';
 import { Button, EmptyState, Loading, Screen } from '@/ui';
 import { useEnter } from './enter';
@@ -16,7 +16,7 @@ export function Join() {
   const presence = usePresence();
   const enter = useEnter();
   const { token, server } = useLocalSearchParams<{ token: string; server?: string }>();
-  const serverUrl = ownServerUrl ?? serverAddress.safeParse(server).data;
+  const serverUrl = system.ownServerUrl ?? serverAddress.safeParse(server).data;
 
   const {
     data: link,
@@ -59,6 +59,6 @@ export function Join() {
   }
   if (!link || !presence) return <Loading />;
   const { person } = presence;
-  const signedIn = person?.serverUrl === serverUrl && !person.expired ? person : null;
+  const signedIn = person && person.serverUrl === serverUrl && !person.expired ? person : null;
   return <JoinForm link={link} token={token} serverUrl={serverUrl} signedIn={signedIn} />;
 }

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ownServerUrl } from '@/platform/network';
+import { system } from '@/platform/system';
 import { QrScanner } from '@/platform/QrScanner';
-import { openSystemSettings } from '@/platform/systemSettings';
 import { parseJoinLink } from '@/shared/links';
 import { Banner, Button, Screen, Text, TextField } from '@/ui';
 
@@ -17,7 +16,7 @@ export function Scan() {
     const link = parseJoinLink(text);
     if (!link) return setProblem(t('account.notAnInvite'));
     // A page may only speak to the server that it came from.
-    if (ownServerUrl && link.server !== ownServerUrl) return setProblem(t('account.otherServer', link));
+    if (system.ownServerUrl && link.server !== system.ownServerUrl) return setProblem(t('account.otherServer', link));
     router.replace({ pathname: '/join/[token]', params: link });
   }
 
@@ -32,8 +31,8 @@ export function Scan() {
           tone="caution"
           text={t(unavailable === 'denied' ? 'account.cameraDenied' : 'account.cameraMissing')}
         >
-          {unavailable === 'denied' && openSystemSettings && (
-            <Button kind="strong" icon="settings" label={t('account.openSettings')} onPress={openSystemSettings} />
+          {unavailable === 'denied' && system.openSettings && (
+            <Button kind="strong" icon="settings" label={t('account.openSettings')} onPress={system.openSettings} />
           )}
         </Banner>
       ) : (

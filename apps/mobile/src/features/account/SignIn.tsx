@@ -2,7 +2,7 @@ import { DEFAULT_STEPS } from '@obt/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe, usePhone } from '@/data';
-import { ownServerUrl } from '@/platform/network';
+import { system } from '@/platform/system';
 import { Banner, Button, Column, goBack, space, StepPath, Text, useToast } from '@/ui';
 import { CodeForm } from './CodeForm';
 import { useEnter } from './enter';
@@ -18,7 +18,7 @@ export function SignIn() {
   return (
     <CodeForm
       title={t('account.signIn')}
-      serverUrl={ownServerUrl ?? server}
+      serverUrl={system.ownServerUrl ?? server}
       canGoBack={router.canGoBack()}
       intro={
         <Column gap="l" style={{ paddingVertical: space.l }}>

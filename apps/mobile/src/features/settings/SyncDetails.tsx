@@ -8,7 +8,8 @@ import { formatBytes, formatWhen } from '@/i18n/format';
 import { passageHref } from '@/shared/nextStep';
 import { OpSummary } from '@/shared/OpSummary';
 import { BADGE_LOOK } from '@/shared/SyncBadge';
-import { Banner, Button, EmptyState, Loading, Row, Screen, Section, Stone, Text } from '@/ui';
+import { Banner, Button, EmptyState, Loading, Screen, Section, Stone } from '@/ui';
+import { Facts } from './Facts';
 
 function explain(t: TFunction, { badge, expired, connection }: SyncStatus): string | undefined {
   if (expired) return t('sync.expired');
@@ -24,7 +25,7 @@ export function SyncDetails() {
   const notices = useNotices();
   if (!status || !notices) return <Loading />;
 
-  const facts = [
+  const facts: [string, string][] = [
     [t('sync.audioWaiting'), formatBytes(t, status.unsentBytes)],
     [t('sync.lastContact'), status.syncedAt ? formatWhen(t, status.syncedAt) : t('sync.never')],
     [t('sync.server'), person.serverUrl.replace(/^https?:\/\//, '')],
@@ -72,14 +73,7 @@ export function SyncDetails() {
         title={t(`sync.${status.badge}Title`, { count: status.pending })}
         text={explain(t, status)}
       />
-      <Stone>
-        {facts.map(([name, value]) => (
-          <Row key={name} style={{ justifyContent: 'space-between' }}>
-            <Text quiet>{name}</Text>
-            <Text variant="label">{value}</Text>
-          </Row>
-        ))}
-      </Stone>
+      <Facts facts={facts} />
     </Screen>
   );
 }

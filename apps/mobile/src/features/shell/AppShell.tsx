@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { keepInSync, openServices, ServicesContext, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
-import { Button, EmptyState, Loading, Screen, Text, ToastHost, usePalette, useTypeface } from '@/ui';
+import { Button, EmptyState, Loading, Screen, Text, ToastHost, usePalette, useToast, useTypeface } from '@/ui';
 
 type Start = { is: 'opening' | 'waiting' } | { is: 'open'; services: Services } | { is: 'failed'; error: unknown };
 
@@ -29,6 +29,7 @@ function Words({ children }: { children: ReactNode }) {
 
 function Started() {
   const { t } = useTranslation();
+  const toast = useToast();
   const hasTypeface = useTypeface();
   const [start, setStart] = useState<Start>({ is: 'opening' });
   const [tries, setTries] = useState(0);
@@ -39,7 +40,14 @@ function Started() {
       (error: unknown) => setStart({ is: 'failed', error }),
     );
   }, [tries]);
-  useEffect(() => (start.is === 'open' ? keepInSync(start.services.phone) : undefined), [start]);
+  useEffect(() => {
+    if (start.is !== 'open') return;
+    start.services.recorder.recover().then(
+      (count) => count > 0 && toast({ text: t('record.rescued', { count }), icon: 'record' }),
+      () => toast({ text: t('microphone.saveFailedText'), icon: 'warning' }),
+    );
+    return keepInSync(start.services.phone);
+  }, [start, t, toast]);
 
   if (!hasTypeface || start.is === 'opening') return <Loading />;
   if (start.is === 'failed') return <Failure error={start.error} retry={() => setTries(tries + 1)} />;

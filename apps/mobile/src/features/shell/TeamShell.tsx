@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useMemo } from 'react';
 import { MembershipContext, usePresence } from '@/data';
+import { RecordingOverlay } from '@/shared/audio/RecordingOverlay';
 import { Loading } from '@/ui';
 import { Screens } from './AppShell';
 
@@ -17,7 +18,9 @@ export function TeamShell() {
   // The key drops every open screen when the phone changes hands.
   return (
     <MembershipContext value={me} key={me.memberId}>
-      <Screens />
+      <RecordingOverlay>
+        <Screens />
+      </RecordingOverlay>
     </MembershipContext>
   );
 }

@@ -1,16 +1,15 @@
 import { scopeOf, TEAM_SCOPE } from '@obt/rules';
 import { readHeldOps } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
-import { useCommands, useList, useNameOf } from '@/data';
-import { formatWhen } from '@/i18n/format';
+import { useCommands, useList } from '@/data';
 import { OpSummary } from '@/shared/OpSummary';
+import { Byline } from '@/shared/Responses';
 import { SyncBadge } from '@/shared/SyncBadge';
-import { Avatar, Button, EmptyState, Loading, Row, Screen, Stone, Text } from '@/ui';
+import { Button, EmptyState, Loading, Screen, Stone, Text } from '@/ui';
 
 export function HeldWork() {
   const { t } = useTranslation();
   const { run } = useCommands();
-  const nameOf = useNameOf();
   const held = useList('held', readHeldOps);
   if (!held) return <Loading />;
   return (
@@ -25,10 +24,7 @@ export function HeldWork() {
         const restore = () => run('restoreHeld', { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope });
         return (
           <Stone key={op.id} role="listitem">
-            <Row gap="s">
-              <Avatar memberId={op.memberId} size={32} />
-              <Text variant="detail" quiet>{`${nameOf(op.memberId)} · ${formatWhen(t, heldAt)}`}</Text>
-            </Row>
+            <Byline authorId={op.memberId} createdAt={heldAt} />
             <OpSummary op={op} />
             <Button icon="check" label={t('team.restore')} onPress={restore} />
           </Stone>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { shareText } from '@/platform/sharing';
+import { system } from '@/platform/system';
 import { Button, QrCode, Text, useToast } from '@/ui';
 
 export function SharedLink({ link }: { link: string }) {
@@ -17,6 +17,7 @@ export function SharedLink({ link }: { link: string }) {
 export function ShareButton({ link }: { link: string }) {
   const { t } = useTranslation();
   const toast = useToast();
-  const share = async () => (await shareText(link)) === 'copied' && toast({ text: t('team.copied'), icon: 'copy' });
+  const share = async () =>
+    (await system.shareText(link)) === 'copied' && toast({ text: t('team.copied'), icon: 'copy' });
   return <Button kind="main" icon="share" label={t('team.share')} onPress={share} />;
 }

@@ -1,0 +1,1 @@
+export { MicrophoneSettings as default } from '@/features/settings/MicrophoneSettings';

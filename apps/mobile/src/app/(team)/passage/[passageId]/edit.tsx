@@ -1,0 +1,4 @@
+import { EditTake } from '@/features/record/EditTake';
+import { needing, withPassage } from '@/shared/guards';
+
+export default needing('record', withPassage(EditTake));

@@ -1,0 +1,4 @@
+import { ProjectSetup } from '@/features/setup/ProjectSetup';
+import { needing } from '@/shared/guards';
+
+export default needing('manage', ProjectSetup);

@@ -1,0 +1,4 @@
+import { Setup } from '@/features/setup/Setup';
+import { needing } from '@/shared/guards';
+
+export default needing('manage', Setup);

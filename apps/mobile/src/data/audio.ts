@@ -1,0 +1,44 @@
+import { audioFileId, readWaveform, THIS_PHONE, type RecordingRequest, type Watched } from '@obt/sync';
+import { useQuery } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { usePreference } from './preferences';
+import { useMe } from './presence';
+import { useServices } from './services';
+import { useAudioPlace } from './sync';
+
+export const useWatched = <Value>({ subscribe, get }: Watched<Value>) => useSyncExternalStore(subscribe, get);
+
+/** Null unless the player has this take, so that playing one take redraws no other. */
+export function usePlayback(takeId: string) {
+  const { playback } = useServices().player;
+  const fileId = audioFileId(useMe().orgId, takeId);
+  return useSyncExternalStore(playback.subscribe, () => (playback.get()?.fileId === fileId ? playback.get() : null));
+}
+
+/** Flat until the audio is on this phone. */
+export function useWaveform(takeId: string, bars: number): number[] {
+  const { phone } = useServices();
+  const fileId = audioFileId(useMe().orgId, takeId);
+  const place = useAudioPlace(takeId);
+  const enabled = place !== undefined && place !== 'elsewhere';
+  const { data } = useQuery({
+    queryKey: ['waveform', fileId, bars],
+    queryFn: () => readWaveform(phone, fileId, bars),
+    enabled,
+  });
+  return data ?? Array<number>(bars).fill(0);
+}
+
+/** Null follows the room and the voice. */
+export const useThresholdDb = () => usePreference<number | null>(THIS_PHONE, 'thresholdDb', null);
+
+/** Gives the function that records as the current member, and resolves with the ids of the takes. */
+export function useRecorder() {
+  const { recorder, player } = useServices();
+  const { userId, orgId, memberId } = useMe();
+  const [thresholdDb] = useThresholdDb();
+  return (request: Omit<RecordingRequest, 'seat' | 'thresholdDb'>) => {
+    player.stop();
+    return recorder.record({ ...request, seat: { userId, orgId, memberId }, thresholdDb: thresholdDb ?? undefined });
+  };
+}

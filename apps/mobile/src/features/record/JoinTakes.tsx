@@ -1,0 +1,74 @@
+import type { Take } from '@obt/rules';
+import { whole, type PassageView } from '@obt/sync';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe } from '@/data';
+import { Player } from '@/shared/audio/Player';
+import { Button, Chip, goBack, IconButton, Row, Screen, Stone, Text } from '@/ui';
+import { canSplice, useSplice, workOn } from './work';
+
+export function JoinTakes({ view }: { view: PassageView }) {
+  const { t } = useTranslation();
+  const { memberId } = useMe();
+  const work = workOn(view, useLocalSearchParams().kind === 'backTranslation' ? 'backTranslation' : 'draft');
+  const splice = useSplice(work.passageId);
+  const [rows, setRows] = useState(() =>
+    [...work.on('shown'), ...work.on('folded')]
+      .filter((take) => canSplice(take, memberId))
+      .map((take) => ({ take, label: t('record.take', { number: work.numberOf(take) }), chosen: false })),
+  );
+  const chosen = rows.filter((row) => row.chosen).map(({ take }) => take);
+
+  const toggle = (take: Take) =>
+    setRows(rows.map((row) => (row.take === take ? { ...row, chosen: !row.chosen } : row)));
+  function move(index: number, by: number) {
+    const moved = [...rows];
+    moved.splice(index + by, 0, ...moved.splice(index, 1));
+    setRows(moved);
+  }
+
+  return (
+    <Screen
+      title={t('record.joinTakes')}
+      subtitle={view.passage.reference}
+      footer={
+        <Button
+          kind="main"
+          icon="join"
+          label={t('record.joinChosen', { count: Math.max(1, chosen.length) })}
+          disabled={chosen.length < 2}
+          onPress={async () => (await splice(chosen.map(whole))) && goBack()}
+        />
+      }
+    >
+      <Text quiet>{t('record.joinHint')}</Text>
+      {rows.map(({ take, label, chosen: isChosen }, index) => (
+        <Stone key={take.id} gap="s" tone={isChosen ? 'river' : undefined}>
+          <Row gap="xs">
+            <Chip
+              label={label}
+              icon={isChosen ? 'check' : 'add'}
+              selected={isChosen}
+              onPress={() => toggle(take)}
+              grow
+            />
+            <IconButton
+              icon="up"
+              label={t('record.earlier', { label })}
+              disabled={index === 0}
+              onPress={() => move(index, -1)}
+            />
+            <IconButton
+              icon="down"
+              label={t('record.later', { label })}
+              disabled={index === rows.length - 1}
+              onPress={() => move(index, 1)}
+            />
+          </Row>
+          <Player label={label} passageId={work.passageId} take={take} />
+        </Stone>
+      ))}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { useCommands, useMe, usePreference, useRecorder } from '@/data';
+import { RoundButton, Row, useToast } from '@/ui';
+import type { Work } from './work';
+
+/** Hands-free, record and submit. Coral moves from record to submit once a take is kept. */
+export function RecordBar({ work: { passageId, kind, basisId, kept } }: { work: Work }) {
+  const { t } = useTranslation();
+  const { memberId } = useMe();
+  const { run, newId } = useCommands();
+  const record = useRecorder();
+  const toast = useToast();
+  const [handsFree = false, setHandsFree] = usePreference<boolean>(memberId, 'handsFree', false);
+  const ownKept = kept?.authorId === memberId ? kept : undefined;
+
+  function submit() {
+    if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
+    return run(kind === 'draft' ? 'submitDraft' : 'submitBackTranslation', {
+      passageId,
+      takeId: ownKept.id,
+      submissionId: newId(),
+    });
+  }
+
+  return (
+    <Row gap="xs" style={{ alignItems: 'flex-start' }}>
+      <RoundButton
+        role="switch"
+        aria-checked={handsFree}
+        kind={handsFree ? 'strong' : 'plain'}
+        icon="handsFree"
+        label={t('record.handsFree')}
+        onPress={() => setHandsFree(!handsFree)}
+        style={{ flex: 1 }}
+      />
+      <RoundButton
+        large
+        kind={ownKept ? 'strong' : 'main'}
+        icon="record"
+        label={t('record.record')}
+        onPress={() => void record({ passageId, kind, basisId, handsFree })}
+      />
+      <RoundButton
+        kind={ownKept ? 'main' : 'plain'}
+        icon="send"
+        label={t('record.submit')}
+        onPress={submit}
+        style={{ flex: 1 }}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Take } from '@obt/rules';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useAudioPlace, useCan, useCommands, useMe, useNameOf } from '@/data';
+import { FaultTag } from '@/shared/audio/FaultTag';
+import { Player } from '@/shared/audio/Player';
+import { passageHref } from '@/shared/nextStep';
+import { Button, IconButton, Row, Stone, Tag, Text, useToast } from '@/ui';
+import { canSplice, type Work } from './work';
+
+export function TakeCard({ take, work }: { take: Take; work: Work }) {
+  const { t } = useTranslation();
+  const { memberId } = useMe();
+  const nameOf = useNameOf();
+  const place = useAudioPlace(take.id);
+  const isMine = useCan('record') && take.authorId === memberId;
+  const isKept = work.kept === take;
+  const label = t('record.take', { number: work.numberOf(take) });
+  return (
+    <Stone gap="s" tone={isKept ? 'good' : undefined} role="group" aria-label={label}>
+      <Row gap="s" wrap>
+        <Text variant="label" style={{ flexGrow: 1 }}>
+          {take.authorId === memberId ? label : `${label} · ${nameOf(take.authorId)}`}
+        </Text>
+        {isKept && !isMine && <Tag icon="keep" tone="good" label={t('record.kept')} />}
+        <FaultTag fault={take.fault} />
+        {place === 'onPhone' && <Tag icon="phone" tone="caution" label={t('record.onPhone')} />}
+        {place === 'sent' && isMine && <Tag icon="synced" tone="good" label={t('record.sent')} />}
+      </Row>
+      <Player label={label} passageId={work.passageId} take={take} />
+      {isMine && <Actions take={take} work={work} label={label} />}
+    </Stone>
+  );
+}
+
+function Actions({ take, work, label }: { take: Take; work: Work; label: string }) {
+  const { t } = useTranslation();
+  const { run, runAll, newId } = useCommands();
+  const toast = useToast();
+  const { passageId, submission } = work;
+  const args = { passageId, takeId: take.id };
+  const isKept = work.kept === take;
+
+  async function remove() {
+    if (!(await run('deleteTake', args))) return;
+    const command = work.kind === 'draft' ? 'submitDraft' : 'submitBackTranslation';
+    const resubmit =
+      submission?.takeId === take.id ? ([{ command, args: { ...args, submissionId: newId() } }] as const) : [];
+    const undo = () => runAll([{ command: isKept ? 'keepTake' : 'restoreTake', args }, ...resubmit]);
+    toast({ text: t('record.deleted', { label }), icon: 'trash', action: { label: t('common.undo'), run: undo } });
+  }
+
+  if (take.deletedAt !== null || take.faint) {
+    return <Button icon="returned" label={t('record.bringBack')} onPress={() => run('restoreTake', args)} />;
+  }
+  return (
+    <Row gap="s" style={{ justifyContent: 'flex-end' }}>
+      {(isKept || !submission) && (
+        <Button
+          kind={isKept ? 'strong' : 'river'}
+          icon="keep"
+          label={t(isKept ? 'record.kept' : 'record.keep')}
+          onPress={() => isKept || run('keepTake', args)}
+          style={{ flex: 1 }}
+        />
+      )}
+      {!submission && canSplice(take, take.authorId) && (
+        <IconButton
+          icon="cut"
+          label={t('record.edit', { label })}
+          onPress={() => router.push(`${passageHref(passageId)}/edit?takeId=${take.id}`)}
+        />
+      )}
+      <IconButton icon="trash" label={t('record.delete', { label })} onPress={remove} />
+    </Row>
+  );
+}

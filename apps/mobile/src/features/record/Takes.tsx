@@ -1,0 +1,120 @@
+import { canWithdraw, type Take } from '@obt/rules';
+import { whole, type PassageView } from '@obt/sync';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCan, useCommands, useMe, useNameOf } from '@/data';
+import { RecorderNotice } from '@/shared/audio/RecorderNotice';
+import { passageHref } from '@/shared/nextStep';
+import { Responses } from '@/shared/Responses';
+import { Banner, Button, EmptyState, type IconName } from '@/ui';
+import { TakeCard } from './TakeCard';
+import { canSplice, useSplice, type Work } from './work';
+
+/** The takes of a draft or a back translation, newest first, under whatever the person must know about them. */
+export function Takes({ view, work }: { view: PassageView; work: Work }) {
+  const { t } = useTranslation();
+  const canRecord = useCan('record');
+  const shown = work.on('shown');
+  const prompt = work.kind === 'draft' ? 'prompt' : 'backPrompt';
+  return (
+    <>
+      {canRecord && !work.submission && <RecorderNotice />}
+      {view.standing.returned && <ReturnNotes view={view} />}
+      {work.submission && <Submitted view={view} work={work} />}
+      {shown.length === 0 && (
+        <EmptyState
+          icon="record"
+          tone="record"
+          title={t(canRecord ? `record.${prompt}` : 'record.noTakes')}
+          text={canRecord ? t(`record.${prompt}Text`) : undefined}
+        />
+      )}
+      {canRecord && !work.submission && <JoinOffer work={work} />}
+      {[...shown].reverse().map((take) => (
+        <TakeCard key={take.id} take={take} work={work} />
+      ))}
+      <Shelf work={work} name="folded" icon="join" />
+      <Shelf work={work} name="faint" icon="quiet" />
+      <Shelf work={work} name="trash" icon="trash" />
+    </>
+  );
+}
+
+function ReturnNotes({ view }: { view: PassageView }) {
+  const { t } = useTranslation();
+  const nameOf = useNameOf();
+  const check = view.checks.filter(({ effect, outcome }) => effect === 'counts' && outcome !== 'approved').at(-1);
+  return (
+    check && (
+      <Banner icon="returned" tone="caution" title={t('record.returnedBy', { name: nameOf(check.authorId) })}>
+        <Responses view={view} checkId={check.id} />
+      </Banner>
+    )
+  );
+}
+
+function Submitted({ view, work: { submission, passageId } }: { view: PassageView; work: Work }) {
+  const { t } = useTranslation();
+  const { run } = useCommands();
+  const { memberId } = useMe();
+  const canRecord = useCan('record');
+  if (!submission || !canRecord || submission.authorId !== memberId || !canWithdraw(view.scope, submission))
+    return null;
+  return (
+    <Banner icon="send" tone="peer" title={t('record.submitted')}>
+      <Button
+        kind="bare"
+        icon="returned"
+        label={t('record.withdraw')}
+        onPress={() => run('withdrawSubmission', { passageId, submissionId: submission.id })}
+      />
+    </Banner>
+  );
+}
+
+function JoinOffer({ work }: { work: Work }) {
+  const { t } = useTranslation();
+  const { memberId } = useMe();
+  const splice = useSplice(work.passageId);
+  const mine = work.on('shown').filter((take) => canSplice(take, memberId));
+  const sitting = mine.filter(({ sittingId }) => sittingId && sittingId === mine.at(-1)?.sittingId);
+  if (mine.length < 2) return null;
+  return (
+    <>
+      {sitting.length > 1 && (
+        <Button
+          kind="strong"
+          icon="join"
+          label={t('record.joinSitting', { count: sitting.length })}
+          onPress={() => splice(sitting.map(whole))}
+        />
+      )}
+      <Button
+        icon="checks"
+        label={t('record.joinTakes')}
+        onPress={() => router.push(`${passageHref(work.passageId)}/join?kind=${work.kind}`)}
+      />
+    </>
+  );
+}
+
+/** Takes that are put away, one tap from being shown. */
+function Shelf({ work, name, icon }: { work: Work; name: 'folded' | 'faint' | 'trash'; icon: IconName }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const takes: Take[] = work.on(name);
+  if (takes.length === 0) return null;
+  return (
+    <>
+      <Button
+        kind="bare"
+        icon={isOpen ? 'up' : icon}
+        label={t(`record.${name}`, { count: takes.length })}
+        aria-expanded={isOpen}
+        onPress={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && takes.map((take) => <TakeCard key={take.id} take={take} work={work} />)}
+    </>
+  );
+}

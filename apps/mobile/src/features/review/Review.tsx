@@ -1,0 +1,135 @@
+import { canReview, stepToReview, type Answers, type ArgsOf, type Step, type Submission } from '@obt/rules';
+import type { PassageView } from '@obt/sync';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAudioPlace, useCommands, useMe, usePhone, usePreference } from '@/data';
+import { SyncBadge } from '@/shared/SyncBadge';
+import { Banner, Button, goBack, Loading, ProgressBar, Screen, Sheet, stageLook, Text, useToast } from '@/ui';
+import { Composer, useNotes, VoiceNotes } from './Composer';
+import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
+import { answersTo, QuestionField, questionsFor } from './questions';
+
+interface Subject {
+  step: Step;
+  draft: Submission;
+  back: Submission | null;
+}
+
+export function Review({ view }: { view: PassageView }) {
+  const { t } = useTranslation();
+  const { member } = useMe();
+  const { passage, standing } = view;
+  const step = stepToReview(passage);
+  // What the reviewer hears is fixed once found, so that their work is kept even if the passage moves on meanwhile.
+  const [subject, setSubject] = useState<Subject>();
+  if (!subject && step && standing.draft && canReview(member, passage)) {
+    setSubject({ step, draft: standing.draft, back: step === 'backTranslation' ? standing.back : null });
+  }
+  return subject ? (
+    <Questions view={view} {...subject} />
+  ) : (
+    <NothingToDecide view={view} why={step && t('passage.ownWork')} />
+  );
+}
+
+const UNBEGUN = { page: 0, answers: {} as Answers, text: '' };
+
+function Questions({ view, step, draft, back }: Subject & { view: PassageView }) {
+  const { t } = useTranslation();
+  const phone = usePhone();
+  const me = useMe();
+  const { run, newId } = useCommands();
+  const toast = useToast();
+  const gatherNotes = useNotes(view);
+  const [progress, save] = usePreference(me.memberId, `review ${step} ${(back ?? draft).id}`, UNBEGUN);
+  const [asksWhatIsWrong, setAsksWhatIsWrong] = useState(false);
+  const places = [useAudioPlace(draft.takeId), useAudioPlace((back ?? draft).takeId)];
+  const passageId = view.passage.id;
+
+  const isUnopened = view.passage.status === 'submitted' && view.standing.draft?.id === draft.id;
+  useEffect(() => {
+    if (isUnopened) void phone.run(me, 'openReview', { passageId, submissionId: draft.id });
+  }, [isUnopened, phone, me, passageId, draft.id]);
+
+  if (!progress) return <Loading />;
+  const { page, answers, text } = progress;
+  const change = (fields: Partial<typeof UNBEGUN>) => void save({ ...progress, ...fields });
+  const questions = questionsFor(t, step);
+  const question = questions[page];
+  const lacksAudio = places.some((place) => place === undefined || place === 'elsewhere');
+
+  async function decide(outcome: ArgsOf<'decideCheck'>['outcome']) {
+    setAsksWhatIsWrong(false);
+    const heard = { step, submissionId: draft.id, backSubmissionId: back?.id ?? null };
+    const said = { questions, answers: answersTo(questions, answers), notes: gatherNotes(text) };
+    const checkId = newId();
+    if (await run('decideCheck', { passageId, checkId, ...heard, ...said, outcome })) {
+      showTimeline(passageId);
+      await save(undefined);
+    }
+  }
+
+  function sendBack() {
+    if (gatherNotes(text).length === 0) return toast({ text: t('reason.noteNeeded'), icon: 'record' });
+    return back ? setAsksWhatIsWrong(true) : decide('returned');
+  }
+
+  const footer = question ? (
+    <Button kind="main" icon="next" label={t('common.next')} onPress={() => change({ page: page + 1 })} />
+  ) : (
+    <>
+      <Button kind="caution" icon="returned" label={t('checks.return')} disabled={lacksAudio} onPress={sendBack} />
+      <Button
+        kind="main"
+        icon="approve"
+        label={t('checks.approve')}
+        disabled={lacksAudio}
+        onPress={() => decide('approved')}
+      />
+    </>
+  );
+  const where = question ? t('checks.question', { number: page + 1, count: questions.length }) : t('checks.response');
+  return (
+    <Screen
+      title={view.passage.reference}
+      subtitle={t(`step.${step}`)}
+      end={<SyncBadge />}
+      onBack={() => (page > 0 ? change({ page: page - 1 }) : goBack())}
+      footer={footer}
+    >
+      <Heard view={view} submissions={[draft, back]} />
+      {!question && lacksAudio && <Banner icon="download" tone="caution" text={t('checks.needsAudio')} />}
+      <Text variant="detail" quiet>
+        {where}
+      </Text>
+      <ProgressBar
+        label={where}
+        percent={(100 * (page + 1)) / (questions.length + 1)}
+        tone={stageLook(step).tone}
+        height={6}
+      />
+      {question && (
+        <QuestionField
+          key={question.id}
+          question={question}
+          answers={answers}
+          onChange={(given) => change({ answers: given })}
+        />
+      )}
+      {question?.type === 'text' && <VoiceNotes view={view} />}
+      {!question && <Composer view={view} text={text} onText={(typed) => change({ text: typed })} />}
+      <SourceOnRequest view={view} />
+      {asksWhatIsWrong && (
+        <Sheet title={t('checks.whatIsWrong')} onClose={() => setAsksWhatIsWrong(false)}>
+          <Button
+            kind="backTranslation"
+            icon="backTranslation"
+            label={t('checks.redoBack')}
+            onPress={() => decide('redoBackTranslation')}
+          />
+          <Button kind="record" icon="record" label={t('checks.redoTranslation')} onPress={() => decide('returned')} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

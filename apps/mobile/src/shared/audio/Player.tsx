@@ -1,0 +1,133 @@
+import type { Take } from '@obt/rules';
+import { audioFileId, failedWith } from '@obt/sync';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import {
+  serverErrorText,
+  useAudioPlace,
+  useMe,
+  useNameOf,
+  usePlayback,
+  useServices,
+  useWatched,
+  useWaveform,
+} from '@/data';
+import { formatDuration } from '@/i18n/format';
+import { Button, Chip, Column, IconButton, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
+
+const BARS = 36;
+const BACK_MS = 5_000;
+
+interface Props {
+  /** What it is, for those who can't see it. */
+  label: string;
+  passageId: string;
+  take: Pick<Take, 'id' | 'audio'> & Partial<Pick<Take, 'uploaded' | 'authorId'>>;
+  /** Downloads the audio without being asked. */
+  eager?: boolean;
+}
+
+export function Player({ label, passageId, take, eager }: Props) {
+  const { t } = useTranslation();
+  const { phone, player } = useServices();
+  const me = useMe();
+  const toast = useToast();
+  const nameOf = useNameOf();
+  const palette = usePalette();
+  const playback = usePlayback(take.id);
+  const isElsewhere = useAudioPlace(take.id) === 'elsewhere';
+  const bars = useWaveform(take.id, BARS);
+  const width = useRef(1);
+  const fileId = audioFileId(me.orgId, take.id);
+  const { durationMs } = take.audio;
+
+  useEffect(() => () => void (player.playback.get()?.fileId === fileId && player.stop()), [player, fileId]);
+  useEffect(() => {
+    // Offline this fails quietly; pressing play then says why.
+    if (eager && isElsewhere && take.uploaded) phone.fetchAudio(me, passageId, take).catch(() => {});
+  }, [eager, isElsewhere, phone, me, passageId, take]);
+
+  const stillWithAuthor = t('player.stillOnPhone', { name: nameOf(take.authorId ?? null) });
+  async function play(fromMs?: number) {
+    try {
+      await player.play(await phone.fetchAudio(me, passageId, take), fromMs);
+    } catch (error) {
+      toast({
+        text: failedWith(error, 'audioNotUploaded') ? stillWithAuthor : serverErrorText(t, error),
+        icon: 'offline',
+      });
+    }
+  }
+
+  function seek({ nativeEvent }: GestureResponderEvent) {
+    // A browser's click calls it offsetX.
+    const x = nativeEvent.locationX ?? (nativeEvent as { offsetX?: number }).offsetX ?? 0;
+    void play(Math.max(0, Math.min(1, x / width.current)) * durationMs);
+  }
+
+  const positionMs = playback?.positionMs ?? 0;
+  return (
+    <Column gap="s">
+      <Row style={{ direction: 'ltr' }}>
+        {playback?.playing ? (
+          <IconButton kind="strong" icon="pause" label={t('player.pause', { label })} onPress={() => player.pause()} />
+        ) : (
+          <IconButton
+            kind="strong"
+            icon={isElsewhere ? 'download' : 'play'}
+            label={t('player.play', { label })}
+            onPress={() => play()}
+          />
+        )}
+        <Pressable
+          role="button"
+          aria-label={t('player.seek', { label })}
+          onPress={seek}
+          onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+          style={{ flex: 1, minHeight: size.touch, justifyContent: 'center' }}
+        >
+          <Waveform
+            bars={bars}
+            lit={playback ? [0, positionMs / Math.max(1, durationMs)] : [0, 0]}
+            color={palette.ink}
+            restColor={palette.waveform}
+          />
+        </Pressable>
+        <Text variant="detail" quiet style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+          {formatDuration(playback ? positionMs : durationMs)}
+        </Text>
+      </Row>
+      {playback && !playback.failed && <Controls onBack={() => play(Math.max(0, positionMs - BACK_MS))} />}
+      {playback?.failed && (
+        <Text role="alert" color={palette.tones.danger.strong}>
+          {t('player.failed')}
+        </Text>
+      )}
+      {isElsewhere && take.uploaded === false && (
+        <Text variant="detail" quiet>
+          {stillWithAuthor}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function Controls({ onBack }: { onBack(): unknown }) {
+  const { t } = useTranslation();
+  const { player } = useServices();
+  const isSlow = useWatched(player.isSlow);
+  return (
+    <Row gap="s" wrap>
+      <Button icon="rewind" label={t('player.back')} onPress={onBack} style={{ flexGrow: 1 }} />
+      <Chip
+        role="switch"
+        icon="time"
+        label={t('player.slower')}
+        selected={isSlow}
+        onPress={() => player.setSlow(!isSlow)}
+        grow
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,166 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { createOrganizationLink, createSignInLink, readSettings, serve } from '@obt/server';
+import { test as base, chromium, expect } from '@playwright/test';
+import { speak } from '../../demo/speech';
+import { findChromium } from '../../scripts/tools.mjs';
+import { createTeam } from '../sample';
+
+export { expect };
+
+export const SPEECH = speak(
+  'Now the word came to Jonah, saying: arise, go to Nineveh, that great city, and preach against it. But Jonah rose up to flee to Tarshish, and he went down to Joppa, and found a ship.',
+);
+
+export const test = base.extend({
+  /** The real server, on an empty folder. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide, testInfo) => {
+    const dataDir = testInfo.outputPath('data');
+    const log = [];
+    const time = { aheadMs: 0 };
+    const settings = readSettings({ PORT: '0', OBT_DATA_DIR: dataDir, OBT_WEB_DIR: process.env.OBT_WEB_DIR ?? '' });
+    const server = await serve(
+      settings,
+      (line) => log.push(line),
+      () => Date.now() + time.aheadMs,
+    );
+    await provide({ ...server, dataDir, log, time });
+    await server.close();
+  },
+
+  team: async ({ server }, provide) =>
+    provide(await createTeam(server.url, await createOrganizationLink(server.db, Date.now(), 'Test'))),
+
+  /** Opens a device of its own: a browser whose microphone hears `speech`. It fails the test if its page breaks. */
+  openDevice: async ({ server }, provide, testInfo) => {
+    const contexts = [];
+    const faults = [];
+    await provide(async ({ speech = SPEECH, microphone = 'allow', args = [], profile, as, ...options } = {}) => {
+      const folder = testInfo.outputPath(`device-${contexts.length}`);
+      mkdirSync(folder, { recursive: true });
+      writeFileSync(`${folder}/speech.wav`, speech);
+      const context = await chromium.launchPersistentContext(profile ?? `${folder}/profile`, {
+        executablePath: findChromium(),
+        baseURL: server.url,
+        viewport: { width: 390, height: 844 },
+        permissions: microphone === 'allow' ? ['microphone', 'camera', 'clipboard-read', 'clipboard-write'] : [],
+        ...options,
+        args: [
+          '--use-fake-device-for-media-stream',
+          `--use-file-for-fake-audio-capture=${folder}/speech.wav%noloop`,
+          ...(microphone === 'deny' ? ['--use-fake-ui-for-media-stream=deny'] : []),
+          ...args,
+        ],
+      });
+      contexts.push(context);
+      context.setDefaultTimeout(20_000);
+      const [page] = context.pages();
+      page.on('pageerror', (error) => faults.push(error.stack));
+      page.on(
+        'console',
+        (message) =>
+          message.type() === 'error' &&
+          !message.text().startsWith('Failed to load resource') &&
+          faults.push(message.text()),
+      );
+      context.on(
+        'request',
+        (request) =>
+          /^https?:/.test(request.url()) &&
+          !request.url().startsWith(server.url) &&
+          faults.push(`Asked ${request.url()}`),
+      );
+      if (as) await signIn(page, server, as);
+      return page;
+    });
+    for (const [index, context] of contexts.entries()) {
+      if (testInfo.status !== 'passed')
+        await context
+          .pages()[0]
+          ?.screenshot({ path: testInfo.outputPath(`device-${index}.png`) })
+          .catch(() => {});
+      await context.close();
+    }
+    expect([...new Set(faults)]).toEqual([]);
+  },
+});
+
+export async function signIn(page, server, { seat }) {
+  const { token } = await createSignInLink(server.db, Date.now() + server.time.aheadMs, seat.orgId, seat.memberId);
+  await page.goto(`/join/${token}`);
+  await press(page, /^Continue as/);
+  await expect(badge(page)).toHaveText('synced');
+}
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+export const press = (within, name) => button(within, name).click();
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+export const choose = (within, name) => within.getByRole('radio', { name, exact: true }).click();
+export const group = (page, name) => page.getByRole('group', { name, exact: true });
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const badge = (page) => button(page, /^Sync: /);
+export const status = (page) => group(page, 'Status');
+export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Presses a record button, speaks for this long by the app's own timer, and stops. */
+export async function record(page, seconds = 1, name = 'Record') {
+  await press(page, name);
+  await expect
+    .poll(async () => Number((await page.getByRole('timer').innerText()).split(':')[1]), { intervals: [100] })
+    .toBeGreaterThanOrEqual(seconds);
+  await press(page, 'Stop');
+  await expect(button(page, 'Stop')).toBeHidden();
+}
+
+/** Does what a person does who won't wait for the next poll. */
+export async function syncNow(page) {
+  await badge(page).click();
+  await press(page, 'Sync now');
+  await expect(page.getByText('Everything has been sent')).toBeVisible();
+  await expect(button(page, 'Sync now')).toHaveAttribute('aria-busy', 'false');
+  await press(page, 'Back');
+}
+
+/** Waits until the app has stored itself, then cuts the network. */
+export async function goOffline(page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page) => page.context().setOffline(false);
+
+/** Answers yes to every question of a review, up to the response. */
+export async function answerQuestions(page) {
+  const place = page.getByRole('progressbar', { name: /^(Question|Your response)/ });
+  for (let name; (name = await place.getAttribute('aria-label')) !== 'Your response';) {
+    if (await page.getByRole('radio', { name: 'Yes' }).isVisible()) await choose(page, 'Yes');
+    else await page.getByRole('textbox').fill('They told the story of a man who ran away.');
+    // Quicker than a double tap, a second press of Next is ignored.
+    await expect(async () => {
+      if ((await place.getAttribute('aria-label')) === name) await press(page, 'Next');
+      await expect(place).not.toHaveAttribute('aria-label', name, { timeout: 500 });
+    }).toPass();
+  }
+}
+
+export async function importCsv(page, content, name = 'Choose a CSV file') {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  await chooser.setFiles({ name: 'passages.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+/** The bytes that the page hands to its player, once the player has really begun to play them. */
+export async function lastPlayed(page, startPlaying) {
+  await page.evaluate(() => {
+    const blobs = new Map();
+    const { createObjectURL } = URL;
+    const { play } = HTMLMediaElement.prototype;
+    URL.createObjectURL = (blob) => [createObjectURL(blob)].find((url) => blobs.set(url, blob));
+    window.played = new Promise((resolve) => {
+      HTMLMediaElement.prototype.play = function () {
+        return play.call(this).then(() => resolve(blobs.get(this.src)));
+      };
+    });
+  });
+  await startPlaying();
+  return Buffer.from(await page.evaluate(async () => [...new Uint8Array(await (await window.played).arrayBuffer())]));
+}
