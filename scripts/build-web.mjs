@@ -17,7 +17,8 @@ function hashSources() {
   const settings = [
     join(root, 'package-lock.json'),
     join(app, 'app.json'),
-    join(app, 'metro.config.js'), join(app, 'sqlite-copying-blobs.js'),
+    join(app, 'metro.config.js'),
+    join(app, 'sqlite-copying-blobs.js'),
     import.meta.filename,
   ];
   const hash = createHash('sha256');

@@ -1,5 +1,7 @@
 import { Factory as borrowingFactory } from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-api';
 
+export * from '../../node_modules/expo-sqlite/web/wa-sqlite/sqlite-constants';
+
 /**
  * In the browser, expo-sqlite reads a blob as a view of SQLite's memory, which the next row overwrites: audio came
  * back garbled. Metro gives its worker this factory in place of its own.

@@ -1,6 +1,20 @@
 import { execFileSync } from 'node:child_process';
 import { createOrganizationLink } from '@obt/server';
-import { badge, button, choose, expect, field, goOffline, goOnline, group, lastPlayed, press, record, shown, SPEECH } from './harness';
+import {
+  badge,
+  button,
+  choose,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  group,
+  lastPlayed,
+  press,
+  record,
+  shown,
+  SPEECH,
+} from './harness';
 import { signIn, syncNow, test } from './harness';
 import { compare } from '../listening';
 
@@ -12,7 +26,11 @@ async function enterCode(page, server, email, finish = 'Sign in') {
   await press(page, finish);
 }
 
-test("acceptance 1: scanning a reviewer's QR invite joins, and Home shows only reviews", async ({ server, openDevice, team }, testInfo) => {
+test("acceptance 1: scanning a reviewer's QR invite joins, and Home shows only reviews", async ({
+  server,
+  openDevice,
+  team,
+}, testInfo) => {
   await team.advance('peerReview', team.passageIds[0]);
   await team.advance('finalApproval', team.passageIds[1]);
   const admin = await openDevice({ as: team.admin });
@@ -55,7 +73,11 @@ test('acceptance 10: an expired invite says so, and makes no member', async ({ s
   expect(members).toHaveLength(5);
 });
 
-test('a link opened while signed out survives the sign-in, and a wrong code is refused', async ({ server, openDevice, team }) => {
+test('a link opened while signed out survives the sign-in, and a wrong code is refused', async ({
+  server,
+  openDevice,
+  team,
+}) => {
   const page = await openDevice();
   await page.goto(`/join/${await team.admin.createInvite('coordinator')}`);
   await press(page, 'Sign in with email first');
@@ -81,7 +103,11 @@ test('a link opened while signed out survives the sign-in, and a wrong code is r
   await expect(shown(page, 'Coordinator · test@example.org')).toBeVisible();
 });
 
-test('a member adds an email, joins a second organization, and signs in to both elsewhere', async ({ server, openDevice, team }) => {
+test('a member adds an email, joins a second organization, and signs in to both elsewhere', async ({
+  server,
+  openDevice,
+  team,
+}) => {
   const page = await openDevice({ as: team.translator });
   await press(page, 'Settings');
   await press(page, /^Add an email address/);
@@ -101,7 +127,11 @@ test('a member adds an email, joins a second organization, and signs in to both 
   await expect(button(page, 'Record: Jonah 1:1-3')).toBeVisible();
 });
 
-test('two people share a phone offline, behind a PIN, and both their work goes up', async ({ server, openDevice, team }) => {
+test('two people share a phone offline, behind a PIN, and both their work goes up', async ({
+  server,
+  openDevice,
+  team,
+}) => {
   const page = await openDevice({ as: team.reviewer });
   await signIn(page, server, team.translator);
   await goOffline(page);
@@ -172,7 +202,10 @@ test("an admin hears and restores a removed translator's three unsent takes", as
   await expect(group(admin, /^Take /)).toHaveCount(3);
 });
 
-test('an admin changes roles, puts a member on a new phone, revokes it, and revokes an invite', async ({ openDevice, team }) => {
+test('an admin changes roles, puts a member on a new phone, revokes it, and revokes an invite', async ({
+  openDevice,
+  team,
+}) => {
   const token = await team.admin.createInvite('reviewer');
   const admin = await openDevice({ as: team.admin });
   await press(admin, 'Members');

@@ -8,10 +8,24 @@ const SECOND = speak('But Jonah ran away, and went down to a ship.');
 
 /** Sounds and pauses, in seconds, one after another, with the voice's own silent end cut off. */
 function inSequence(...parts) {
-  const trimmed = (samples) => samples.subarray(0, samples.findLastIndex((sample) => Math.abs(sample) > 0.001));
-  const pieces = parts.map((part) => (typeof part === 'number' ? new Float32Array(part * SAMPLE_RATE) : trimmed(decode(part))));
-  const input = Buffer.concat(pieces.map(({ buffer, byteOffset, byteLength }) => Buffer.from(buffer, byteOffset, byteLength)));
-  return withSizes(execFileSync('ffmpeg', ['-v', 'error', '-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-i', '-', '-bitexact', '-f', 'wav', '-'], { input, maxBuffer: Infinity }));
+  const trimmed = (samples) =>
+    samples.subarray(
+      0,
+      samples.findLastIndex((sample) => Math.abs(sample) > 0.001),
+    );
+  const pieces = parts.map((part) =>
+    typeof part === 'number' ? new Float32Array(part * SAMPLE_RATE) : trimmed(decode(part)),
+  );
+  const input = Buffer.concat(
+    pieces.map(({ buffer, byteOffset, byteLength }) => Buffer.from(buffer, byteOffset, byteLength)),
+  );
+  return withSizes(
+    execFileSync(
+      'ffmpeg',
+      ['-v', 'error', '-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-i', '-', '-bitexact', '-f', 'wav', '-'],
+      { input, maxBuffer: Infinity },
+    ),
+  );
 }
 
 const played = (page, take) => lastPlayed(page, () => press(page, `Play ${take}`));
@@ -38,7 +52,10 @@ test('acceptance 4: hands-free makes two takes of speech, a 2 s pause and speech
   expect(second.startMs).toBeGreaterThan(first.startMs + first.durationMs);
 });
 
-test('acceptance 11: with the microphone denied, Record explains it and says how to allow it', async ({ openDevice, team }) => {
+test('acceptance 11: with the microphone denied, Record explains it and says how to allow it', async ({
+  openDevice,
+  team,
+}) => {
   const page = await openDevice({ as: team.translator, microphone: 'deny' });
   await press(page, 'Record: Jonah 1:1-3');
   await openTab(page, 'Record');
@@ -49,7 +66,10 @@ test('acceptance 11: with the microphone denied, Record explains it and says how
   await expect(shown(page, 'Record your first take')).toBeVisible();
 });
 
-test('a browser killed in mid-sentence has the take on restart, short by under a second', async ({ openDevice, team }, testInfo) => {
+test('a browser killed in mid-sentence has the take on restart, short by under a second', async ({
+  openDevice,
+  team,
+}, testInfo) => {
   const profile = testInfo.outputPath('profile');
   const page = await openDevice({ as: team.translator, profile });
   await page.goto(`/passage/${team.passageId}?tab=record`);
@@ -122,8 +142,14 @@ test('takes are joined in a chosen order, trimmed and mended, and the originals 
   await expect(group(page, /^Take /)).toHaveCount(6);
 });
 
-test('a silent take is marked at once, and a deleted one comes back by Undo or from the trash', async ({ openDevice, team }) => {
-  const page = await openDevice({ as: team.translator, speech: withSizes(convert(SPEECH, '-af', 'volume=0', '-bitexact', '-f', 'wav')) });
+test('a silent take is marked at once, and a deleted one comes back by Undo or from the trash', async ({
+  openDevice,
+  team,
+}) => {
+  const page = await openDevice({
+    as: team.translator,
+    speech: withSizes(convert(SPEECH, '-af', 'volume=0', '-bitexact', '-f', 'wav')),
+  });
   await page.goto(`/passage/${team.passageId}?tab=record`);
   await record(page);
   await expect(group(page, 'Take 1')).toContainText('Silent');
@@ -162,9 +188,13 @@ test('Settings has a manual threshold, and a microphone check to share', async (
   await press(page, 'Raise the threshold');
   await expect(shown(page, '-33 dB')).toBeVisible();
   await press(page, 'Show the live meter');
-  await expect.poll(async () => Number(await page.getByRole('meter').getAttribute('aria-valuenow')), { intervals: [50] }).toBeGreaterThan(50);
+  await expect
+    .poll(async () => Number(await page.getByRole('meter').getAttribute('aria-valuenow')), { intervals: [50] })
+    .toBeGreaterThan(50);
   await press(page, 'Start the ten-second check');
   await press(page, 'Share');
   await expect(page.getByRole('alert')).toHaveText('Copied');
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/Format: AAC, 48000 Hz, 1 ch, \d\d kbit\/s[^]*Voice level: -\d+ dB/);
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /Format: AAC, 48000 Hz, 1 ch, \d\d kbit\/s[^]*Voice level: -\d+ dB/,
+  );
 });

@@ -9,7 +9,11 @@ test('acceptance 12: a 3-row CSV gives three passages with their terms and guide
   await press(page, 'Create project');
   await importCsv(page, CSV);
   await press(page, 'Import 3 passages');
-  await expect(button(page, /^Jonah \d.*Next: Record/)).toHaveText([/Jonah 1:1-3.*Not started/, /Jonah 1:4-6.*Not started/, /Jonah 2:1-2.*Not started/]);
+  await expect(button(page, /^Jonah \d.*Next: Record/)).toHaveText([
+    /Jonah 1:1-3.*Not started/,
+    /Jonah 1:4-6.*Not started/,
+    /Jonah 2:1-2.*Not started/,
+  ]);
 
   for (const [reference, term, gloss, guide] of [
     ['Jonah 1:1-3', 'Nineveh', 'A large city of Assyria', 'Who speaks? Where does Jonah go?'],
@@ -32,7 +36,11 @@ test('a bad file is explained, and importing again changes only what differs', a
   await importCsv(page, Buffer.from('reference,guide\nJonas 1,Fuite à Tarsis\n', 'latin1'));
   await expect(page.getByRole('alert')).toContainText('not UTF-8');
 
-  await importCsv(page, 'Reference;Guide\r\nJON 1:1–3;A new guide\r\nJonah 1:4-6;Why are the sailors afraid?\r\n01:10:00;x\r\n', 'Choose another file');
+  await importCsv(
+    page,
+    'Reference;Guide\r\nJON 1:1–3;A new guide\r\nJonah 1:4-6;Why are the sailors afraid?\r\n01:10:00;x\r\n',
+    'Choose another file',
+  );
   for (const text of ['1 changed', '1 unchanged', '1 skipped', 'Row 4']) await expect(shown(page, text)).toBeVisible();
   await press(page, 'Import 1 passage');
   await expect(button(page, /Next: /)).toHaveCount(4);

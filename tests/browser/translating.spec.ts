@@ -1,5 +1,17 @@
 import { VOICE } from '../sample';
-import { answerQuestions, badge, button, choose, expect, field, goOffline, goOnline, group, lastPlayed, openTab } from './harness';
+import {
+  answerQuestions,
+  badge,
+  button,
+  choose,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  group,
+  lastPlayed,
+  openTab,
+} from './harness';
 import { press, record, shown, SPEECH, status, syncNow, test } from './harness';
 import { compare } from '../listening';
 
@@ -13,7 +25,10 @@ async function recordOffline(openDevice, team) {
   return page;
 }
 
-test('acceptance 2: a take recorded in airplane mode is saved, and the badge says pending', async ({ openDevice, team }) => {
+test('acceptance 2: a take recorded in airplane mode is saved, and the badge says pending', async ({
+  openDevice,
+  team,
+}) => {
   const page = await recordOffline(openDevice, team);
   await page.reload();
   await expect(group(page, 'Take 1')).toContainText('Safe on this phone');
@@ -21,7 +36,10 @@ test('acceptance 2: a take recorded in airplane mode is saved, and the badge say
   await expect(badge(page)).toHaveText('pending 1');
 });
 
-test('acceptance 3: on reconnecting, the badge says synced and another device has the take', async ({ openDevice, team }) => {
+test('acceptance 3: on reconnecting, the badge says synced and another device has the take', async ({
+  openDevice,
+  team,
+}) => {
   const other = await openDevice({ as: team.backTranslator });
   await other.goto(`/passage/${team.passageId}?tab=record`);
   const page = await recordOffline(openDevice, team);
@@ -34,7 +52,10 @@ test('acceptance 3: on reconnecting, the badge says synced and another device ha
   expect(compare(await lastPlayed(other, () => press(other, 'Play Take 1')), SPEECH).likeness).toBeGreaterThan(0.9);
 });
 
-test('acceptance 5: keeping the second of three takes and submitting leads to peer review', async ({ openDevice, team }) => {
+test('acceptance 5: keeping the second of three takes and submitting leads to peer review', async ({
+  openDevice,
+  team,
+}) => {
   const page = await openDevice({ as: team.translator });
   await page.goto(`/passage/${team.passageId}?tab=record`);
   for (let take = 0; take < 3; take++) await record(page);
@@ -93,7 +114,9 @@ test('acceptance 7: a return with a voice response shows in the timeline', async
   await press(translator, 'Record: Jonah 1:1-3');
   await expect(shown(translator, 'Returned by Test Reviewer')).toBeVisible();
   await openTab(translator, 'Checks');
-  const heard = await lastPlayed(translator, () => press(group(translator, 'Peer review'), 'Play voice note by Test Reviewer'));
+  const heard = await lastPlayed(translator, () =>
+    press(group(translator, 'Peer review'), 'Play voice note by Test Reviewer'),
+  );
   expect(compare(heard, SPEECH).likeness).toBeGreaterThan(0.9);
   await press(translator, 'Reply');
   await field(translator, 'Or type it').fill('<b>Thank you</b> {{count}}');
@@ -102,7 +125,10 @@ test('acceptance 7: a return with a voice response shows in the timeline', async
   await expect(shown(translator, '<b>Thank you</b> {{count}}')).toBeVisible();
 });
 
-test('acceptance 8: an approved in-person community check makes the passage ready for approval', async ({ openDevice, team }) => {
+test('acceptance 8: an approved in-person community check makes the passage ready for approval', async ({
+  openDevice,
+  team,
+}) => {
   await team.advance('communityCheck');
   const page = await openDevice({ as: team.coordinator });
   await press(page, 'Community check: Jonah 1:1-3');
@@ -184,4 +210,28 @@ test('an assigned passage comes first, and the filters find it', async ({ openDe
   await expect(shown(translator, 'No passage matches')).toBeVisible();
   await translator.getByRole('checkbox', { name: 'Assigned to me' }).click();
   await expect(rows).toHaveText([/Jonah 1:1-3/]);
+});
+
+test('a double tap on the last Next does not approve', async ({ openDevice, team }) => {
+  await team.advance('peerReview');
+  const page = await openDevice({ as: team.reviewer });
+  await press(page, 'Peer review: Jonah 1:1-3');
+  await answerQuestions(page);
+  await press(page, 'Back');
+  await expect(button(page, 'Next')).toBeVisible();
+  // Both taps come from within the page, so that a slow machine can't draw them apart.
+  await button(page, 'Next').evaluate(async (next) => {
+    const { x, y, width, height } = next.getBoundingClientRect();
+    const at = { clientX: x + width / 2, clientY: y + height / 2, bubbles: true };
+    const now = performance.now();
+    performance.now = () => now;
+    next.dispatchEvent(new MouseEvent('click', at));
+    const approve = () => document.querySelector('[aria-label=Approve]:not([aria-disabled=true])');
+    while (!approve()) await new Promise(requestAnimationFrame);
+    approve().dispatchEvent(new MouseEvent('click', at));
+    delete performance.now;
+  });
+  await field(page, 'Or type it').fill('Not yet');
+  await press(page, 'Return with notes');
+  await expect(status(page)).toContainText('Recording');
 });

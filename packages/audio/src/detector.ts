@@ -1,26 +1,32 @@
 import { FLOOR_DB, percentile, READING_MS } from './levels';
 
-const P = (name: string, value: number) => Number((globalThis as any).TUNE?.[name] ?? value);
 const readings = (ms: number) => Math.round(ms / READING_MS);
 
 const CONFIRM = readings(300);
 /** Syllables dip, so those 300 ms may be spread over this long. */
-const CONFIRM_WITHIN = () => P('within', 15);
+const CONFIRM_WITHIN = readings(750);
+/** Too little to confirm speech, but it could be a word. */
+const SHORT_WORD = readings(150);
 const SILENCE = readings(1_500);
-const LEAD_IN = () => P('lead', 16);
-const TAIL = () => P('tail', 24);
-const ROOM_MEMORY = () => P('memory', 160);
+/** Wide margins, since a word's soft first and last sounds lie under any threshold. */
+const LEAD_IN = readings(800);
+const TAIL = readings(1_000);
+const ROOM_MEMORY = readings(8_000);
+/** The room is the level that this share of the remembered readings lie under. */
+const ROOM_SHARE = 0.08;
+/** Sound that began this long before the speech's lead-in becomes a stretch of its own. */
+const MURMUR = readings(750);
 const NOTHING_HEARD = readings(15_000);
 
 /** A gated microphone's exact silence says nothing of the room. */
 const QUIETEST_ROOM_DB = -80;
 /** The threshold lies this share of the way from the room up to the voice, within these bounds above the room. */
-const THRESHOLD = () => ({ share: P('share', 0.6), leastDb: P('least', 4), mostDb: P('most', 24) });
+const THRESHOLD = { share: 0.6, leastDb: 4, mostDb: 24, beforeAnyVoiceDb: 8.5 };
 /** Sound this far above the room is kept even when it is under the threshold: it may be a quiet second speaker. */
 const NOTICED_DB = 12;
-const FAINT_BELOW_VOICE_DB = () => P('faint', 9);
+const FAINT_BELOW_VOICE_DB = 9;
 /** This much speech counts fully in learning the voice, and a bark or a bump hardly at all. */
-const TEACHING = () => P('long', 120);
+const TEACHING = readings(6_000);
 
 export interface Stretch {
   startMs: number;
@@ -82,8 +88,8 @@ export class VoiceDetector {
     // The median of three takes out clicks.
     this.recentDb = [...this.recentDb.slice(-2), Math.max(FLOOR_DB, readingDb)];
     const db = percentile(this.recentDb, 0.5);
-    this.historyDb = [...this.historyDb.slice(1 - ROOM_MEMORY()), db];
-    const roomDb = Math.max(QUIETEST_ROOM_DB, percentile(this.historyDb, P('pct', 0.15)));
+    this.historyDb = [...this.historyDb.slice(1 - ROOM_MEMORY), db];
+    const roomDb = Math.max(QUIETEST_ROOM_DB, percentile(this.historyDb, ROOM_SHARE));
     this.thresholdDb = this.options.thresholdDb ?? this.thresholdOver(roomDb);
 
     const isLoud = db > this.thresholdDb;
@@ -114,21 +120,20 @@ export class VoiceDetector {
   finish(): Stretch | undefined {
     const { open } = this;
     this.open = undefined;
-    // Half of what confirms speech could still be a short word.
-    if (!open || open.soundCount < CONFIRM / 2) return undefined;
-    const end = Math.min(this.now, open.lastSound + TAIL());
+    if (!open || open.soundCount < SHORT_WORD) return undefined;
+    const end = Math.min(this.now, open.lastSound + TAIL);
     return end > open.start ? this.split(open, end) : undefined;
   }
 
   private leadInBefore(reading: number): number {
-    return Math.max(this.usedUpTo, reading - LEAD_IN());
+    return Math.max(this.usedUpTo, reading - LEAD_IN);
   }
 
   private thresholdOver(roomDb: number): number {
-    const spokenDb = this.open?.confirmed ? percentile(this.open.loudDb.slice(-ROOM_MEMORY()), 0.8) : undefined;
+    const spokenDb = this.open?.confirmed ? percentile(this.open.loudDb.slice(-ROOM_MEMORY), 0.8) : undefined;
     const voiceDb = this.voiceDb ?? spokenDb;
-    if (voiceDb === undefined) return roomDb + P('first', 7);
-    return roomDb + Math.max(THRESHOLD().leastDb, Math.min(THRESHOLD().mostDb, THRESHOLD().share * (voiceDb - roomDb)));
+    if (voiceDb === undefined) return roomDb + THRESHOLD.beforeAnyVoiceDb;
+    return roomDb + Math.max(THRESHOLD.leastDb, Math.min(THRESHOLD.mostDb, THRESHOLD.share * (voiceDb - roomDb)));
   }
 
   /** When this confirms speech that follows a long murmur, gives the murmur as a stretch of its own. */
@@ -136,11 +141,11 @@ export class VoiceDetector {
     open.loudAt = [...open.loudAt.slice(1 - CONFIRM), this.now];
     open.loudDb.push(db);
     const [first = 0] = open.loudAt;
-    if (open.confirmed || open.loudAt.length < CONFIRM || this.now - first >= CONFIRM_WITHIN()) return undefined;
+    if (open.confirmed || open.loudAt.length < CONFIRM || this.now - first >= CONFIRM_WITHIN) return undefined;
     const start = this.leadInBefore(first);
-    const murmur = start - open.start > P('murmur', 15) ? this.split(open, start) : undefined;
+    const murmur = start - open.start > MURMUR ? this.split(open, start) : undefined;
     open.confirmed = true;
-    return murmur;
+    return open.soundCount - CONFIRM >= SHORT_WORD ? murmur : undefined;
   }
 
   /** Gives the open stretch up to `end`, and lets it go on from there. */
@@ -148,8 +153,10 @@ export class VoiceDetector {
     const { start, confirmed, loudDb } = open;
     const db = loudDb.length > 0 ? percentile(loudDb, 0.8) : this.voiceDb;
     const belowVoiceDb = db === undefined ? 0 : (this.voiceDb ?? db) - db;
-    const faint = !confirmed || (this.options.thresholdDb === undefined && belowVoiceDb > FAINT_BELOW_VOICE_DB());
-    if (!faint) this.voiceDb = this.voiceDb === undefined ? db : this.voiceDb - Math.min(0.5, loudDb.length / TEACHING()) * belowVoiceDb;
+    const faint = !confirmed || (this.options.thresholdDb === undefined && belowVoiceDb > FAINT_BELOW_VOICE_DB);
+    if (!faint)
+      this.voiceDb =
+        this.voiceDb === undefined ? db : this.voiceDb - Math.min(0.5, loudDb.length / TEACHING) * belowVoiceDb;
     open.loudDb = [];
     open.start = this.usedUpTo = end;
     return { startMs: start * READING_MS, endMs: end * READING_MS, faint };

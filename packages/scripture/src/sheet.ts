@@ -63,6 +63,15 @@ function delimiterOf(text: string): string | undefined {
   if (header === undefined) return undefined;
   const known = (delimiter: string) => headings(header, delimiter).filter(Boolean).length;
   const best = delimiters.reduce((a, b) => (known(b) > known(a) ? b : a));
+  // Someone who types a space after each comma means it as part of the delimiter, also before a quote.
+  if (
+    header
+      .split(best)
+      .slice(1)
+      .every((heading) => heading.startsWith(' ')) &&
+    header.includes(best)
+  )
+    return `${best} `;
   // With one column, a comma belongs to the reference.
   return header.includes(best) ? best : '\t';
 }

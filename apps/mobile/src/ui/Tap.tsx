@@ -1,9 +1,14 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  type GestureResponderEvent,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { SecondTapContext } from './SecondTap';
 import { useToast } from './Toast';
-
-const DOUBLE_TAP_MS = 350;
 
 export interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   /** What a screen reader says. */
@@ -19,12 +24,12 @@ export function Tap({ label, onPress, style, children, disabled, ...rest }: TapP
   const { t } = useTranslation();
   const toast = useToast();
   const [busy, setBusy] = useState(false);
-  const last = useRef({ at: -Infinity, running: false });
+  const isRunning = useRef(false);
+  const isSecondTap = use(SecondTapContext);
 
-  async function press() {
-    const at = performance.now();
-    if (last.current.running || at - last.current.at < DOUBLE_TAP_MS) return;
-    last.current = { at, running: true };
+  async function press(event?: GestureResponderEvent) {
+    if (isSecondTap(event) || isRunning.current) return;
+    isRunning.current = true;
     try {
       const outcome = onPress();
       if (outcome instanceof Promise) {
@@ -35,7 +40,7 @@ export function Tap({ label, onPress, style, children, disabled, ...rest }: TapP
       console.error(error);
       toast({ text: t('common.saveFailed'), icon: 'warning' });
     } finally {
-      last.current.running = false;
+      isRunning.current = false;
       setBusy(false);
     }
   }

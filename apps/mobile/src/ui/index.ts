@@ -10,6 +10,7 @@ export { Pebble } from './Pebble';
 export { ProgressBar } from './ProgressBar';
 export { QrCode } from './QrCode';
 export { columnStyle, goBack, Screen } from './Screen';
+export { SecondTapGuard } from './SecondTap';
 export { Sheet } from './Sheet';
 export { StepPath } from './StepPath';
 export * from './steps';

@@ -14,7 +14,7 @@ export const light = {
   outline: '#6F8285',
   waveform: '#4F9A9C',
   ink: '#0B2F35',
-  quietInk: '#344D52',
+  quietInk: '#30484D',
   scrim: '#0B2F3599',
   action: '#FF9470',
   onAction: '#0A2226',

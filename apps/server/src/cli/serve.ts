@@ -45,5 +45,6 @@ export async function serve(settings: Settings, log: (line: string) => void, clo
     const cause = error.code === 'EADDRINUSE' ? 'another program is using it. Set PORT to a free one' : error.message;
     throw new UsageError(`Can't listen on ${OBT_HOST} port ${PORT}: ${cause}.`);
   });
-  return { db, url: publicUrlOf(settings, (app.server.address() as AddressInfo).port), close: () => app.close() };
+  const { port } = app.server.address() as AddressInfo;
+  return { db, port, url: publicUrlOf(settings, port), close: () => app.close() };
 }

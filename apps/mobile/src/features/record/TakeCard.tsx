@@ -14,7 +14,7 @@ export function TakeCard({ take, work }: { take: Take; work: Work }) {
   const nameOf = useNameOf();
   const place = useAudioPlace(take.id);
   const isMine = useCan('record') && take.authorId === memberId;
-  const isKept = work.kept === take;
+  const isKept = work.kept?.id === take.id;
   const label = t('record.take', { number: work.numberOf(take) });
   return (
     <Stone gap="s" tone={isKept ? 'good' : undefined} role="group" aria-label={label}>
@@ -39,7 +39,7 @@ function Actions({ take, work, label }: { take: Take; work: Work; label: string 
   const toast = useToast();
   const { passageId, submission } = work;
   const args = { passageId, takeId: take.id };
-  const isKept = work.kept === take;
+  const isKept = work.kept?.id === take.id;
 
   async function remove() {
     if (!(await run('deleteTake', args))) return;

@@ -23,7 +23,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
     basisId,
     kept: takes.find(({ id }) => id === keptId),
     submission: isDraft ? standing.draft : standing.back,
-    numberOf: (take: Take) => takes.indexOf(take) + 1,
+    numberOf: (take: Take) => takes.findIndex(({ id }) => id === take.id) + 1,
     on: (shelf: ReturnType<typeof shelfOf>) => takes.filter((take) => shelfOf(take) === shelf),
   };
 }

@@ -59,7 +59,11 @@ function Form({
   const gatherNotes = useNotes(view);
   // The check is about what was in force when the coordinator began.
   const [{ draft, back, step: awaited }] = useState(view.standing);
-  const { control, setValue, handleSubmit, subscribe, formState } = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
+  const { control, setValue, handleSubmit, subscribe, formState } = useForm<
+    z.input<typeof schema>,
+    unknown,
+    z.output<typeof schema>
+  >({
     resolver: zodResolver(schema),
     defaultValues,
   });

@@ -5,24 +5,37 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { keepInSync, openServices, ServicesContext, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
-import { Button, EmptyState, Loading, Screen, Text, ToastHost, usePalette, useToast, useTypeface } from '@/ui';
+import {
+  Button,
+  EmptyState,
+  Loading,
+  Screen,
+  SecondTapGuard,
+  Text,
+  ToastHost,
+  usePalette,
+  useToast,
+  useTypeface,
+} from '@/ui';
 
 type Start = { is: 'opening' | 'waiting' } | { is: 'open'; services: Services } | { is: 'failed'; error: unknown };
 
 export function AppShell() {
   return (
-    <Words>
+    <Kit>
       <StatusBar style="auto" />
       <Started />
-    </Words>
+    </Kit>
   );
 }
 
-function Words({ children }: { children: ReactNode }) {
+function Kit({ children }: { children: ReactNode }) {
   const [catalog] = useState(createCatalog);
   return (
     <I18nextProvider i18n={catalog}>
-      <ToastHost>{children}</ToastHost>
+      <SecondTapGuard>
+        <ToastHost>{children}</ToastHost>
+      </SecondTapGuard>
     </I18nextProvider>
   );
 }

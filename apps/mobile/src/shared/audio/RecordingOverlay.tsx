@@ -10,9 +10,6 @@ import { Column, columnStyle, LevelMeter, RoundButton, space, Stone, Text, usePa
 import { SourceText } from '../SourceText';
 import { Player } from './Player';
 
-/** The second half of a double tap on Record would land on Stop. */
-const SHORTEST_TAKE_MS = 400;
-
 /**
  * Covers the screens while the microphone runs, and ends the recording, saved, when the person leaves.
  * It is no Modal, which would take away the touch of someone holding the button.
@@ -58,8 +55,6 @@ function Live({ state }: { state: Extract<RecorderState, { is: 'opening' | 'live
     paddingBottom: insets.bottom + space.l,
     paddingHorizontal: space.l,
   };
-  const stop = () =>
-    (state.is === 'opening' || recorder.meter.get().elapsedMs >= SHORTEST_TAKE_MS) && void recorder.stop();
   return (
     <View
       style={[StyleSheet.absoluteFill, { backgroundColor: state.is === 'live' ? palette.live : palette.beforeLive }]}
@@ -75,7 +70,7 @@ function Live({ state }: { state: Extract<RecorderState, { is: 'opening' | 'live
           icon="stop"
           label={t('record.stop')}
           disabled={state.is !== 'live'}
-          onPress={stop}
+          onPress={() => void recorder.stop()}
           style={{ alignSelf: 'center' }}
         />
       </Column>

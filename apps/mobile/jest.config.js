@@ -1,0 +1,39 @@
+const STOOD_IN = [
+  'audio',
+  'camera',
+  'crypto',
+  'document-picker',
+  'file-system',
+  'keep-awake',
+  'network',
+  'secure-store',
+];
+const SHIPPED_AS_MODULES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@noble',
+  '@shopify',
+  'kysely',
+  'nanoid',
+  'phosphor-react-native',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
+  transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_MODULES.join('|')}))`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^\\./ExpoSQLite$': '<rootDir>/jest/native-sqlite.js',
+    [`^expo-(${STOOD_IN.join('|')})$`]: '<rootDir>/jest/expo-$1.js',
+  },
+});
+
+module.exports = { projects: [project('android'), project('ios')], testTimeout: 120_000 };

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+/** The text of the QR code that is held up to the camera. */
+export const inView = { code: undefined };
+
+export const Camera = { requestCameraPermissionsAsync: async () => ({ granted: true }) };
+
+export function CameraView({ onBarcodeScanned }) {
+  useEffect(() => {
+    // A real camera reports a code on every frame that shows it.
+    for (let frame = 0; inView.code && frame < 3; frame++) onBarcodeScanned({ type: 'qr', data: inView.code });
+  }, [onBarcodeScanned]);
+  return null;
+}

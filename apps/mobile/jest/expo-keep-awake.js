@@ -1,0 +1,4 @@
+export const wakeLocks = new Set();
+
+export const activateKeepAwakeAsync = async (tag) => void wakeLocks.add(tag);
+export const deactivateKeepAwake = async (tag) => void wakeLocks.delete(tag);

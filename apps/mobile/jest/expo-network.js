@@ -1,0 +1,14 @@
+const listeners = new Set();
+
+export const network = {
+  isUp: true,
+  set(isUp) {
+    network.isUp = isUp;
+    for (const listener of listeners) listener({ isConnected: isUp });
+  },
+};
+
+export function addNetworkStateListener(listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}

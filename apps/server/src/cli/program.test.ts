@@ -1,0 +1,77 @@
+import { mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { createProgram } from './program';
+import { serve } from './serve';
+import { readSettings } from './settings';
+
+async function running(more = {}) {
+  const folder = mkdtempSync(join(tmpdir(), 'obt-'));
+  const env = { PORT: '0', OBT_DATA_DIR: join(folder, 'data'), OBT_WEB_DIR: join(folder, 'web'), ...more };
+  mkdirSync(env.OBT_WEB_DIR);
+  writeFileSync(join(env.OBT_WEB_DIR, 'index.html'), '<style>body{}</style>The app');
+  const log = [];
+  const server = await serve(readSettings(env), (line) => log.push(line));
+  onTestFinished(() => server.close().then(() => rmSync(folder, { recursive: true })));
+  const obt = async (...args) => {
+    const lines = [];
+    await createProgram(env, (line) => lines.push(line)).parseAsync(args, { from: 'user' });
+    return lines;
+  };
+  const url = `http://127.0.0.1:${server.port}`;
+  const post = (path, body) =>
+    fetch(url + path, { method: 'POST', headers: { 'content-type': 'application/json' }, body: JSON.stringify(body) });
+  const accept = (line) =>
+    post(`/invites/${/join\/(\w+)/.exec(line)[1]}/accept`, {
+      deviceId: 'test-device',
+      attempt: 'a'.repeat(21),
+      displayName: 'Test Admin',
+    });
+  return { env, log, url, obt, post, accept };
+}
+
+test('an operator creates organizations and signs their admins in, while the server runs', async () => {
+  const { obt, accept } = await running();
+  await expect(obt('admin-link')).rejects.toThrow('no such organization');
+  const { orgId } = await (await accept((await obt('org', 'create', 'First'))[0])).json();
+  await accept((await obt('org', 'create', 'Second'))[0]);
+  expect(await obt('org', 'list')).toContain(`${orgId}  "First"`);
+  await expect(obt('admin-link')).rejects.toThrow('More than one');
+  const [link] = await obt('admin-link', 'First');
+  expect(link).toContain('"Test Admin"');
+  expect(await (await accept(link)).json()).toMatchObject({ orgId });
+});
+
+test('codes are printed only while nobody else can reach the server', async () => {
+  const local = await running();
+  await local.post('/auth/request-code', { email: 'test@example.org' });
+  expect(local.log).toEqual([expect.stringMatching(/^Sign-in code for test@example.org: \d{6}$/)]);
+
+  const open = await running({ OBT_PUBLIC_URL: 'https://translate.example.org' });
+  expect(await (await open.post('/auth/request-code', { email: 'test@example.org' })).json()).toMatchObject({
+    error: 'mailUnavailable',
+  });
+  expect(open.log.join()).not.toMatch(/\d{6}/);
+});
+
+test('pages have a strict content security policy, and the data is private', async () => {
+  const { url, env } = await running();
+  const page = await fetch(`${url}/passage/anything`, { headers: { accept: 'text/html' } });
+  expect(await page.text()).toContain('The app');
+  const policy = page.headers.get('content-security-policy');
+  expect(policy).toContain("default-src 'none'");
+  expect(policy).not.toMatch(/'unsafe-(inline|eval)'/);
+  expect((await fetch(`${url}/..%2Fdata%2Fobt.sqlite`)).ok).toBe(false);
+  expect(statSync(join(env.OBT_DATA_DIR, 'obt.sqlite')).mode & 0o077).toBe(0);
+});
+
+test('a wrong setting or a taken port is named', async () => {
+  expect(() => readSettings({ PORT: 'eighty' })).toThrow('PORT: must be a number');
+  expect(() => readSettings({ OBT_PUBLIC_URL: 'example.org/obt' })).toThrow('OBT_PUBLIC_URL');
+  expect(() => readSettings({ OBT_SMTP_URL: 'smtp://mail.example.org' })).toThrow('OBT_MAIL_FROM');
+  const { env, url } = await running();
+  await expect(serve(readSettings({ ...env, PORT: new URL(url).port }), () => {})).rejects.toThrow(
+    'another program is using it',
+  );
+});

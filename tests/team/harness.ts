@@ -1,0 +1,91 @@
+import { createApp, createOrganizationLink, memoryMediaStore, openDatabase } from '@obt/server';
+import { onTestFinished } from 'vitest';
+import { headlessDevice } from '../../demo/headless-device';
+import { createTeam } from '../sample';
+
+export const SERVER_URL = 'http://localhost';
+
+/** The real server, reached without a socket, on a clock that the test moves. */
+export async function server({ file = ':memory:', media = memoryMediaStore() } = {}) {
+  const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], media };
+  host.start = async () => {
+    host.db = await openDatabase(file);
+    const codeSender = { send: async (email, code) => void host.mail.push({ email, code }) };
+    host.app = await createApp({
+      db: host.db,
+      media,
+      codeSender,
+      clock: () => host.now,
+      log: (line) => host.log.push(line),
+    });
+  };
+  host.stop = async () => {
+    await host.app.close();
+    await host.db.destroy();
+  };
+  await host.start();
+  onTestFinished(host.stop);
+
+  /** A device whose `network` can be replaced, to lose, spoil or count what crosses it. */
+  host.device = () => {
+    const device = { ...headlessDevice(), network: (_, deliver) => deliver(), timers: new Set() };
+    device.send = (request) =>
+      device.network(request, async () => {
+        const { url, method, headers, body } = request;
+        const payload = body instanceof Uint8Array ? Buffer.from(body) : body;
+        const response = await host.app.inject({ url, method, headers, payload });
+        return { status: response.statusCode, body: new Uint8Array(response.rawPayload) };
+      });
+    device.clock = {
+      now: () => host.now,
+      after(delayMs, run) {
+        const timer = { delayMs, run };
+        device.timers.add(timer);
+        return () => device.timers.delete(timer);
+      },
+    };
+    return device;
+  };
+
+  host.newTeam = async () => ({
+    ...(await createTeam(SERVER_URL, await createOrganizationLink(host.db, host.now, 'Test'), host.device)),
+    host,
+  });
+
+  /** A request as an actor, with a bearer token, or as nobody. */
+  host.call = async (who, method, url, payload, headers = {}) => {
+    const token = who?.seat ? await accessTokenOf(host, who) : who;
+    return host.app.inject({
+      method,
+      url,
+      payload,
+      headers: { ...headers, ...(token && { authorization: `Bearer ${token}` }) },
+    });
+  };
+  return host;
+}
+
+export const refreshTokenOf = ({ phone, seat }) => phone.device.secrets.get(`refresh.${seat.userId}`);
+
+async function accessTokenOf(host, actor) {
+  const payload = { refreshToken: await refreshTokenOf(actor) };
+  return (await host.app.inject({ method: 'POST', url: '/auth/refresh', payload })).json().accessToken;
+}
+
+export async function teamAt(next = 'record', options = {}) {
+  const team = await (await server(options)).newTeam();
+  await team.advance(next);
+  return team;
+}
+
+export const setNetwork = (actor, network) => (actor.phone.device.network = network);
+export const goOffline = (actor) => setNetwork(actor, () => Promise.reject(new Error('offline')));
+export const goOnline = (actor) => setNetwork(actor, (_, deliver) => deliver());
+export const statusOf = (actor) => actor.phone.syncStatus(actor.seat.userId);
+
+export const hear = async (actor, passageId, take) =>
+  actor.phone.device.files.read(await actor.phone.fetchAudio(actor.seat, passageId, take));
+
+/** The rows that a phone stores, whoever may see them. */
+export const rowsOn = (db, kind) =>
+  db.selectFrom('records').selectAll().where('kind', '=', kind).where('data', 'is not', null).execute();

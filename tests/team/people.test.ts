@@ -1,0 +1,146 @@
+import { audioFileId, Phone, readHeldOps, readPresence, readTeam } from '@obt/sync';
+import { expect, test } from 'vitest';
+import { Actor } from '../../demo/actor';
+import { VOICE } from '../sample';
+import { goOffline, goOnline, hear, rowsOn, SERVER_URL, setNetwork, statusOf, teamAt } from './harness';
+
+const storedAudio = (actor, takeId) => actor.phone.device.files.read(audioFileId(actor.seat.orgId, takeId));
+
+test('people on one phone hand work over offline, each seeing only their own share', async () => {
+  const { admin, translator, coordinator, passageId } = await teamAt();
+  const reviewer = await admin.invite('reviewer', 'Test Sharer', translator.phone);
+  goOffline(translator);
+  await translator.record(passageId, VOICE);
+  const submitted = await translator.submit(passageId, VOICE);
+  expect((await reviewer.view(passageId)).takes.map(({ id }) => id)).toEqual([submitted]);
+  await reviewer.decide(passageId, 'approved');
+
+  goOnline(translator);
+  await reviewer.sync();
+  await coordinator.sync();
+  const { passage, takes, checks } = await coordinator.view(passageId);
+  expect(passage.status).toBe('backTranslation');
+  expect(takes.map(({ uploaded }) => uploaded)).toEqual([true, true]);
+  expect(checks[0].authorId).toBe(reviewer.seat.memberId);
+});
+
+test("a removed translator's unsent takes are held for the admin, then wiped, and a sharer loses nothing", async () => {
+  const { admin, translator, passageIds, advance } = await teamAt();
+  const [passageId, underReview] = passageIds;
+  await advance('peerReview', underReview);
+  const sharer = await admin.invite('reviewer', 'Test Sharer', translator.phone);
+  const takeIds = [];
+  for (let take = 0; take < 3; take++) takeIds.push(await translator.record(passageId, VOICE));
+  const unsentNote = await sharer.voiceNote(underReview, VOICE);
+  await admin.run('removeMember', { memberId: translator.seat.memberId });
+  await admin.sync();
+
+  setNetwork(translator, ({ url }, deliver) => (url.includes('/media/') ? Promise.reject(new Error()) : deliver()));
+  await translator.sync();
+  expect(await storedAudio(translator, takeIds[0])).toEqual(VOICE.bytes);
+  goOnline(translator);
+  await translator.sync();
+  await admin.sync();
+
+  const held = await readHeldOps(admin.phone.db, admin.seat);
+  expect(held.map(({ op }) => op.args.takeId)).toEqual(takeIds);
+  for (const { op } of held)
+    expect(await hear(admin, passageId, { id: op.args.takeId, audio: op.args.audio })).toEqual(VOICE.bytes);
+
+  const { db } = translator.phone;
+  for (const takeId of takeIds) expect(await storedAudio(translator, takeId)).toBeUndefined();
+  expect(await db.selectFrom('ops').select('id').where('member_id', '=', translator.seat.memberId).execute()).toEqual(
+    [],
+  );
+  expect((await readPresence(db)).people.map(({ memberships }) => memberships.length).sort()).toEqual([0, 1]);
+  expect(await storedAudio(sharer, unsentNote.takeId)).toEqual(VOICE.bytes);
+  expect((await sharer.view(underReview)).takes).toHaveLength(2);
+
+  await admin.run('restoreHeld', { passageId, opId: held[0].id });
+  await admin.sync();
+  expect((await admin.view(passageId)).takes).toMatchObject([{ authorId: translator.seat.memberId, uploaded: true }]);
+});
+
+test('a phone that only a removed member used keeps nothing of the organization', async () => {
+  const { admin, translator } = await teamAt('recordBackTranslation');
+  await admin.run('removeMember', { memberId: translator.seat.memberId });
+  await admin.sync();
+  await translator.sync();
+  for (const table of ['records', 'shadows', 'ops', 'audio', 'seats', 'passage_list']) {
+    expect(await translator.phone.db.selectFrom(table).selectAll().execute()).toEqual([]);
+  }
+});
+
+test('a change of role brings the rows that it opens, and takes away those that it closes', async () => {
+  const { admin, translator, reviewer, passageId, syncAll } = await teamAt();
+  const takeId = await translator.record(passageId, VOICE);
+  await syncAll();
+  async function becomes(...roles) {
+    await admin.run('setRoles', { memberId: reviewer.seat.memberId, roles });
+    await syncAll();
+    return { takes: await rowsOn(reviewer.phone.db, 'take'), invites: await rowsOn(reviewer.phone.db, 'invite') };
+  }
+  expect(await becomes('reviewer')).toEqual({ takes: [], invites: [] });
+  expect(await becomes('coordinator')).toMatchObject({ takes: [{ id: takeId }], invites: [] });
+  await hear(reviewer, passageId, (await reviewer.view(passageId)).takes[0]);
+  expect((await becomes('admin')).invites).toHaveLength(4);
+  expect(await becomes('reviewer')).toEqual({ takes: [], invites: [] });
+  expect(await storedAudio(reviewer, takeId)).toBeUndefined();
+  expect((await becomes('translator')).takes).toHaveLength(1);
+});
+
+test('sign-out is blocked while work is unsent, and then leaves nothing behind', async () => {
+  const { host, translator, passageId } = await teamAt();
+  const { accounts, db } = translator.phone;
+  await translator.record(passageId, VOICE);
+  expect(await accounts.signOut(translator.seat.userId)).toBe(false);
+  await translator.sync();
+  expect(await accounts.signOut(translator.seat.userId)).toBe(true);
+  expect((await readPresence(db)).people).toEqual([]);
+  expect(await rowsOn(db, 'passage')).toEqual([]);
+  await expect
+    .poll(() => host.db.selectFrom('sessions').select('id').where('user_id', '=', translator.seat.userId).execute())
+    .toEqual([]);
+});
+
+test('a revoked phone wipes nothing, and sends its work once its person signs in again', async () => {
+  const { admin, translator, passageId } = await teamAt();
+  const { memberId } = translator.seat;
+  await translator.record(passageId, VOICE);
+  const device = (await admin.phone.accounts.devices(admin.seat)).find((each) => each.memberId === memberId);
+  await admin.phone.accounts.revokeDevice(admin.seat, device.id);
+  await translator.sync();
+  expect(await statusOf(translator)).toMatchObject({ badge: 'error', expired: true, pending: 1 });
+
+  const { token } = await admin.phone.accounts.createSignInLink(admin.seat, memberId);
+  const again = await Actor.join(translator.phone, SERVER_URL, token, 'Test Translator');
+  expect((await readPresence(again.phone.db)).people).toHaveLength(1);
+  await admin.sync();
+  expect((await admin.view(passageId)).takes).toMatchObject([{ authorId: memberId, uploaded: true }]);
+});
+
+test('a join whose reply was lost gives the same member, though the invite is now spent', async () => {
+  const { host, admin } = await teamAt();
+  const token = await admin.createInvite('reviewer');
+  const phone = await Phone.open(host.device());
+  setNetwork({ phone }, (_, deliver) => deliver().then(() => Promise.reject(new Error())));
+  await expect(
+    phone.accounts.acceptLink({ serverUrl: SERVER_URL, token, displayName: 'Test Newcomer' }),
+  ).rejects.toThrow('unreachable');
+  goOnline({ phone });
+  await expect(phone.accounts.describeLink(SERVER_URL, token)).rejects.toThrow('linkInvalid');
+  expect(await phone.accounts.resumeLink(SERVER_URL, token)).toBe(true);
+  expect((await readPresence(phone.db)).membership.member.displayName).toBe('Test Newcomer');
+  await admin.sync();
+  expect((await readTeam(admin.phone.db, admin.seat)).members).toHaveLength(6);
+});
+
+test('a PIN opens its person, and five wrong tries make everyone wait a minute', async () => {
+  const { host, translator } = await teamAt();
+  const { accounts } = translator.phone;
+  await accounts.setPin(translator.seat.userId, '2468');
+  for (const pin of [undefined, '1', '2', '3', '4', '2468'])
+    expect(await accounts.unlock(translator.seat, pin)).toBe(false);
+  host.now += 60_000;
+  expect(await accounts.unlock(translator.seat, '2468')).toBe(true);
+});

@@ -1,0 +1,236 @@
+import { concatBytes, FrameScanner, readM4a, soundFromAdts } from '@obt/audio';
+import { MAX_TAKE_MS } from '@obt/rules';
+import { MicrophoneError, Phone, Recorder, tryMicrophone } from '@obt/sync';
+import { sql } from 'kysely';
+import { expect, test } from 'vitest';
+import { speak, toAdts } from '../../demo/speech';
+import { VOICE } from '../sample';
+import { hear, teamAt } from './harness';
+
+const FRAMES = new FrameScanner().push(
+  toAdts(speak('In the beginning was the word, and the word went on for a good while.')),
+);
+const FRAME_MS = 1024 / 48;
+const ROOM_DB = -60;
+
+/** A microphone that gives what the test tells it to, and writes it to a file as a phone does. */
+function scriptedMicrophone() {
+  const microphone = { meter: 'peak', file: [], frames: 0, ms: 0, isDenied: async () => false };
+  return Object.assign(microphone, {
+    async open(listener) {
+      await listener.onFile('file');
+      Object.assign(microphone, { listener, file: [], frames: 0, ms: 0 });
+      return { close: async () => {} };
+    },
+    readFile: async (_, fromByte) => concatBytes(microphone.file).subarray(fromByte),
+    removeFile: async () => void (microphone.file = []),
+    async give(durationMs, speech = true) {
+      for (const endMs = microphone.ms + durationMs; microphone.ms < endMs; microphone.ms += 50) {
+        while ((microphone.frames + 1) * FRAME_MS <= microphone.ms + 50) {
+          const frame = FRAMES[microphone.frames++ % FRAMES.length];
+          microphone.file.push(frame);
+          microphone.listener.onBytes(frame);
+        }
+        microphone.listener.onLevel(speech && microphone.ms % 500 < 350 ? -20 : ROOM_DB);
+        if (microphone.ms % 200 === 0) await new Promise(setImmediate);
+      }
+    },
+  });
+}
+
+async function studio() {
+  const team = await teamAt();
+  const { translator, passageId } = team;
+  const microphone = scriptedMicrophone();
+  const around = { free: 1e9, playing: false };
+  const equipment = { microphone, freeBytes: async () => around.free, isPlaying: () => around.playing };
+  const recorder = new Recorder(translator.phone, equipment);
+  const takes = async () => (await translator.view(passageId)).takes;
+  return {
+    ...team,
+    microphone,
+    around,
+    recorder,
+    takes,
+    sounds: async () =>
+      Promise.all((await takes()).map(async (take) => readM4a(await hear(translator, passageId, take)))),
+    async start(options) {
+      const ended = recorder.record({ seat: translator.seat, passageId, kind: 'draft', ...options });
+      await expect.poll(() => recorder.state.get().is, { interval: 1 }).not.toBe('opening');
+      return { ended };
+    },
+    relaunch: async () => new Recorder(await Phone.open(translator.phone.device), equipment).recover(),
+    leftovers: () =>
+      sql`select id from sittings union all select sitting_id from sitting_pieces`
+        .execute(translator.phone.db)
+        .then(({ rows }) => rows),
+  };
+}
+
+const framesOf = (file) => soundFromAdts(concatBytes(file), new Uint8Array()).data;
+
+test('a tap recording becomes one take with every frame, and leaves nothing behind', async () => {
+  const { microphone, recorder, start, sounds, leftovers } = await studio();
+  await start();
+  await microphone.give(3_000);
+  const spoken = framesOf(microphone.file);
+  await recorder.stop();
+  expect(await sounds()).toMatchObject([{ data: spoken, levels: { length: 60 } }]);
+  expect([await leftovers(), microphone.file, recorder.state.get()]).toEqual([[], [], { is: 'idle' }]);
+});
+
+test.each([
+  ['its file', (file) => [...file, FRAMES[0].subarray(0, 9)], 0],
+  ['the database alone, when the file was lost with the power', () => [], 500],
+])('after a kill, the take is rescued once from %s', async (_, damage, mayLoseMs) => {
+  const { microphone, start, relaunch, takes, translator } = await studio();
+  await start();
+  await microphone.give(3_150);
+  microphone.file = damage(microphone.file);
+  expect(await translator.phone.accounts.signOut(translator.seat.userId)).toBe(false);
+  expect([await relaunch(), await relaunch()]).toEqual([1, 0]);
+  const [{ audio }] = await takes();
+  expect(3_150 - audio.durationMs).toBeLessThanOrEqual(mayLoseMs + FRAME_MS);
+});
+
+test('whichever write a kill falls before, each frame of speech ends up in exactly one take', async () => {
+  for (let survives = 0, wasKilled = true; wasKilled; survives++) {
+    const { microphone, recorder, translator, start, relaunch, takes, leftovers } = await studio();
+    const { device } = translator.phone;
+    const { db, files } = device;
+    await start({ handsFree: true });
+    await microphone.give(1_000, false);
+    await microphone.give(2_000);
+    await microphone.give(1_200, false);
+
+    let writes = 0;
+    const live = () => {
+      if (writes++ >= survives) throw new Error('killed');
+    };
+    device.db = db.withPlugin({
+      transformQuery: ({ node }) => (node.kind === 'SelectQueryNode' || live(), node),
+      transformResult: async ({ result }) => result,
+    });
+    device.files = { ...files, write: async (...args) => (live(), files.write(...args)) };
+    await microphone.give(1_000, false);
+    await microphone.give(1_000);
+    await recorder.stop();
+    wasKilled = writes > survives;
+
+    Object.assign(device, { db, files });
+    await relaunch();
+    const savedMs = (await takes()).reduce((sum, { audio }) => sum + audio.durationMs, 0);
+    expect(savedMs, `after ${survives} writes`).toBeGreaterThan(5_400);
+    expect(savedMs, `after ${survives} writes`).toBeLessThanOrEqual(6_200);
+    expect(await leftovers()).toEqual([]);
+  }
+});
+
+test('a file that holds no frames is kept whole, marked unplayable, and cannot be submitted', async () => {
+  const { microphone, recorder, start, takes, translator, passageId } = await studio();
+  await start({ handsFree: true });
+  const unknown = new Uint8Array(9_000).fill(7);
+  microphone.file.push(unknown);
+  microphone.listener.onBytes(unknown);
+  await recorder.stop();
+  const [take] = await takes();
+  expect([take.fault, await hear(translator, passageId, take)]).toEqual(['unplayable', unknown]);
+  await translator.run('keepTake', { passageId, takeId: take.id });
+  await expect(
+    translator.run('submitDraft', { passageId, takeId: take.id, submissionId: 'test-submission' }),
+  ).rejects.toThrow('unplayable');
+});
+
+test('on a full disk nothing is lost, and trying again makes the take', async () => {
+  const { microphone, recorder, translator, start, sounds } = await studio();
+  const { files } = translator.phone.device;
+  const { write } = files;
+  await start();
+  await microphone.give(2_000);
+  const spoken = framesOf(microphone.file);
+  files.write = (fileId, bytes) => write(fileId, bytes.subarray(0, 100));
+  await recorder.stop();
+  expect([recorder.state.get().cause, await sounds()]).toEqual(['saveFailed', []]);
+  files.write = write;
+  expect(await recorder.recover()).toBe(1);
+  expect(await sounds()).toMatchObject([{ data: spoken }]);
+});
+
+test('hands-free saves each stretch as it goes, holds little, and pauses while something plays', async () => {
+  const { microphone, recorder, around, start, takes, leftovers } = await studio();
+  await start({ handsFree: true });
+  await microphone.give(16_000, false);
+  expect(recorder.meter.get().handsFree.is).toBe('heardNothing');
+  expect((await leftovers()).length).toBeLessThan(10);
+  await microphone.give(2_000);
+  await microphone.give(2_500, false);
+  expect(await takes()).toHaveLength(1);
+  around.playing = true;
+  await microphone.give(3_000);
+  expect(recorder.meter.get().handsFree.is).toBe('paused');
+  around.playing = false;
+  await microphone.give(2_000);
+  await recorder.stop();
+  const [first, second, ...others] = await takes();
+  expect([second.sittingId, others]).toEqual([first.sittingId, []]);
+  expect(second.audio.durationMs).toBeLessThan(2_050);
+});
+
+test('a take stops at ten minutes, saved', async () => {
+  const { microphone, recorder, start, takes } = await studio();
+  const { ended } = await start();
+  await microphone.give(MAX_TAKE_MS);
+  await ended;
+  expect(recorder.state.get().cause).toBe('timeLimit');
+  expect((await takes())[0].audio.durationMs).toBe(MAX_TAKE_MS);
+});
+
+test('the fiftieth take ends a hands-free sitting, and no recording starts after it', async () => {
+  const { microphone, recorder, translator, passageId, start, takes } = await studio();
+  for (let take = 0; take < 49; take++) await translator.record(passageId, VOICE);
+  const { ended } = await start({ handsFree: true });
+  await microphone.give(1_000, false);
+  await microphone.give(2_000);
+  await microphone.give(1_500, false);
+  await ended;
+  expect([recorder.state.get().cause, (await takes()).length]).toEqual(['takeLimit', 50]);
+  await start();
+  expect(recorder.state.get()).toMatchObject({ is: 'stopped', cause: 'takeLimit' });
+});
+
+test('under 50 MB free, a recording stops with what was said, and no other starts', async () => {
+  const { microphone, recorder, around, start, takes } = await studio();
+  const { ended } = await start();
+  around.free = 49_000_000;
+  await microphone.give(5_000);
+  await ended;
+  await start();
+  expect(recorder.state.get().cause).toBe('noStorage');
+  expect(await takes()).toMatchObject([{ audio: { durationMs: 4_992 } }]);
+});
+
+test('an interruption keeps what was said, and a busy microphone makes no take', async () => {
+  const { microphone, recorder, start, takes, leftovers } = await studio();
+  const { ended } = await start();
+  await microphone.give(1_000);
+  microphone.listener.onInterrupted();
+  expect(await ended).toHaveLength(1);
+  expect(recorder.state.get().cause).toBe('interrupted');
+  microphone.open = () => Promise.reject(new MicrophoneError('busy'));
+  await start();
+  expect([recorder.state.get().cause, (await takes()).length, await leftovers()]).toEqual(['busy', 1, []]);
+});
+
+test('the microphone check reports format, promptness and levels, and keeps no file', async () => {
+  const microphone = scriptedMicrophone();
+  const trial = await tryMicrophone(microphone, () => microphone.ms, { onLevel() {}, onInterrupted() {} });
+  await microphone.give(3_000, false);
+  await microphone.give(7_000);
+  expect(await trial.stop()).toMatchObject({
+    format: { sampleRate: 48_000, channels: 1 },
+    longestGapMs: 50,
+    roomDb: ROOM_DB,
+    voiceDb: -20,
+  });
+  expect(microphone.file).toEqual([]);
+});
