@@ -20,7 +20,7 @@ const synthetic = (words: string, voice?: string) => toTake(speak(`Synthetic voi
 
 /** Plays a sample team's work through real phones, and gives its members by role. */
 export async function fillDemo(serverUrl: string, token: string): Promise<Record<string, Actor>> {
-  const admin = await Actor.join(headlessDevice(), serverUrl, token, 'Demo Admin', 'Demo team (synthetic voices)');
+  const admin = await Actor.join(headlessDevice(), serverUrl, token, 'Demo Admin', 'Synthetic voices demo');
   const csv = readFileSync(new URL('jonah.csv', import.meta.url), 'utf8');
   const { passageIds } = await admin.importProject('Demo language', 'Jonah', csv);
   const cast: Cast = {

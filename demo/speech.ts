@@ -31,7 +31,9 @@ export function withSizes(wav: Buffer): Buffer {
 
 /** A synthetic voice, as a .wav file. */
 export const speak = (text: string, voice = 'en') =>
-  withSizes(execFileSync('espeak-ng', ['-v', voice, '-s', '150', '-a', '60', '--stdout', text]));
+  withSizes(
+    execFileSync('espeak-ng', ['-v', voice, '-s', '150', '-a', '60', '--stdout', text], { maxBuffer: Infinity }),
+  );
 
 export const toAdts = (file: Uint8Array) => convert(file, '-c:a', 'aac', '-b:a', '48k', '-f', 'adts');
 

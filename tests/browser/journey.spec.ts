@@ -17,8 +17,14 @@ import {
   group,
   importCsv,
   lastPlayed,
+  press,
+  record,
+  shown,
+  SPEECH,
+  status,
+  syncNow,
+  test,
 } from './harness';
-import { press, record, shown, SPEECH, status, syncNow, test } from './harness';
 
 test('a team takes a passage from an empty server to approval, partly offline', async ({ server, openDevice }) => {
   test.slow();

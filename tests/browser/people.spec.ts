@@ -13,9 +13,11 @@ import {
   press,
   record,
   shown,
+  signIn,
   SPEECH,
+  syncNow,
+  test,
 } from './harness';
-import { signIn, syncNow, test } from './harness';
 import { compare } from '../listening';
 
 async function enterCode(page, server, email, finish = 'Sign in') {
@@ -198,6 +200,7 @@ test("an admin hears and restores a removed translator's three unsent takes", as
     expect(compare(await lastPlayed(admin, () => press(first, 'Play A take')), SPEECH).likeness).toBeGreaterThan(0.9);
     await press(first, 'Restore');
   }
+  await expect(shown(admin, 'Nothing is held')).toBeVisible();
   await admin.goto(`/passage/${team.passageId}?tab=record`);
   await expect(group(admin, /^Take /)).toHaveCount(3);
 });

@@ -11,8 +11,14 @@ import {
   group,
   lastPlayed,
   openTab,
+  press,
+  record,
+  shown,
+  SPEECH,
+  status,
+  syncNow,
+  test,
 } from './harness';
-import { press, record, shown, SPEECH, status, syncNow, test } from './harness';
 import { compare } from '../listening';
 
 async function recordOffline(openDevice, team) {

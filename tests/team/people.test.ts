@@ -61,6 +61,18 @@ test("a removed translator's unsent takes are held for the admin, then wiped, an
   expect((await admin.view(passageId)).takes).toMatchObject([{ authorId: translator.seat.memberId, uploaded: true }]);
 });
 
+test('an admin can dismiss held work, but never held audio', async () => {
+  const { admin, translator, passageId } = await teamAt();
+  await translator.run('keepTake', { passageId, takeId: await translator.record(passageId, VOICE) });
+  await admin.run('removeMember', { memberId: translator.seat.memberId });
+  for (const actor of [admin, translator, admin]) await actor.sync();
+  const [take, keep] = await readHeldOps(admin.phone.db, admin.seat);
+  await expect(admin.run('dismissHeld', { passageId, opId: take.id })).rejects.toThrow('forbidden');
+  await admin.run('dismissHeld', { passageId, opId: keep.id });
+  await admin.sync();
+  expect(await readHeldOps(admin.phone.db, admin.seat)).toEqual([take]);
+});
+
 test('a phone that only a removed member used keeps nothing of the organization', async () => {
   const { admin, translator } = await teamAt('recordBackTranslation');
   await admin.run('removeMember', { memberId: translator.seat.memberId });

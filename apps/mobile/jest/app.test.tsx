@@ -3,8 +3,9 @@ import { once } from 'node:events';
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import { phone, resetPhone } from './expo-audio';
 import { inView } from './expo-camera';
@@ -16,7 +17,7 @@ import { databases } from './native-sqlite';
 
 /** The real screens, database and sync code against the real server, with stand-ins for the native modules. */
 
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 let server, dataDir, output;
 
@@ -37,15 +38,15 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  screen.unmount();
   server.kill();
   await once(server, 'exit');
   rmSync(dataDir, { recursive: true });
 });
 
 function launch() {
-  renderRouter(join(__dirname, '../src/app'));
-  jest.useRealTimers();
+  // Not `renderRouter`, whose fake timers would stop the database, the server's answers and the microphone.
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  render(<ExpoRoot context={getMockContext(join(__dirname, '../src/app'))} location="/" />);
   // The app changes by itself as its database and server answer, which no `act` can wrap.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 }

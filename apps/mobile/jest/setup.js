@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { Request } from './xml-http-request';
 
 // Otherwise it dials a development server, and hangs.
@@ -12,6 +13,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureFirstChildLayout: box(844),
     measureItemLayout: box(100),
   };
+});
+
+// The query cache's five-minute timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
 });
 
 global.XMLHttpRequest = Request;

@@ -1,5 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor */
-
 /** Hands the microphone's samples to the page in blocks of one meter reading each. */
 class Capture extends AudioWorkletProcessor {
   filled = 0;

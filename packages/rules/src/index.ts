@@ -1,8 +1,9 @@
 export { applyOp } from './apply';
-export { commands, recordingOf, type ArgsOf, type CommandCall, type CommandName } from './commands';
+export { commands, type ArgsOf, type CommandCall, type CommandName } from './commands';
 export type { Note } from './commands/checks';
 export { isLastAdmin } from './commands/people';
 export { canWithdraw } from './commands/submissions';
+export { recordingOf } from './commands/takes';
 export * as fields from './fields';
 export { ID_LENGTH, LINK_TOKEN_LENGTH } from './fields';
 export * from './joining';

@@ -10,8 +10,8 @@ export function isUsable(invite: Invite, team: Scope, now: number): boolean {
   return unspent && maker !== undefined && can(maker, 'manage');
 }
 
-export function newMember(id: string, displayName: string, role: Role): Member {
-  return { id, displayName, roles: [role], formerRoles: [], active: true };
+export function newMember(id: string, displayName: string, role: Role, look = 0): Member {
+  return { id, displayName, look, roles: [role], formerRoles: [], active: true };
 }
 
 /** Someone who is or was a member accepts an invite. */

@@ -42,6 +42,8 @@ export interface Organization {
 export interface Member {
   id: string;
   displayName: string;
+  /** How many joined before them. It gives each member a colour and picture of their own. */
+  look: number;
   roles: Role[];
   /** Work sent under a role that was since taken away is held for an admin, not refused. */
   formerRoles: Role[];

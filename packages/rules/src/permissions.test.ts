@@ -29,6 +29,7 @@ const ALLOWED = {
   createInvite: ['admin'],
   revokeInvite: ['admin'],
   restoreHeld: ['admin'],
+  dismissHeld: ['admin'],
   saveLanguage: ['admin'],
   createProject: ['admin'],
   editProject: ['admin'],

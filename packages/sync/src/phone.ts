@@ -1,5 +1,13 @@
-import { ID_LENGTH, scopeOf, type ArgsOf, type Audio, type CommandCall, type CommandName } from '@obt/rules';
-import type { OpResult, Take } from '@obt/rules';
+import {
+  ID_LENGTH,
+  scopeOf,
+  type ArgsOf,
+  type Audio,
+  type CommandCall,
+  type CommandName,
+  type OpResult,
+  type Take,
+} from '@obt/rules';
 import { migrate } from '@obt/store';
 import { Accounts } from './accounts';
 import { Changes } from './changes';

@@ -1,7 +1,14 @@
 import { FLOOR_DB, FrameScanner, MeterClock, READING_MS } from '@obt/audio';
 import { MicrophoneError, type Microphone, type MicrophoneListener } from '@obt/sync';
-import { AudioModule, AudioQuality, getRecordingPermissionsAsync, IOSOutputFormat } from 'expo-audio';
-import { requestRecordingPermissionsAsync, setAudioModeAsync, type AudioRecorder } from 'expo-audio';
+import {
+  AudioModule,
+  AudioQuality,
+  getRecordingPermissionsAsync,
+  IOSOutputFormat,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  type AudioRecorder,
+} from 'expo-audio';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { keepAwake } from './keepAwake';

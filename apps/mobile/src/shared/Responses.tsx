@@ -2,8 +2,9 @@ import type { PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { useNameOf } from '@/data';
 import { formatWhen } from '@/i18n/format';
-import { Avatar, Column, Row, Text } from '@/ui';
+import { Column, Row, Text } from '@/ui';
 import { Player } from './audio/Player';
+import { MemberAvatar } from './MemberAvatar';
 import { directionOf } from './SourceText';
 
 export function Byline({ authorId, createdAt }: { authorId: string; createdAt: number }) {
@@ -11,7 +12,7 @@ export function Byline({ authorId, createdAt }: { authorId: string; createdAt: n
   const nameOf = useNameOf();
   return (
     <Row gap="s">
-      <Avatar memberId={authorId} size={28} />
+      <MemberAvatar memberId={authorId} size={28} />
       <Text variant="detail" quiet>{`${nameOf(authorId)} · ${formatWhen(t, createdAt)}`}</Text>
     </Row>
   );

@@ -30,10 +30,8 @@ const PICTURES = [
 ];
 const TONES = ['river', 'good', 'record', 'peer', 'backTranslation', 'community', 'consultant'] as const;
 
-/** A picture and colour that come from the member's id, so that people who don't read know each other on any phone. */
-export function Avatar({ memberId, size = 44, badge }: { memberId: string; size?: number; badge?: IconName }) {
-  const looks = PICTURES.length * TONES.length;
-  const look = [...memberId].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % looks, 0);
+/** A member's picture and colour, so that people who don't read know each other on any phone. */
+export function Avatar({ look, size = 44, badge }: { look: number; size?: number; badge?: IconName }) {
   const { soft, strong } = usePalette().tones[TONES[look % TONES.length] ?? 'river'];
   const Picture = PICTURES[look % PICTURES.length] ?? BirdIcon;
   const circle = { width: size, height: size, borderRadius: radius.pill, backgroundColor: strong };

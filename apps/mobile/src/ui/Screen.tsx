@@ -50,7 +50,7 @@ export function Screen({
   const bottom = { paddingBottom: insets.bottom + space.l };
   return (
     <KeyboardAvoidingView behavior="padding" style={[{ flex: 1, backgroundColor: palette.ground }, sides]}>
-      <View style={{ backgroundColor: palette.water, paddingTop: insets.top + space.xs }}>
+      <View style={{ backgroundColor: palette.water, paddingTop: insets.top + space.s }}>
         <Column gap="xs" style={[columnStyle, { paddingHorizontal: space.s }]}>
           <Row gap="xs" style={{ minHeight: size.touch }}>
             {start === undefined ? <IconButton icon="back" label={t('common.back')} onPress={onBack} /> : start}

@@ -69,13 +69,16 @@ async function admit({ clock }: Context, trx: Db, token: string, link: OpenLink,
 
   const { orgId, role } = link;
   const known = (await seatsOf(trx, userId)).find((held) => held.orgId === orgId)?.member;
-  const member = known ? withRole(known, role) : newMember(randomId(), required(body.displayName, 'displayName'), role);
+  const memberId = known?.id ?? randomId();
   if (!known?.active || !known.roles.includes(role)) {
-    await changeScope(trx, orgId, TEAM_SCOPE, async () => {
+    await changeScope(trx, orgId, TEAM_SCOPE, async (team) => {
       // Read again under the counter's lock, so that two people can't both take the last use.
       const { invite } = (await openLink(trx, clock(), token)) as typeof link;
+      const member = known
+        ? withRole(known, role)
+        : newMember(memberId, required(body.displayName, 'displayName'), role, team.all('member').length);
       return [row('invite', { ...invite, uses: invite.uses + 1 }), row('member', member)];
     });
   }
-  return { orgId, memberId: member.id };
+  return { orgId, memberId };
 }

@@ -5,9 +5,9 @@ import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import type { MediaStore } from './store';
 
-async function withFile(path: string, flags: number, use: (file: FileHandle) => Promise<unknown>): Promise<void> {
+async function withFile(path: string, flags: number, work: (file: FileHandle) => Promise<unknown>): Promise<void> {
   const file = await open(path, flags, 0o600);
-  await use(file).finally(() => file.close());
+  await work(file).finally(() => file.close());
 }
 
 const sizeOf = (path: string) =>

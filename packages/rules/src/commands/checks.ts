@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { accept, conflict, create, including, passageCommand, refuse, wait } from '../command';
-import type { Outcome, PassageContext } from '../command';
+import {
+  accept,
+  conflict,
+  create,
+  including,
+  passageCommand,
+  refuse,
+  wait,
+  type Outcome,
+  type PassageContext,
+} from '../command';
 import { calendarDate, id, name, noteText, participants, text } from '../fields';
 import { STEPS, type Check, type Entry } from '../model';
 import { isAwaited, isOwnWork } from '../workflow';

@@ -1,6 +1,17 @@
 import { z } from 'zod';
-import { accept, command, conflict, create, including, passageCommand, refuse, teamCommand, wait } from '../command';
-import type { Context, Outcome } from '../command';
+import {
+  accept,
+  command,
+  conflict,
+  create,
+  including,
+  passageCommand,
+  refuse,
+  teamCommand,
+  wait,
+  type Context,
+  type Outcome,
+} from '../command';
 import { id, keyTerms, languageCode, longText, name, reference } from '../fields';
 import { STEPS, type Passage } from '../model';
 import { row } from '../scope';

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { decideCheck, decideFinal, logInPersonCheck, replyToCheck } from './checks';
 import { archivePassage, createProject, editPassage, editProject, importPassage, saveLanguage } from './content';
 import { assignPassage, countLateReturn, countLateSubmission, dismissFlag } from './coordination';
-import { createInvite, removeMember, renameMember, restoreHeld, revokeInvite, setRoles } from './people';
+import { createInvite, dismissHeld, removeMember, renameMember, restoreHeld, revokeInvite, setRoles } from './people';
 import { openReview, submitBackTranslation, submitDraft, withdrawSubmission } from './submissions';
 import { deleteNote, deleteTake, keepTake, recordNote, recordTake, restoreTake } from './takes';
 
@@ -19,6 +19,7 @@ export const commands = {
   deleteNote,
   deleteTake,
   dismissFlag,
+  dismissHeld,
   editPassage,
   editProject,
   importPassage,
@@ -43,9 +44,3 @@ export const commands = {
 export type CommandName = keyof typeof commands;
 export type ArgsOf<Name extends CommandName> = z.input<(typeof commands)[Name]['args']>;
 export type CommandCall = { [Name in CommandName]: { command: Name; args: ArgsOf<Name> } }[CommandName];
-
-/** The audio that an op brings, if it is a well-formed recording. */
-export function recordingOf(op: { command: string; args: unknown }) {
-  const brings = op.command === 'recordTake' || op.command === 'recordNote';
-  return brings ? recordNote.args.safeParse(op.args).data : undefined;
-}

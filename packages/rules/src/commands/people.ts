@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { accept, command, conflict, create, teamCommand, wait, type Outcome } from '../command';
+import { accept, command, conflict, create, refuse, teamCommand, wait, type Outcome } from '../command';
 import { id, name, sha256 } from '../fields';
 import { ROLES, type Member } from '../model';
 import { can } from '../permissions';
 import { row, tombstone, type Scope } from '../scope';
+import { recordingOf } from './takes';
 
 const DAY_MS = 86_400_000;
 
@@ -81,5 +82,16 @@ export const restoreHeld = command({
       result,
       writes: writes.length > 0 || result.status === 'accepted' ? [...writes, tombstone('heldOp', opId)] : [],
     };
+  },
+});
+
+/** Takes held work off the admins' list. Audio can only be restored, so that nobody's voice is thrown away unheard. */
+export const dismissHeld = command({
+  args: restoreHeld.args,
+  needs: 'manage',
+  run({ scope }, { opId }) {
+    const held = scope.get('heldOp', opId);
+    if (!held) return conflict('alreadyDecided');
+    return recordingOf(held.op) ? refuse('forbidden') : accept(tombstone('heldOp', opId));
   },
 });

@@ -1,6 +1,16 @@
 import { z } from 'zod';
-import { accept, conflict, create, including, passageCommand, refuse, wait, without } from '../command';
-import type { PassageContext, Write } from '../command';
+import {
+  accept,
+  conflict,
+  create,
+  including,
+  passageCommand,
+  refuse,
+  wait,
+  without,
+  type PassageContext,
+  type Write,
+} from '../command';
 import { id } from '../fields';
 import type { Submission, Take } from '../model';
 import { row, type Scope } from '../scope';

@@ -1,6 +1,16 @@
 import { z } from 'zod';
-import { accept, conflict, create, including, passageCommand, refuse, wait } from '../command';
-import type { Outcome, PassageContext, Write } from '../command';
+import {
+  accept,
+  conflict,
+  create,
+  including,
+  passageCommand,
+  refuse,
+  wait,
+  type Outcome,
+  type PassageContext,
+  type Write,
+} from '../command';
 import { id, sha256, timeMs } from '../fields';
 import { MAX_AUDIO_BYTES } from '../limits';
 import { SOUND_FAULTS, type Take } from '../model';
@@ -56,12 +66,12 @@ export function withOwnTake(
   { actor, scope }: PassageContext,
   takeId: string,
   kinds: Take['kind'][],
-  use: (take: Take) => Outcome,
+  work: (take: Take) => Outcome,
 ): Outcome {
   const take = scope.get('take', takeId);
   if (!take) return wait();
   if (take.authorId !== actor.id) return refuse('notYours');
-  return kinds.includes(take.kind) ? use(take) : refuse('badArguments');
+  return kinds.includes(take.kind) ? work(take) : refuse('badArguments');
 }
 
 /** An op that uses a take brings it back from the trash, and from among the faint ones. */
@@ -118,3 +128,9 @@ export const restoreTake = passageCommand({
   run: (context, { takeId }) =>
     withOwnTake(context, takeId, ['draft', 'backTranslation', 'note'], (take) => accept(revive(take))),
 });
+
+/** The audio that an op brings, if it is a well-formed recording. */
+export function recordingOf(op: { command: string; args: unknown }) {
+  const brings = op.command === 'recordTake' || op.command === 'recordNote';
+  return brings ? recordNote.args.safeParse(op.args).data : undefined;
+}

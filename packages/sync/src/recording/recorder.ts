@@ -29,6 +29,7 @@ export class Recorder {
   private current: { stop(cause?: StopCause): void; ended: Promise<string[]> } | undefined;
   /** A run that could not be saved. What the disk had no room for is still in its memory. */
   private unsavedRun: Run | undefined;
+  private rescuing: Promise<number> | undefined;
 
   constructor(
     private readonly phone: Phone,
@@ -41,7 +42,7 @@ export class Recorder {
   async recover(): Promise<number> {
     if (this.current) return 0;
     const rescued = await this.rescue();
-    this.state.set({ is: 'idle' });
+    this.dismiss();
     return rescued;
   }
 
@@ -71,7 +72,12 @@ export class Recorder {
     if (!this.current) this.state.set({ is: 'idle' });
   }
 
-  private async rescue(): Promise<number> {
+  /** Only one at a time, or a sitting could become two takes. */
+  private rescue(): Promise<number> {
+    return (this.rescuing ??= this.saveLeftovers().finally(() => (this.rescuing = undefined)));
+  }
+
+  private async saveLeftovers(): Promise<number> {
     await this.unsavedRun?.end();
     const saved = this.unsavedRun?.takeIds.length ?? 0;
     this.unsavedRun = undefined;
@@ -88,6 +94,7 @@ export class Recorder {
     let run: Run | undefined;
     try {
       if ((await studio.freeBytes()) < NO_STORAGE_BYTES) return { takeIds: [], cause: 'noStorage' as const };
+      await this.rescuing?.catch(() => {});
       if (this.unsavedRun) await this.rescue();
       const takes = (await readPassage(phone.db, seat, passageId))?.takes ?? [];
       const left = kind === 'note' ? Infinity : takesLeft(takes, kind, basisId);

@@ -7,8 +7,11 @@ import {
   READING_MS,
   readM4a,
   roomAndVoice,
+  soundFromAdts,
+  unpackLevel,
+  writeM4a,
+  type Sound,
 } from '@obt/audio';
-import { soundFromAdts, unpackLevel, writeM4a, type Sound } from '@obt/audio';
 import type { TakeKind } from '@obt/rules';
 import type { Seat } from '../device';
 import { audioFileId } from '../local/audio';

@@ -1,5 +1,13 @@
-import { can, stepsOwnedBy, TEAM_SCOPE, type Member, type Passage, type PassageText, type Status } from '@obt/rules';
-import type { Take } from '@obt/rules';
+import {
+  can,
+  stepsOwnedBy,
+  TEAM_SCOPE,
+  type Member,
+  type Passage,
+  type PassageText,
+  type Status,
+  type Take,
+} from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Seat } from '../device';

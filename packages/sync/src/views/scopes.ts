@@ -1,6 +1,23 @@
-import { audiencesOf, standingOf, TEAM_SCOPE } from '@obt/rules';
-import type { Check, Contact, Entry, HeldOp, Invite, Language, Member, Passage, PassageText } from '@obt/rules';
-import type { Project, Response, Scope, Standing, Submission, Take } from '@obt/rules';
+import {
+  audiencesOf,
+  standingOf,
+  TEAM_SCOPE,
+  type Check,
+  type Contact,
+  type Entry,
+  type HeldOp,
+  type Invite,
+  type Language,
+  type Member,
+  type Passage,
+  type PassageText,
+  type Project,
+  type Response,
+  type Scope,
+  type Standing,
+  type Submission,
+  type Take,
+} from '@obt/rules';
 import { anyOf, loadScopes } from '@obt/store';
 import { sql } from 'kysely';
 import type { Seat } from '../device';

@@ -39,7 +39,7 @@ export function People() {
         return (
           <ListRow
             key={person.userId}
-            start={<Avatar memberId={person.memberships[0]?.memberId ?? person.userId} size={size.touch + 16} />}
+            start={<Avatar look={person.memberships[0]?.member.look ?? 0} size={size.touch + 16} />}
             title={nameOfPerson(t, person)}
             detail={person.expired ? t('account.mustSignIn') : roles?.join(', ')}
             end={person.hasPin ? <Icon name="lock" /> : undefined}

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { system } from '@/platform/system';
 import { QrScanner } from '@/platform/QrScanner';
@@ -11,12 +11,16 @@ export function Scan() {
   const [unavailable, setUnavailable] = useState<'denied' | 'missing'>();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
+  // The camera reports a code on every frame that shows it.
+  const hasOpened = useRef(false);
 
   function open(text: string) {
+    if (hasOpened.current) return;
     const link = parseJoinLink(text);
     if (!link) return setProblem(t('account.notAnInvite'));
     // A page may only speak to the server that it came from.
     if (system.ownServerUrl && link.server !== system.ownServerUrl) return setProblem(t('account.otherServer', link));
+    hasOpened.current = true;
     router.replace({ pathname: '/join/[token]', params: link });
   }
 

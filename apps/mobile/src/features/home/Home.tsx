@@ -8,8 +8,24 @@ import { nextStepHref, passageHref } from '@/shared/nextStep';
 import { NoticeBanner } from '@/shared/NoticeBanner';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { sumTallies } from '@/shared/tally';
-import { Avatar, Banner, Button, EmptyState, ListRow, Loading, Pebble, ProgressBar, Screen, Section } from '@/ui';
-import { space, STAGE_OF_NEXT, stageLook, Tag, Tap, Text } from '@/ui';
+import {
+  Avatar,
+  Banner,
+  Button,
+  EmptyState,
+  ListRow,
+  Loading,
+  Pebble,
+  ProgressBar,
+  Screen,
+  Section,
+  space,
+  STAGE_OF_NEXT,
+  stageLook,
+  Tag,
+  Tap,
+  Text,
+} from '@/ui';
 import { Shortcuts } from './Shortcuts';
 
 const FIRST_SHOWN = 4;
@@ -51,7 +67,7 @@ export function Home() {
           onPress={() => router.push('/settings')}
           style={{ padding: space.xs, marginEnd: space.xs }}
         >
-          <Avatar memberId={member.id} size={48} badge="settings" />
+          <Avatar look={member.look} size={48} badge="settings" />
         </Tap>
       }
       end={<SyncBadge />}
@@ -146,10 +162,13 @@ function Projects({ team }: { team: Team }) {
               key={id}
               start={<Pebble icon="book" />}
               title={name}
-              detail={[language?.name, done].join(' · ')}
+              detail={language?.name}
               onPress={() => router.push(`/project/${id}`)}
             >
               <ProgressBar label={done} percent={percent} height={8} />
+              <Text variant="detail" quiet>
+                {done}
+              </Text>
             </ListRow>
           );
         })}

@@ -8,11 +8,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCan, useList, useTeam } from '@/data';
+import { MemberAvatar } from '@/shared/MemberAvatar';
 import { passageHref } from '@/shared/nextStep';
 import { NotHere } from '@/shared/NotHere';
 import { SyncBadge } from '@/shared/SyncBadge';
-import { Avatar, Button, Chip, Choices, Column, EmptyState, ListRow, Loading, Row, Screen, Sheet } from '@/ui';
-import { space, STATUS_LOOK, Tag, Text } from '@/ui';
+import {
+  Button,
+  Chip,
+  Choices,
+  Column,
+  EmptyState,
+  ListRow,
+  Loading,
+  Row,
+  Screen,
+  Sheet,
+  space,
+  STATUS_LOOK,
+  Tag,
+  Text,
+} from '@/ui';
 
 const PAGE = 40;
 
@@ -110,7 +125,7 @@ function PassageRow({ passage }: { passage: Passage }) {
       <ListRow
         title={passage.reference}
         detail={passage.next === 'done' ? step : t('project.next', { step })}
-        end={assigneeId ? <Avatar memberId={assigneeId} size={36} /> : undefined}
+        end={assigneeId ? <MemberAvatar memberId={assigneeId} size={36} /> : undefined}
         onPress={() => router.push(passageHref(passage.id))}
       >
         <Row gap="xs" wrap>

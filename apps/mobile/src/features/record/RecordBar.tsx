@@ -4,7 +4,7 @@ import { RoundButton, Row, useToast } from '@/ui';
 import type { Work } from './work';
 
 /** Hands-free, record and submit. Coral moves from record to submit once a take is kept. */
-export function RecordBar({ work: { passageId, kind, basisId, kept } }: { work: Work }) {
+export function RecordBar({ work: { passageId, kind, basisId, kept, returned } }: { work: Work }) {
   const { t } = useTranslation();
   const { memberId } = useMe();
   const { run, newId } = useCommands();
@@ -12,6 +12,8 @@ export function RecordBar({ work: { passageId, kind, basisId, kept } }: { work: 
   const toast = useToast();
   const [handsFree = false, setHandsFree] = usePreference<boolean>(memberId, 'handsFree', false);
   const ownKept = kept?.authorId === memberId ? kept : undefined;
+  // A take that was sent back can go again, but mending it is what is asked for.
+  const isReady = ownKept && !(returned && ownKept.shared);
 
   function submit() {
     if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
@@ -35,13 +37,13 @@ export function RecordBar({ work: { passageId, kind, basisId, kept } }: { work: 
       />
       <RoundButton
         large
-        kind={ownKept ? 'strong' : 'main'}
+        kind={isReady ? 'strong' : 'main'}
         icon="record"
         label={t('record.record')}
         onPress={() => void record({ passageId, kind, basisId, handsFree })}
       />
       <RoundButton
-        kind={ownKept ? 'main' : 'plain'}
+        kind={isReady ? 'main' : 'plain'}
         icon="send"
         label={t('record.submit')}
         onPress={submit}

@@ -20,7 +20,7 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
   return (
     <>
       {canRecord && !work.submission && <RecorderNotice />}
-      {view.standing.returned && <ReturnNotes view={view} />}
+      {work.returned && <ReturnNotes view={view} />}
       {work.submission && <Submitted view={view} work={work} />}
       {shown.length === 0 && (
         <EmptyState

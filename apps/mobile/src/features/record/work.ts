@@ -22,6 +22,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
     kind,
     basisId,
     kept: takes.find(({ id }) => id === keptId),
+    returned: standing.returned && (standing.next === 'record') === isDraft,
     submission: isDraft ? standing.draft : standing.back,
     numberOf: (take: Take) => takes.findIndex(({ id }) => id === take.id) + 1,
     on: (shelf: ReturnType<typeof shelfOf>) => takes.filter((take) => shelfOf(take) === shelf),

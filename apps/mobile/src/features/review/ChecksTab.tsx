@@ -4,9 +4,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe, useNameOf, useTeam } from '@/data';
+import { MemberAvatar } from '@/shared/MemberAvatar';
 import { passageHref } from '@/shared/nextStep';
 import { PassageScreen } from '@/shared/PassageScreen';
-import { Avatar, Banner, Button, ListRow, Pebble, Section, Sheet } from '@/ui';
+import { Banner, Button, ListRow, Pebble, Section, Sheet } from '@/ui';
 import { Timeline } from './Timeline';
 
 export function ChecksTab({ view }: { view: PassageView }) {
@@ -64,7 +65,7 @@ function Assignment({
   const translators = useTeam()?.members.filter((member) => can(member, 'record')) ?? [];
   const [isChoosing, setIsChoosing] = useState(false);
   const picture = (memberId: string | null) =>
-    memberId ? <Avatar memberId={memberId} size={52} /> : <Pebble icon="person" tone="plain" />;
+    memberId ? <MemberAvatar memberId={memberId} size={52} /> : <Pebble icon="person" tone="plain" />;
   const name = (memberId: string | null) => (memberId ? nameOf(memberId) : t('passage.anyone'));
 
   async function assign(memberId: string | null) {

@@ -37,7 +37,7 @@ export function Heard({ view, submissions }: { view: PassageView; submissions: (
   return submissions.map(
     (submission) =>
       submission && (
-        <Stone key={submission.id} gap="s" tone={submission.draftId ? 'backTranslation' : 'river'}>
+        <Stone key={submission.id} gap="s" tone={submission.draftId ? 'backTranslation' : undefined}>
           <Text variant="label">{t(submission.draftId ? 'record.backTranslation' : 'record.translation')}</Text>
           <SubmissionPlayer view={view} submission={submission} eager />
         </Stone>

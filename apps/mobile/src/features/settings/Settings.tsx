@@ -18,7 +18,7 @@ export function Settings() {
   return (
     <Screen title={t('settings.title')} end={<SyncBadge />}>
       <ListRow
-        start={<Avatar memberId={member.id} size={52} />}
+        start={<Avatar look={member.look} size={52} />}
         title={member.displayName}
         detail={[roles, person.email].filter(Boolean).join(' · ')}
       />

@@ -1,5 +1,5 @@
 import { MicrophoneError, SILENT_METER, tryMicrophone, type MicrophoneReport, type MicrophoneTrouble } from '@obt/sync';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { microphone } from '@/platform/microphone';
 
 type Trial =
@@ -15,6 +15,8 @@ const LONGEST_MS = 120_000;
 export function useMicrophoneTrial() {
   const [wanted, setWanted] = useState<{ checkMs?: number }>();
   const [trial, setTrial] = useState<Trial>({ is: 'off' });
+  // A phone has one microphone, so a trial waits for the one before it to let go.
+  const released = useRef<Promise<unknown>>(Promise.resolve());
 
   useEffect(() => {
     if (!wanted) return;
@@ -22,22 +24,28 @@ export function useMicrophoneTrial() {
     let { recentDb } = SILENT_METER;
     let isOver = false;
     let timer: ReturnType<typeof setTimeout> | undefined;
-    const opened = tryMicrophone(microphone, Date.now, {
-      onLevel(db) {
-        recentDb = [...recentDb.slice(1), db];
-        timer ??= setTimeout(() => end(isCheck), wanted.checkMs ?? LONGEST_MS);
-        if (!isOver) setTrial({ is: 'live', isCheck, recentDb });
-      },
-      onInterrupted: () => end(isCheck),
-    }).catch((error: unknown) =>
-      setTrial({ is: 'failed', cause: error instanceof MicrophoneError ? error.trouble : 'busy' }),
-    );
+    const opened = released.current
+      .then(() =>
+        tryMicrophone(microphone, Date.now, {
+          onLevel(db) {
+            recentDb = [...recentDb.slice(1), db];
+            timer ??= setTimeout(() => end(isCheck), wanted.checkMs ?? LONGEST_MS);
+            if (!isOver) setTrial({ is: 'live', isCheck, recentDb });
+          },
+          onInterrupted: () => end(isCheck),
+        }),
+      )
+      .catch((error: unknown) =>
+        setTrial({ is: 'failed', cause: error instanceof MicrophoneError ? error.trouble : 'busy' }),
+      );
 
     async function end(reports: boolean) {
       clearTimeout(timer);
       if (isOver) return;
       isOver = true;
-      const report = await (await opened)?.stop();
+      const stopped = opened.then((live) => live?.stop());
+      released.current = stopped.catch(() => {});
+      const report = await stopped;
       if (report) setTrial(reports ? { is: 'reported', report } : { is: 'off' });
     }
     return () => void end(false);

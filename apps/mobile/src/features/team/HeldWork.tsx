@@ -1,4 +1,4 @@
-import { scopeOf, TEAM_SCOPE } from '@obt/rules';
+import { recordingOf, scopeOf, TEAM_SCOPE } from '@obt/rules';
 import { readHeldOps } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useList } from '@/data';
@@ -21,12 +21,15 @@ export function HeldWork() {
       )}
       {held.map(({ op, heldAt }) => {
         const scope = scopeOf(op);
-        const restore = () => run('restoreHeld', { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope });
+        const args = { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope };
         return (
           <Stone key={op.id} role="listitem">
             <Byline authorId={op.memberId} createdAt={heldAt} />
             <OpSummary op={op} />
-            <Button icon="check" label={t('team.restore')} onPress={restore} />
+            <Button icon="check" label={t('team.restore')} onPress={() => run('restoreHeld', args)} />
+            {!recordingOf(op) && (
+              <Button kind="bare" icon="close" label={t('passage.dismiss')} onPress={() => run('dismissHeld', args)} />
+            )}
           </Stone>
         );
       })}

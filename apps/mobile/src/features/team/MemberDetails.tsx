@@ -54,7 +54,7 @@ export function MemberDetails() {
       end={<IconButton icon="edit" label={t('team.rename')} onPress={() => setSheet('rename')} />}
     >
       <Column centered>
-        <Avatar memberId={memberId} size={88} />
+        <Avatar look={member.look} size={88} />
       </Column>
       <Section title={t('team.roles')}>
         <Row gap="s" wrap>

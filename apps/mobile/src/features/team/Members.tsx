@@ -44,10 +44,10 @@ export function Members() {
       )}
       {team.members
         .filter(({ active }) => active)
-        .map(({ id, displayName, roles }) => (
+        .map(({ id, displayName, look, roles }) => (
           <ListRow
             key={id}
-            start={<Avatar memberId={id} size={52} />}
+            start={<Avatar look={look} size={52} />}
             title={id === me.memberId ? t('team.you', { name: displayName }) : displayName}
             onPress={() => router.push(`/members/${id}`)}
           >

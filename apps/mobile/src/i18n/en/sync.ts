@@ -38,6 +38,7 @@ export const command = {
   deleteNote: 'Deleting a voice note',
   deleteTake: 'Deleting a take',
   dismissFlag: 'Dismissing a flag',
+  dismissHeld: 'Dismissing held work',
   editPassage: 'Editing a passage',
   editProject: 'Editing a project',
   importPassage: 'Importing a passage',
