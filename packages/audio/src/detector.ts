@@ -10,7 +10,7 @@ const SHORT_WORD = readings(150);
 const SILENCE = readings(1_500);
 /** Wide margins, since a word's soft first and last sounds lie under any threshold. */
 const LEAD_IN = readings(800);
-const TAIL = readings(1_000);
+const TAIL = readings(1_150);
 const ROOM_MEMORY = readings(8_000);
 /** The room is the level that this share of the remembered readings lie under. */
 const ROOM_SHARE = 0.08;

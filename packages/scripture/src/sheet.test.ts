@@ -20,6 +20,10 @@ test.each([
   ['with semicolons and a sep line', `sep=;\n${withDelimiter(';')}`],
   ['with tabs', withDelimiter('\t')],
   ['with spaces after its commas', withDelimiter(', ')],
+  [
+    'with spaces in its headings alone',
+    CLEAN.replace('reference,source text,terms,guide', 'reference, source text, terms, guide'),
+  ],
   ['under a title, with empty rows', `Our plan; draft\n,,,\n${CLEAN}\n,,,\n`],
   [
     'with other headings in another order',
@@ -27,6 +31,12 @@ test.each([
   ],
 ])('a sheet reads the same %s', (_, text) => {
   expect(readSheet(text)).toMatchObject({ passages: [PASSAGE], skipped: [] });
+});
+
+test('a space before a quotation inside a cell stays', () => {
+  expect(readSheet('reference,guide\nMark 1,"He said, ""Go"",\n ""now"""').passages[0].guide).toBe(
+    'He said, "Go",\n "now"',
+  );
 });
 
 test('a lone reference column keeps its commas', () => {

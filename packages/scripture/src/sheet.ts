@@ -63,18 +63,13 @@ function delimiterOf(text: string): string | undefined {
   if (header === undefined) return undefined;
   const known = (delimiter: string) => headings(header, delimiter).filter(Boolean).length;
   const best = delimiters.reduce((a, b) => (known(b) > known(a) ? b : a));
-  // Someone who types a space after each comma means it as part of the delimiter, also before a quote.
-  if (
-    header
-      .split(best)
-      .slice(1)
-      .every((heading) => heading.startsWith(' ')) &&
-    header.includes(best)
-  )
-    return `${best} `;
   // With one column, a comma belongs to the reference.
   return header.includes(best) ? best : '\t';
 }
+
+/** Someone who types `a, "b, c"` means a quoted cell, which a space before the quote would hide. */
+const withoutSpaceBeforeQuotes = (text: string, delimiter: string) =>
+  text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1$2');
 
 export function readSheet(file: string): Sheet {
   if (file.includes('\0')) return { refused: 'notUtf8' };
@@ -82,7 +77,11 @@ export function readSheet(file: string): Sheet {
   const delimiter = delimiterOf(text);
   if (!delimiter) return { refused: 'noHeader' };
   const limit = MAX_SHEET_ROWS + HEADER_WITHIN_LINES;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: limit + 1 });
+  const { data, errors } = Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    preview: limit + 1,
+  });
   if (data.length > limit) return { refused: 'tooManyRows' };
   const broken = errors.find(({ type }) => type === 'Quotes');
   if (broken) return { refused: 'brokenQuote', row: (broken.row ?? 0) + 1 };
@@ -107,7 +106,7 @@ export function readSheet(file: string): Sheet {
 
     const row = index + 1;
     const { key, impossible } = parseReference(reference);
-    const problem = !reference
+    const problem = !/[\p{L}\p{N}]/u.test(reference)
       ? 'noReference'
       : (DATE_OR_TIME.test(reference) && 'dateOrTime') ||
         (cells.slice(headings.length).some(Boolean) && 'extraCells') ||

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton } from './Button';
@@ -12,6 +12,7 @@ import { size, space } from './tokens';
 
 export const columnStyle = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
 const SHORE_HEIGHT = 14;
+const NARROW_WIDTH = 380;
 
 /** Back, or Home when the screen was opened by a link. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -46,6 +47,7 @@ export function Screen({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottom = { paddingBottom: insets.bottom + space.l };
   return (
@@ -55,7 +57,7 @@ export function Screen({
           <Row gap="xs" style={{ minHeight: size.touch }}>
             {start === undefined ? <IconButton icon="back" label={t('common.back')} onPress={onBack} /> : start}
             <View style={{ flex: 1, paddingStart: start === null ? space.s : 0 }}>
-              <Text variant="title" numberOfLines={2}>
+              <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
                 {title}
               </Text>
               {subtitle ? (

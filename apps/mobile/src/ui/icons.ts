@@ -10,7 +10,6 @@ import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClock
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
-import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
@@ -26,7 +25,6 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
-import { DotsThreeOutlineIcon } from 'phosphor-react-native/src/icons/DotsThreeOutline';
 import { EarIcon } from 'phosphor-react-native/src/icons/Ear';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
 import { FileCsvIcon } from 'phosphor-react-native/src/icons/FileCsv';
@@ -36,7 +34,6 @@ import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap
 import { HardDriveIcon } from 'phosphor-react-native/src/icons/HardDrive';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
-import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
@@ -82,7 +79,6 @@ export const ICONS = {
   backTranslation: ArrowsLeftRightIcon,
   book: BookOpenTextIcon,
   buildings: BuildingsIcon,
-  calendar: CalendarDotsIcon,
   check: CheckIcon,
   checks: ListChecksIcon,
   close: XIcon,
@@ -106,14 +102,12 @@ export const ICONS = {
   invite: UserPlusIcon,
   join: LinkSimpleIcon,
   keep: StarIcon,
-  keyboard: KeyboardIcon,
   language: TranslateIcon,
   lock: LockSimpleIcon,
   loud: SpeakerHighIcon,
   markEnd: ArrowLineRightIcon,
   markStart: ArrowLineLeftIcon,
   microphoneOff: MicrophoneSlashIcon,
-  more: DotsThreeOutlineIcon,
   next: ArrowRightIcon,
   no: ThumbsDownIcon,
   offline: CloudSlashIcon,

@@ -15,7 +15,9 @@ import { canSplice, useSplice, type Work } from './work';
 export function Takes({ view, work }: { view: PassageView; work: Work }) {
   const { t } = useTranslation();
   const canRecord = useCan('record');
+  const { memberId } = useMe();
   const shown = work.on('shown');
+  const joinable = canRecord && !work.submission ? shown.filter((take) => canSplice(take, memberId)) : [];
   const prompt = work.kind === 'draft' ? 'prompt' : 'backPrompt';
   return (
     <>
@@ -30,10 +32,17 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
           text={canRecord ? t(`record.${prompt}Text`) : undefined}
         />
       )}
-      {canRecord && !work.submission && <JoinOffer work={work} />}
+      <JoinSitting work={work} joinable={joinable} />
       {[...shown].reverse().map((take) => (
         <TakeCard key={take.id} take={take} work={work} />
       ))}
+      {joinable.length > 1 && (
+        <Button
+          icon="join"
+          label={t('record.joinTakes')}
+          onPress={() => router.push(`${passageHref(work.passageId)}/join?kind=${work.kind}`)}
+        />
+      )}
       <Shelf work={work} name="folded" icon="join" />
       <Shelf work={work} name="faint" icon="quiet" />
       <Shelf work={work} name="trash" icon="trash" />
@@ -73,29 +82,19 @@ function Submitted({ view, work: { submission, passageId } }: { view: PassageVie
   );
 }
 
-function JoinOffer({ work }: { work: Work }) {
+/** One tap for the takes of the latest hands-free sitting. */
+function JoinSitting({ work, joinable }: { work: Work; joinable: Take[] }) {
   const { t } = useTranslation();
-  const { memberId } = useMe();
   const splice = useSplice(work.passageId);
-  const mine = work.on('shown').filter((take) => canSplice(take, memberId));
-  const sitting = mine.filter(({ sittingId }) => sittingId && sittingId === mine.at(-1)?.sittingId);
-  if (mine.length < 2) return null;
+  const sitting = joinable.filter(({ sittingId }) => sittingId && sittingId === joinable.at(-1)?.sittingId);
+  if (sitting.length < 2) return null;
   return (
-    <>
-      {sitting.length > 1 && (
-        <Button
-          kind="strong"
-          icon="join"
-          label={t('record.joinSitting', { count: sitting.length })}
-          onPress={() => splice(sitting.map(whole))}
-        />
-      )}
-      <Button
-        icon="checks"
-        label={t('record.joinTakes')}
-        onPress={() => router.push(`${passageHref(work.passageId)}/join?kind=${work.kind}`)}
-      />
-    </>
+    <Button
+      kind="strong"
+      icon="join"
+      label={t('record.joinSitting', { count: sitting.length })}
+      onPress={() => splice(sitting.map(whole))}
+    />
   );
 }
 

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommands, useTeam } from '@/data';
 import { Button, Choices, FormField, Loading, Screen } from '@/ui';
+import { LanguageFields } from './LanguageFields';
 
 /** A null `languageId` stands for a new language. */
 const schema = z
@@ -61,24 +62,7 @@ function Form({ languages }: { languages: Language[] }) {
           onChange={(value) => setValue('languageId', value)}
         />
       )}
-      {chosenId === null && (
-        <>
-          <FormField
-            control={control}
-            name="languageName"
-            label={t('setup.languageName')}
-            invalid={t('common.nameNeeded')}
-          />
-          <FormField
-            control={control}
-            name="code"
-            label={t('setup.languageCode')}
-            hint={t('setup.languageCodeHint')}
-            invalid={t('setup.languageCodeInvalid')}
-            autoCapitalize="none"
-          />
-        </>
-      )}
+      {chosenId === null && <LanguageFields control={control} name="languageName" code="code" />}
     </Screen>
   );
 }

@@ -5,20 +5,8 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useTeam } from '@/data';
-import {
-  Button,
-  Column,
-  EmptyState,
-  FormField,
-  IconButton,
-  ListRow,
-  Loading,
-  Pebble,
-  Row,
-  Screen,
-  Sheet,
-  Text,
-} from '@/ui';
+import { Button, Column, EmptyState, IconButton, ListRow, Loading, Pebble, Row, Screen, Sheet, Text } from '@/ui';
+import { LanguageFields } from './LanguageFields';
 
 export function Setup() {
   const { t } = useTranslation();
@@ -80,21 +68,7 @@ function LanguageSheet({ language: { id, name, code }, onClose }: { language: La
   const save = handleSubmit(async (args) => (await run('saveLanguage', args)) && onClose());
   return (
     <Sheet title={t('setup.language')} onClose={onClose}>
-      <FormField
-        control={control}
-        name="name"
-        label={t('setup.languageName')}
-        invalid={t('common.nameNeeded')}
-        autoFocus
-      />
-      <FormField
-        control={control}
-        name="code"
-        label={t('setup.languageCode')}
-        hint={t('setup.languageCodeHint')}
-        invalid={t('setup.languageCodeInvalid')}
-        autoCapitalize="none"
-      />
+      <LanguageFields control={control} name="name" code="code" />
       <Button kind="main" icon="check" label={t('common.save')} onPress={save} />
     </Sheet>
   );

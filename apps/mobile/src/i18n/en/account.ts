@@ -11,7 +11,6 @@ export const account = {
   codeSent: 'We sent six digits to {{email}}. They work for 10 minutes.',
   codeInvalid: 'Type the six digits.',
   newCode: 'Send a new code',
-  signInFailed: "Couldn't sign in, try again",
   scan: 'Scan an invite',
   scanHint: 'Point the camera at the QR code.',
   cameraDenied: 'The camera is not allowed. Allow it in the settings, or paste the link below.',

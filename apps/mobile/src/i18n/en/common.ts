@@ -4,7 +4,6 @@ export const common = {
   appName: 'Oral Bible Translation',
   back: 'Back',
   close: 'Close',
-  cancel: 'Cancel',
   save: 'Save',
   saved: 'Saved',
   undo: 'Undo',

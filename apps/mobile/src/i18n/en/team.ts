@@ -14,7 +14,6 @@ export const team = {
   createInvite: 'Create invite',
   inviteFor: 'Invite: {{role}}',
   qrCode: 'QR code',
-  link: 'Link',
   showOnce: 'Let them scan this, or share the link. For safety it is not shown again.',
   notReady: 'Not ready',
   notReadyText: 'This invite starts to work once this phone has synced.',

@@ -14,7 +14,7 @@ import {
   useWaveform,
 } from '@/data';
 import { formatDuration } from '@/i18n/format';
-import { Button, Chip, Column, IconButton, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
+import { Chip, Column, IconButton, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
 
 const BARS = 36;
 const BACK_MS = 5_000;
@@ -118,15 +118,14 @@ function Controls({ onBack }: { onBack(): unknown }) {
   const { player } = useServices();
   const isSlow = useWatched(player.isSlow);
   return (
-    <Row gap="s" wrap>
-      <Button icon="rewind" label={t('player.back')} onPress={onBack} style={{ flexGrow: 1 }} />
+    <Row>
+      <IconButton kind="plain" icon="rewind" label={t('player.back')} onPress={onBack} />
       <Chip
         role="switch"
         icon="time"
         label={t('player.slower')}
         selected={isSlow}
         onPress={() => player.setSlow(!isSlow)}
-        grow
       />
     </Row>
   );
