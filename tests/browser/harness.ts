@@ -115,12 +115,15 @@ export const badge = (page) => button(page, /^Sync: /);
 export const status = (page) => group(page, 'Status');
 export const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 
-/** Presses a record button, speaks for this long by the app's own timer, and stops. */
-export async function record(page, seconds = 2, name = 'Record') {
-  await press(page, name);
-  await expect
+/** Waits until the app's own timer has reached this. */
+export const speakFor = (page, seconds) =>
+  expect
     .poll(async () => Number((await page.getByRole('timer').innerText()).split(':')[1]), { intervals: [100] })
     .toBeGreaterThanOrEqual(seconds);
+
+export async function record(page, seconds = 2, name = 'Record') {
+  await press(page, name);
+  await speakFor(page, seconds);
   await press(page, 'Stop');
   await expect(button(page, 'Stop')).toBeHidden();
 }

@@ -14,6 +14,7 @@ import {
   press,
   record,
   shown,
+  speakFor,
   SPEECH,
   status,
   syncNow,
@@ -106,7 +107,7 @@ test('acceptance 7: a return with a voice response shows in the timeline', async
 
   await button(reviewer, 'Record a voice note').hover();
   await reviewer.mouse.down();
-  await expect(reviewer.getByRole('timer')).toHaveText('0:02');
+  await speakFor(reviewer, 2);
   await reviewer.mouse.up();
   await expect(button(reviewer, 'Play voice note')).toBeVisible();
   await reviewer.reload();

@@ -91,7 +91,7 @@ async function openRecordTab() {
 
 async function startRecording(name = 'Record') {
   await press(name);
-  await sees('0:02');
+  await sees(/^0:0[2-9]$/);
 }
 
 test('a take is recorded offline, submitted, and returned by voice by a second person on the phone', async () => {

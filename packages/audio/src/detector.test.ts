@@ -7,7 +7,7 @@ const room = (durationMs, db = -60) => [durationMs, db];
 const speech = (durationMs, db = -20) => [durationMs, db, db - 30];
 
 function detect(spans, options = {}) {
-  const detector = new VoiceDetector({ maxStretchMs: 600_000, ...options });
+  const detector = new VoiceDetector({ meter: 'peak', maxStretchMs: 600_000, ...options });
   return [...readingsOf(...spans).map((db) => detector.hear(db)), detector.finish()].filter(Boolean);
 }
 const faintness = (spans, options?) => detect(spans, options).map(({ faint }) => faint);
@@ -72,7 +72,7 @@ test('stretches never overlap, nor reach back into audio that was declared unnee
   );
   fc.assert(
     fc.property(fc.array(span, { maxLength: 30, size: 'max' }), (spans) => {
-      const detector = new VoiceDetector({ maxStretchMs: 5_000 });
+      const detector = new VoiceDetector({ meter: 'peak', maxStretchMs: 5_000 });
       let earliestMs = 0;
       for (const db of readingsOf(...spans)) {
         const stretch = db === -1 ? detector.skip() : detector.hear(db);

@@ -1,4 +1,4 @@
-import { FLOOR_DB, percentile, READING_MS } from './levels';
+import { FLOOR_DB, percentile, READING_MS, type Meter } from './levels';
 
 const readings = (ms: number) => Math.round(ms / READING_MS);
 
@@ -7,6 +7,7 @@ const CONFIRM = readings(300);
 const CONFIRM_WITHIN = readings(750);
 /** Too little to confirm speech, but it could be a word. */
 const SHORT_WORD = readings(150);
+const SMOOTHED = readings(250);
 const SILENCE = readings(1_500);
 /** Wide margins, since a word's soft first and last sounds lie under any threshold. */
 const LEAD_IN = readings(800);
@@ -21,12 +22,18 @@ const NOTHING_HEARD = readings(15_000);
 /** A gated microphone's exact silence says nothing of the room. */
 const QUIETEST_ROOM_DB = -80;
 /** The threshold lies this share of the way from the room up to the voice, within these bounds above the room. */
-const THRESHOLD = { share: 0.6, leastDb: 4, mostDb: 24, beforeAnyVoiceDb: 8.5 };
+const THRESHOLD = { share: { peak: 0.57, average: 0.52 }, leastDb: 4, mostDb: 24, beforeAnyVoiceDb: 8.5 };
 /** Sound this far above the room is kept even when it is under the threshold: it may be a quiet second speaker. */
 const NOTICED_DB = 12;
-const FAINT_BELOW_VOICE_DB = 9;
+const FAINT_BELOW_VOICE_DB = 8;
 /** This much speech counts fully in learning the voice, and a bark or a bump hardly at all. */
 const TEACHING = readings(6_000);
+
+/** Leaves out the extremes, so that a crackle or a chirp counts for little and a syllable for much. */
+function trimmedMean(values: number[]): number {
+  const middle = values.length > 2 ? [...values].sort((a, b) => a - b).slice(1, -1) : values;
+  return middle.reduce((sum, value) => sum + value, 0) / middle.length;
+}
 
 export interface Stretch {
   startMs: number;
@@ -36,6 +43,8 @@ export interface Stretch {
 }
 
 export interface DetectorOptions {
+  /** Noise moves a peak meter more, so its threshold lies higher. */
+  meter: Meter;
   /** Fixes the threshold. Without it, the threshold follows the room and the voice. */
   thresholdDb?: number;
   /** A longer stretch is split, with nothing lost between the parts. */
@@ -85,9 +94,8 @@ export class VoiceDetector {
   /** Gives the stretch that this reading ends, if any. */
   hear(readingDb: number): Stretch | undefined {
     this.now += 1;
-    // The median of three takes out clicks.
-    this.recentDb = [...this.recentDb.slice(-2), Math.max(FLOOR_DB, readingDb)];
-    const db = percentile(this.recentDb, 0.5);
+    this.recentDb = [...this.recentDb.slice(1 - SMOOTHED), Math.max(FLOOR_DB, readingDb)];
+    const db = trimmedMean(this.recentDb);
     this.historyDb = [...this.historyDb.slice(1 - ROOM_MEMORY), db];
     const roomDb = Math.max(QUIETEST_ROOM_DB, percentile(this.historyDb, ROOM_SHARE));
     this.thresholdDb = this.options.thresholdDb ?? this.thresholdOver(roomDb);
@@ -101,7 +109,10 @@ export class VoiceDetector {
     }
     const { open } = this;
     if (!open) return undefined;
-    const before = isLoud ? this.noteLoud(open, db) : undefined;
+    if (isLoud) open.loudDb.push(db);
+    // Smoothing makes a short sound look longer, so readings that were themselves down near the room confirm nothing.
+    const wasLoud = (this.recentDb[this.recentDb.length >> 1] ?? db) > (roomDb + this.thresholdDb) / 2;
+    const before = isLoud && wasLoud ? this.confirm(open) : undefined;
     if (open.confirmed) this.lastSpeech = this.now;
     if (this.now - open.lastSound >= SILENCE) return this.finish();
     const isFull = (this.now - open.start) * READING_MS >= this.options.maxStretchMs;
@@ -133,13 +144,15 @@ export class VoiceDetector {
     const spokenDb = this.open?.confirmed ? percentile(this.open.loudDb.slice(-ROOM_MEMORY), 0.8) : undefined;
     const voiceDb = this.voiceDb ?? spokenDb;
     if (voiceDb === undefined) return roomDb + THRESHOLD.beforeAnyVoiceDb;
-    return roomDb + Math.max(THRESHOLD.leastDb, Math.min(THRESHOLD.mostDb, THRESHOLD.share * (voiceDb - roomDb)));
+    return (
+      roomDb +
+      Math.max(THRESHOLD.leastDb, Math.min(THRESHOLD.mostDb, THRESHOLD.share[this.options.meter] * (voiceDb - roomDb)))
+    );
   }
 
   /** When this confirms speech that follows a long murmur, gives the murmur as a stretch of its own. */
-  private noteLoud(open: Open, db: number): Stretch | undefined {
+  private confirm(open: Open): Stretch | undefined {
     open.loudAt = [...open.loudAt.slice(1 - CONFIRM), this.now];
-    open.loudDb.push(db);
     const [first = 0] = open.loudAt;
     if (open.confirmed || open.loudAt.length < CONFIRM || this.now - first >= CONFIRM_WITHIN) return undefined;
     const start = this.leadInBefore(first);

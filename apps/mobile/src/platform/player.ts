@@ -33,8 +33,7 @@ export class Player {
 
   setSlow(isSlow: boolean): void {
     this.isSlow.set(isSlow);
-    // On iOS, setting the rate of a paused player starts it.
-    if (this.playback.get()?.playing) this.withTrack((track) => track.setRate(isSlow ? SLOW_RATE : 1));
+    this.withTrack((track) => track.setRate(isSlow ? SLOW_RATE : 1));
   }
 
   stop(): void {

@@ -7,6 +7,7 @@ export const AUDIO_MODE = { allowsRecording: true, playsInSilentMode: true, inte
 export const loadTrack: LoadTrack = (uri, { onProgress, onEnd, onError }) => {
   // iOS would otherwise end the audio session after a playback, and the recorder with it.
   const player = createAudioPlayer({ uri }, { updateInterval: 100, keepAudioSessionActive: true });
+  player.shouldCorrectPitch = true;
   let settle: (isLoaded: boolean) => void = () => {};
   const loaded = new Promise<boolean>((resolve) => (settle = resolve));
   if (player.isLoaded) settle(true);

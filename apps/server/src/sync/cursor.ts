@@ -14,8 +14,8 @@ export interface Position {
 
 const POSITION = /^([\w-]+)\.(\d{1,15})\.(\d{1,15})\.(\w+)\.([\w-]*)$/;
 
-/** Three letters tell the audiences apart, and keep an idle poll small. */
-export const audienceCode = (audience: string) => audience.replace(/\W/g, '').slice(0, 3);
+/** A few letters tell the audiences apart, and keep an idle poll small. */
+export const audienceCode = (audience: string) => audience.replace('#', '_').slice(0, 4);
 
 export const formatCursor = (positions: Position[]): string =>
   positions

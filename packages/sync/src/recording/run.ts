@@ -2,6 +2,7 @@ import { FLOOR_DB, VoiceDetector, type Stretch } from '@obt/audio';
 import { MAX_TAKE_MS, NO_STORAGE_BYTES } from '@obt/rules';
 import type { Phone } from '../phone';
 import { Lane } from '../remote/lane';
+import type { Microphone } from './microphone';
 import { finishSitting, type Sitting, type Sittings } from './sittings';
 import { Tape } from './tape';
 
@@ -27,6 +28,7 @@ export const SILENT_METER: MeterState = {
 interface Surroundings {
   phone: Phone;
   sittings: Sittings;
+  microphone: Microphone;
   freeBytes(): Promise<number>;
   isPlaying(): boolean;
   onLimit(limit: Limit): void;
@@ -50,7 +52,9 @@ export class Run {
   ) {
     const { handsFree, thresholdDb } = sitting.request;
     this.tape = new Tape(sitting);
-    this.detector = handsFree ? new VoiceDetector({ thresholdDb, maxStretchMs: MAX_TAKE_MS }) : undefined;
+    this.detector = handsFree
+      ? new VoiceDetector({ meter: around.microphone.meter, thresholdDb, maxStretchMs: MAX_TAKE_MS })
+      : undefined;
   }
 
   addBytes(bytes: Uint8Array): void {
