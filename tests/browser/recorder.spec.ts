@@ -208,6 +208,6 @@ test('Settings has a manual threshold, and a microphone check to share', async (
   await press(page, 'Share');
   await expect(page.getByRole('alert')).toHaveText('Copied');
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /Format: AAC, 48000 Hz, 1 ch, \d\d kbit\/s[^]*Voice level: -\d+ dB/,
+    /Format: AAC, 48000 Hz, 1 ch, \d\d kbit\/s[^]*Room level: -\d+ dB\nVoice level: -\d+ dB/,
   );
 });

@@ -1,4 +1,4 @@
-import { FrameScanner, roomAndVoice, type Format, type Meter } from '@obt/audio';
+import { FLOOR_DB, FrameScanner, roomAndVoice, type Format, type Meter } from '@obt/audio';
 import type { Microphone } from './microphone';
 
 /** What a field tester sends back, so that we learn how real phones record. */
@@ -35,7 +35,7 @@ export async function tryMicrophone(
     },
     onLevel(db) {
       startedAt ??= now();
-      levelsDb.push(db);
+      levelsDb.push(Math.max(FLOOR_DB, db));
       watcher.onLevel(db);
     },
     onInterrupted: watcher.onInterrupted,
