@@ -23,7 +23,7 @@ const LAYERS = {
 
 const DEVICE_MODULES = {
   regex:
-    '^(expo-(audio|camera|crypto|document-picker|file-system|keep-awake|network|secure-store|sqlite)|idb|mediabunny|@mediabunny)',
+    '^(expo-(audio|background-task|camera|crypto|document-picker|file-system|keep-awake|network|secure-store|sharing|sqlite|task-manager)|idb|mediabunny|@mediabunny)',
   message: 'Only src/platform touches a device module. Put it there, behind a type that the browser shares.',
 };
 const SERVER = {

@@ -1,14 +1,16 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import type { Device } from '@obt/sync';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
+import { customAlphabet } from 'nanoid';
+import { send } from '../apps/mobile/src/platform/send';
 
 /** A phone's surroundings in Node, all in memory: for filling the demo, and for tests. */
-export function headlessDevice(): Device {
+export function headlessDevice(database = new Sqlite(':memory:')): Device {
   const files = new Map<string, Uint8Array>();
   const secrets = new Map<string, string>();
   return {
-    db: new Kysely({ dialect: new SqliteDialect({ database: new Sqlite(':memory:') }) }),
+    db: new Kysely({ dialect: new SqliteDialect({ database }) }),
     files: {
       write: async (fileId, bytes) => void files.set(fileId, bytes),
       read: async (fileId) => files.get(fileId),
@@ -19,10 +21,9 @@ export function headlessDevice(): Device {
       set: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
-    async send({ url, method, headers, body }) {
-      const response = await fetch(url, { method, headers, body });
-      return { status: response.status, body: new Uint8Array(await response.arrayBuffer()) };
-    },
+    send,
+    isOnMobileData: async () => false,
+    freeBytes: async () => Infinity,
     clock: {
       now: Date.now,
       after(delayMs, run) {
@@ -30,7 +31,7 @@ export function headlessDevice(): Device {
         return () => clearTimeout(timer);
       },
     },
-    randomId: (length) => randomBytes(length).toString('hex').slice(0, length),
+    randomId: customAlphabet('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz'),
     sha256: async (bytes) => createHash('sha256').update(bytes).digest('hex'),
     decodeText: (utf8) => new TextDecoder('utf-8', { fatal: true }).decode(utf8),
   };

@@ -1,5 +1,6 @@
 const STOOD_IN = [
   'audio',
+  'background-task',
   'camera',
   'crypto',
   'document-picker',
@@ -7,6 +8,7 @@ const STOOD_IN = [
   'keep-awake',
   'network',
   'secure-store',
+  'task-manager',
 ];
 const SHIPPED_AS_MODULES = [
   '(jest-)?react-native',

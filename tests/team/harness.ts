@@ -1,4 +1,16 @@
-import { createApp, createOrganizationLink, memoryMediaStore, openDatabase } from '@obt/server';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import {
+  createApp,
+  createOrganizationLink,
+  createProgram,
+  diskMediaStore,
+  memoryMediaStore,
+  openDatabase,
+  runJobs,
+} from '@obt/server';
+import { audioFileId } from '@obt/sync';
 import { onTestFinished } from 'vitest';
 import { headlessDevice } from '../../demo/headless-device';
 import { createTeam } from '../sample';
@@ -7,7 +19,8 @@ export const SERVER_URL = 'http://localhost';
 
 /** The real server, reached without a socket, on a clock that the test moves. */
 export async function server({ file = ':memory:', media = memoryMediaStore() } = {}) {
-  const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], media };
+  const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], media, clock: () => host.now };
+  host.runJobs = () => runJobs({ ...host, log: (line) => host.log.push(line) });
   host.start = async () => {
     host.db = await openDatabase(file);
     const codeSender = { send: async (email, code) => void host.mail.push({ email, code }) };
@@ -15,7 +28,7 @@ export async function server({ file = ':memory:', media = memoryMediaStore() } =
       db: host.db,
       media,
       codeSender,
-      clock: () => host.now,
+      clock: host.clock,
       log: (line) => host.log.push(line),
     });
   };
@@ -30,8 +43,8 @@ export async function server({ file = ':memory:', media = memoryMediaStore() } =
   host.device = () => {
     const device = { ...headlessDevice(), network: (_, deliver) => deliver(), timers: new Set() };
     device.send = (request) =>
-      device.network(request, async () => {
-        const { url, method, headers, body } = request;
+      device.network(request, async (changes) => {
+        const { url, method, headers, body } = { ...request, ...changes };
         const payload = body instanceof Uint8Array ? Buffer.from(body) : body;
         const response = await host.app.inject({ url, method, headers, payload });
         return { status: response.statusCode, body: new Uint8Array(response.rawPayload) };
@@ -77,6 +90,29 @@ export async function teamAt(next = 'record', options = {}) {
   await team.advance(next);
   return team;
 }
+
+export const DAY_MS = 86_400_000;
+
+export function scratchFolder() {
+  const folder = mkdtempSync(join(tmpdir(), 'obt-'));
+  onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** A team whose server keeps a real data folder, with the command line that goes with it. */
+export async function teamOnDisk(next = 'record') {
+  const dataDir = scratchFolder();
+  const file = join(dataDir, 'obt.sqlite');
+  const team = await teamAt(next, { file, media: diskMediaStore(join(dataDir, 'media')) });
+  const lines = [];
+  const obt = (...args) =>
+    createProgram({ OBT_DATA_DIR: dataDir }, (line) => lines.push(line)).parseAsync(args, { from: 'user' });
+  const pathOf = (takeId, passageId = team.passageId) =>
+    join(dataDir, 'media/org', team.admin.seat.orgId, 'passage', passageId, `${takeId}.m4a`);
+  return { ...team, dataDir, file, obt, lines, pathOf };
+}
+
+export const storedAudio = (actor, takeId) => actor.phone.device.files.read(audioFileId(actor.seat.orgId, takeId));
 
 export const setNetwork = (actor, network) => (actor.phone.device.network = network);
 export const goOffline = (actor) => setNetwork(actor, () => Promise.reject(new Error('offline')));

@@ -1,10 +1,8 @@
-import { audioFileId, Phone, readHeldOps, readPresence, readTeam } from '@obt/sync';
+import { Phone, readHeldOps, readPresence, readTeam } from '@obt/sync';
 import { expect, test } from 'vitest';
 import { Actor } from '../../demo/actor';
 import { VOICE } from '../sample';
-import { goOffline, goOnline, hear, rowsOn, SERVER_URL, setNetwork, statusOf, teamAt } from './harness';
-
-const storedAudio = (actor, takeId) => actor.phone.device.files.read(audioFileId(actor.seat.orgId, takeId));
+import { goOffline, goOnline, hear, rowsOn, SERVER_URL, setNetwork, statusOf, storedAudio, teamAt } from './harness';
 
 test('people on one phone hand work over offline, each seeing only their own share', async () => {
   const { admin, translator, coordinator, passageId } = await teamAt();
@@ -120,7 +118,8 @@ test('a revoked phone wipes nothing, and sends its work once its person signs in
   const { memberId } = translator.seat;
   await translator.record(passageId, VOICE);
   const device = (await admin.phone.accounts.devices(admin.seat)).find((each) => each.memberId === memberId);
-  await admin.phone.accounts.revokeDevice(admin.seat, device.id);
+  await admin.run('revokePhone', { sessionId: device.id });
+  await admin.sync();
   await translator.sync();
   expect(await statusOf(translator)).toMatchObject({ badge: 'error', expired: true, pending: 1 });
 

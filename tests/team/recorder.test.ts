@@ -43,7 +43,8 @@ async function studio() {
   const { translator, passageId } = team;
   const microphone = scriptedMicrophone();
   const around = { free: 1e9, playing: false };
-  const equipment = { microphone, freeBytes: async () => around.free, isPlaying: () => around.playing };
+  team.translator.phone.device.freeBytes = async () => around.free;
+  const equipment = { microphone, isPlaying: () => around.playing };
   const recorder = new Recorder(translator.phone, equipment);
   const takes = async () => (await translator.view(passageId)).takes;
   return {

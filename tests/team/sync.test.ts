@@ -1,14 +1,11 @@
-import { randomBytes } from 'node:crypto';
-import { copyFileSync, mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { listNextSteps, listNotices, listPassages, Phone, readTeam } from '@obt/sync';
-import { expect, onTestFinished, test } from 'vitest';
+import { PROTOCOL } from '@obt/rules';
+import { migrate } from '@obt/store';
+import { listNextSteps, listNotices, listPassages, Phone, PHONE_MIGRATIONS, readTeam } from '@obt/sync';
+import { expect, test } from 'vitest';
 import { Actor } from '../../demo/actor';
 import { VOICE } from '../sample';
 import { goOffline, goOnline, hear, rowsOn, setNetwork, statusOf, teamAt } from './harness';
 
-const LONG_TAKE = { bytes: new Uint8Array(randomBytes(900_000)), format: 'm4a', durationMs: 150_000 };
 const answer = (status, text) => ({ status, body: new TextEncoder().encode(text) });
 
 test('offline work shows at once, outlives a restart, and reaches a teammate', async () => {
@@ -153,42 +150,6 @@ test('a refusal shows as an error until it is read, and blocks nothing behind it
   expect((await statusOf(reviewer)).badge).toBe('synced');
 });
 
-test('audio goes up and comes down in chunks that resume over a link that keeps dropping', async () => {
-  const { translator, backTranslator, passageId } = await teamAt();
-  const moved = { up: 0, down: 0 };
-  const dropping = () => {
-    let requests = 0;
-    return async ({ url, body }, deliver) => {
-      const reply = await deliver();
-      if (!url.includes('/media/')) return reply;
-      moved[body ? 'up' : 'down'] += (body ?? reply.body).length;
-      return ++requests % 3 === 0 ? Promise.reject(new Error('reset')) : reply;
-    };
-  };
-  setNetwork(translator, dropping());
-  await translator.record(passageId, LONG_TAKE);
-  for (let round = 0; round < 20; round++) await translator.sync();
-  expect((await statusOf(translator)).badge).toBe('synced');
-  expect(moved.up).toBe(LONG_TAKE.bytes.length);
-
-  await backTranslator.sync();
-  setNetwork(backTranslator, dropping());
-  const [take] = (await backTranslator.view(passageId)).takes;
-  await expect(hear(backTranslator, passageId, take)).rejects.toThrow('unreachable');
-  expect(Buffer.compare(await hear(backTranslator, passageId, take), LONG_TAKE.bytes)).toBe(0);
-  expect(moved.down).toBeLessThan(2 * LONG_TAKE.bytes.length);
-});
-
-test('a submitted take goes up before older drafts', async () => {
-  const { translator, passageId } = await teamAt();
-  const draft = await translator.record(passageId, VOICE);
-  const submitted = await translator.submit(passageId, VOICE);
-  const order = [];
-  setNetwork(translator, ({ url }, deliver) => (order.push(/media\/(\w+)/.exec(url)?.[1]), deliver()));
-  await translator.sync();
-  expect(order.filter(Boolean)).toEqual([submitted, draft]);
-});
-
 test('a large project arrives page by page, and a first sync that breaks goes on where it was', async () => {
   const { host, admin, translator } = await teamAt();
   const rows = Array.from({ length: 2_500 }, (_, index) => `Story ${index},Text ${index}`);
@@ -198,11 +159,22 @@ test('a large project arrives page by page, and a first sync that breaks goes on
     ['reference,source text', ...rows].join('\n'),
   );
   await admin.sync();
-  let pulls = 0;
-  setNetwork(translator, (_, deliver) => (++pulls === 2 ? Promise.reject(new Error()) : deliver()));
+  const received = [];
+  setNetwork(translator, async (_, deliver) => {
+    if (received.length === 1) throw new Error();
+    return deliver().then((reply) => (received.push(reply.body.length), reply));
+  });
   await translator.sync();
+  const arrived = (await rowsOn(translator.phone.db, 'passage')).length;
+  expect(arrived).toBeGreaterThan(100);
+  let rowsAfter = 0;
+  setNetwork(translator, async (_, deliver) => {
+    const reply = await deliver();
+    rowsAfter += JSON.parse(Buffer.from(reply.body)).orgs[0].rows.filter(([table]) => table === 'passage').length;
+    return reply;
+  });
   await translator.sync();
-  expect(pulls).toBe(4);
+  expect(arrived + rowsAfter).toBe(2_504);
   const passages = await listPassages(translator.phone.db, translator.seat, { projectId }, 9_000);
   expect(passages.map(({ reference }) => reference)).toEqual(rows.map((row) => row.split(',')[0]));
   expect(await rowsOn(translator.phone.db, 'text')).toHaveLength((await rowsOn(host.db, 'text')).length);
@@ -232,38 +204,44 @@ test('an invite made offline is not ready until it has synced', async () => {
   expect(await unready()).toHaveLength(0);
 });
 
-test('phones give a server that was put back from an older copy all that it has forgotten', async () => {
-  const folder = mkdtempSync(join(tmpdir(), 'obt-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const [file, backup] = [join(folder, 'live'), join(folder, 'backup')];
-  const team = await teamAt('record', { file });
-  const { host, admin, translator, reviewer, coordinator, passageId, passageIds } = team;
-  async function swap(from, to) {
-    await host.stop();
-    copyFileSync(from, to);
-    await host.start();
+test('a link that resets every 30 kB still gets a large import up and down, in ever smaller requests', async () => {
+  const { admin, translator } = await teamAt();
+  const rows = Array.from({ length: 300 }, (_, index) => `Story ${index},${admin.phone.device.randomId(300)}`);
+  await admin.importProject('Other language', 'Stories', ['reference,source text', ...rows].join('\n'));
+  for (const actor of [admin, translator]) {
+    setNetwork(actor, async ({ body }, deliver) => {
+      const reply = (body?.length ?? 0) < 30_000 ? await deliver() : await Promise.reject(new Error('reset'));
+      return { ...reply, body: reply.body.subarray(0, 30_000) };
+    });
+    for (let round = 0; round < 60; round++) await actor.sync();
+    expect(await statusOf(actor)).toMatchObject({ badge: 'synced' });
   }
-  await swap(file, backup);
-  await team.advance('communityCheck');
-  await reviewer.decide(passageId, 'approved');
-  await swap(backup, file);
+  expect(await rowsOn(translator.phone.db, 'text')).toHaveLength(304);
+});
 
-  // Enough new writes to carry the counter past where the phones had got to.
-  await admin.importProject(
-    'Other language',
-    'Stories',
-    `reference\n${Array.from({ length: 40 }, (_, n) => `Story ${n}`).join('\n')}`,
-  );
-  await translator.record(passageIds[1], VOICE);
-  await admin.sync();
+test.each([
+  ['appTooOld', PROTOCOL.oldestServed - 1],
+  ['serverTooOld', PROTOCOL.version + 1],
+])('%s is said at once, and the outbox goes up after the update', async (connection, version) => {
+  const { translator, passageId } = await teamAt();
+  await translator.record(passageId, VOICE);
+  setNetwork(translator, ({ headers }, deliver) => ((headers[PROTOCOL.header] = String(version)), deliver()));
+  await translator.sync();
+  expect(await statusOf(translator)).toMatchObject({ badge: 'error', connection, pending: 1, expired: false });
+  goOnline(translator);
+  await translator.sync();
+  expect((await statusOf(translator)).badge).toBe('synced');
+});
+
+test("a phone's rows, audio and waiting ops come through an upgrade, and an older app leaves them alone", async () => {
+  const { translator, reviewer, passageId } = await teamAt();
+  const { device } = translator.phone;
+  await translator.submit(passageId, VOICE);
+  const upgrade = ['alter table ops add column later text'];
+  await expect(migrate(device.db, [...PHONE_MIGRATIONS, [...upgrade, 'not sql']])).rejects.toThrow('syntax');
+  await migrate(device.db, [...PHONE_MIGRATIONS, upgrade]);
+  await expect(Phone.open(device)).rejects.toThrow('Install a newer version');
+  await translator.sync();
   await reviewer.sync();
-  for (let round = 0; round < 3; round++) await team.syncAll();
-
-  const { passage, takes, checks } = await coordinator.view(passageId);
-  expect(passage).toMatchObject({ status: 'readyForApproval', flags: [] });
-  expect(checks).toHaveLength(3);
-  expect(takes.map(({ uploaded }) => uploaded)).toEqual([true, true]);
-  expect(await rowsOn(admin.phone.db, 'passage')).toEqual(expect.arrayContaining(await rowsOn(host.db, 'passage')));
-  for (const actor of [admin, translator, reviewer])
-    expect(await statusOf(actor)).toMatchObject({ badge: 'synced', unreadNotices: 0 });
+  expect(await hear(reviewer, passageId, (await reviewer.view(passageId)).takes[0])).toEqual(VOICE.bytes);
 });

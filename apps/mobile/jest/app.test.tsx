@@ -7,7 +7,9 @@ import { configure, fireEvent, render, screen, waitFor } from '@testing-library/
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
+import '../src/background';
 import { phone, resetPhone } from './expo-audio';
+import { wake } from './expo-background-task';
 import { inView } from './expo-camera';
 import { offerFile } from './expo-document-picker';
 import { disk, Paths } from './expo-file-system';

@@ -1,5 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
-import { Request } from './xml-http-request';
+import { fetch } from './fetch';
 
 // Otherwise it dials a development server, and hangs.
 jest.mock('expo/devtools', () => ({ getDevToolsPluginClientAsync: () => new Promise(() => {}) }));
@@ -23,4 +23,4 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-global.XMLHttpRequest = Request;
+global.fetch = fetch;

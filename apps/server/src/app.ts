@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import { PROTOCOL } from '@obt/rules';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { authRoutes } from './auth/routes';
@@ -31,11 +32,14 @@ export async function createApp(options: AppOptions): Promise<App> {
   await app.register(async (api: App) => {
     await api.register(compress, {
       encodings: ['br', 'gzip'],
-      globalDecompression: false,
+      requestEncodings: ['gzip'],
       customTypes: /^application\/json/,
     });
-    api.addHook('onRequest', async (_, reply) => {
+    api.addHook('onRequest', async ({ headers }, reply) => {
       reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+      const version = Number(headers[PROTOCOL.header] ?? PROTOCOL.version);
+      if (version < PROTOCOL.oldestServed) throw new Refusal('appTooOld');
+      if (version > PROTOCOL.version) throw new Refusal('serverTooOld');
     });
     authRoutes(api, context);
     inviteRoutes(api, context);

@@ -4,20 +4,25 @@ import { isBusy } from './db/open';
 
 const ANSWERS: Record<ErrorCode, [status: number, message: string]> = {
   alreadyMember: [409, 'That email address belongs to another member of the organization.'],
+  appTooOld: [426, 'This app is too old for the server. Update the app; its unsent work is kept.'],
   audioDamaged: [422, "The audio doesn't match the size and SHA-256 in its op. Send it again from the start."],
   audioNotUploaded: [409, "This take's audio hasn't reached the server yet."],
   badRequest: [400, "The request couldn't be read."],
-  busy: [503, 'The database is busy. Try again.'],
+  busy: [503, 'The database is busy, or the disk is full. Try again.'],
   codeRefused: [400, 'The code is wrong, used or expired.'],
   forbidden: [403, "Your role doesn't allow this."],
   linkInvalid: [410, 'Invite no longer valid'],
   mailUnavailable: [503, "This server can't send email."],
   notFound: [404, 'Not found.'],
   serverError: [500, 'The server has a problem.'],
+  serverTooOld: [426, 'This server is too old for the app. Update the server; unsent work is kept.'],
   tooLarge: [413, 'The body is larger than this route allows.'],
   tooManyTries: [429, 'Too many tries. Wait, then try again.'],
   unauthorized: [401, 'Sign in first.'],
 };
+
+/** A mistake of the operator's, shown without a stack trace. */
+export class UsageError extends Error {}
 
 export class Refusal extends Error {
   constructor(

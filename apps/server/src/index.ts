@@ -1,7 +1,13 @@
 export { createApp } from './app';
+export { reopen } from './backup/reopen';
+export { createProgram } from './cli/program';
 export { serve } from './cli/serve';
-export { readSettings, UsageError } from './cli/settings';
+export { readSettings } from './cli/settings';
 export { openDatabase } from './db/open';
+export { SERVER_MIGRATIONS } from './db/tables';
+export { UsageError } from './errors';
 export { createFirstStartLink, createOrganizationLink, createSignInLink } from './invites/links';
+export { runJobs } from './jobs/run';
 export { diskMediaStore } from './media/disk';
 export { memoryMediaStore } from './media/store';
+export { verify } from './media/verify';

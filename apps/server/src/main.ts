@@ -1,6 +1,6 @@
 import { DatabaseTooNew } from '@obt/store';
 import { createProgram } from './cli/program';
-import { UsageError } from './cli/settings';
+import { UsageError } from './errors';
 
 try {
   await createProgram(process.env, console.log).parseAsync();

@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { ID_LENGTH } from '@obt/rules';
 import { customAlphabet } from 'nanoid';
 import type { Db } from './db/tables';
@@ -6,6 +6,15 @@ import type { Db } from './db/tables';
 export const randomId = customAlphabet('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz', ID_LENGTH);
 
 export const hashOf = (secret: string) => createHash('sha256').update(secret).digest('hex');
+
+/** 72 bits of HMAC: one goes over the air with every op, and only this server can test a guess. */
+export const seal = (key: Buffer, text: string) =>
+  createHmac('sha256', key).update(text).digest('base64url').slice(0, 12);
+
+export function isSealed(key: Buffer, text: string, given: string): boolean {
+  const [expected, found] = [Buffer.from(seal(key, text)), Buffer.from(given)];
+  return expected.length === found.length && timingSafeEqual(expected, found);
+}
 
 /** The key that signs tokens and hashes codes. It is made on first start, and travels with the database. */
 export async function loadKey(db: Db): Promise<Buffer> {

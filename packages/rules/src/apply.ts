@@ -1,19 +1,29 @@
-import { refuse, wait, type Command, type Outcome } from './command';
+import { hold, refuse, wait, type Command, type Outcome } from './command';
 import { commands } from './commands';
 import { OP_FORMAT, type Op, type OpResult } from './op';
 import { can, rolesAllow } from './permissions';
 import { row, type Row, type Scope } from './scope';
 import { standingOf } from './workflow';
 
-interface Place {
+/** How an op is run. Only the server sets more than `now`. */
+export interface Terms {
+  now: number;
+  /** Its author had the right when the server first ran it, so their roles no longer matter. */
+  replayed?: boolean;
+  /** It has waited long enough. If what it names is still missing, it goes to an admin. */
+  overdue?: boolean;
+}
+
+interface Place extends Terms {
   team: Scope;
   scope: Scope;
-  now: number;
 }
 
 /** Runs an op, on a phone or on the server: changes `scope`, and returns the rows that it wrote. */
 export function applyOp(op: Op, place: Place): { result: OpResult; rows: Row[] } {
-  const { result, writes } = decide(op, place, []);
+  const outcome = decide(op, place, []);
+  const givesUp = place.overdue && outcome.result.status === 'waiting' && outcome.result.reason === 'notArrived';
+  const { result, writes } = givesUp ? hold(op, place.now, 'neverArrived') : outcome;
   const rows = writes.map(({ table, id, data }) => ({ table, id, data }) as Row);
   place.scope.write(rows);
   return { result, rows: rows.length > 0 && result.status !== 'held' ? [...rows, ...restate(place)] : rows };
@@ -29,10 +39,9 @@ function decide(op: Op, place: Place, restorers: string[]): Outcome {
 
   const actor = place.team.get('member', op.memberId);
   if (!actor) return wait();
-  if (restorers.length === 0 && !can(actor, command.needs)) {
-    if (!rolesAllow([...actor.roles, ...actor.formerRoles], command.needs)) return refuse('forbidden');
-    const held = row('heldOp', { id: op.id, op, heldAt: place.now });
-    return { result: { status: 'held', reason: 'rightLost' }, writes: [held] };
+  if (restorers.length === 0 && !place.replayed && !can(actor, command.needs)) {
+    const hadTheRight = rolesAllow([...actor.roles, ...actor.formerRoles], command.needs);
+    return hadTheRight ? hold(op, place.now, 'rightLost') : refuse('forbidden');
   }
 
   const runAsAuthor = (other: Op) => decide(other, place, [...restorers, op.id]);

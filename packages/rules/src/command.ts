@@ -19,6 +19,8 @@ export interface Context {
   /** The clock of whoever runs the op. The server's run is the one that stands. */
   now: number;
   team: Scope;
+  /** The server ran this op once, before it was put back from an older copy. */
+  replayed?: boolean;
   /** The scope that the op writes to. */
   scope: Scope;
   /** Runs another op of this scope as its author, whatever their roles are now. */
@@ -41,6 +43,11 @@ export const conflict = (reason: Reason, ...writes: Write[]): Outcome => ({
 });
 export const refuse = (reason: Reason): Outcome => ({ result: { status: 'refused', reason }, writes: [] });
 export const wait = (reason: Reason = 'notArrived'): Outcome => ({ result: { status: 'waiting', reason }, writes: [] });
+
+export const hold = (op: Op, heldAt: number, why: 'rightLost' | 'neverArrived'): Outcome => ({
+  result: { status: 'held', reason: why },
+  writes: [row('heldOp', { id: op.id, op, heldAt, why })],
+});
 
 export const command = <Schema extends z.ZodType>(definition: Command<Schema>): Command<Schema> => definition;
 

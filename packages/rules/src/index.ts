@@ -1,9 +1,9 @@
-export { applyOp } from './apply';
+export { applyOp, type Terms } from './apply';
 export { commands, type ArgsOf, type CommandCall, type CommandName } from './commands';
 export type { Note } from './commands/checks';
 export { isLastAdmin } from './commands/people';
 export { canWithdraw } from './commands/submissions';
-export { recordingOf } from './commands/takes';
+export { heldRecording, recordingOf } from './commands/takes';
 export * as fields from './fields';
 export { ID_LENGTH, LINK_TOKEN_LENGTH } from './fields';
 export * from './joining';

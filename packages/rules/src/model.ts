@@ -170,6 +170,8 @@ export interface Take extends Entry {
   /** Set by the server once it holds the audio. */
   uploaded: boolean;
   deletedAt: number | null;
+  /** The trash was emptied of it. A phone that still has the audio can bring it back. */
+  purged?: boolean;
 }
 
 export interface Submission extends Entry {
@@ -214,11 +216,18 @@ export interface Response extends Entry {
   audioTakeId: string | null;
 }
 
-/** An op whose author had lost the right to it, waiting for an admin. It has the op's id. */
+/** An op that can't simply be let in, waiting for an admin. It has the op's id. */
 export interface HeldOp {
   id: string;
   op: Op;
   heldAt: number;
+  /** `rescued` is a take that the server forgot, given back by someone other than its author. */
+  why: 'rightLost' | 'neverArrived' | 'rescued';
+}
+
+/** A session that an admin has ended, by its id. It is a record so that it outlives a restore. */
+export interface Revocation {
+  id: string;
 }
 
 export interface Tables {
@@ -235,6 +244,7 @@ export interface Tables {
   check: Check;
   response: Response;
   heldOp: HeldOp;
+  revocation: Revocation;
 }
 
 export type Table = keyof Tables;

@@ -33,6 +33,7 @@ export const REASONS = [
   'lateSubmission',
   'memberRemoved',
   'needsEarlierWork',
+  'neverArrived',
   'noteNeeded',
   'notArrived',
   'notATranslator',
@@ -55,4 +56,10 @@ export type OpResult = z.infer<typeof opResultSchema>;
 /** An op writes to one scope only: its passage, or else the team's records. */
 export function scopeOf({ args }: Pick<Op, 'args'>): string {
   return id.safeParse(args.passageId).data ?? TEAM_SCOPE;
+}
+
+/** What an op is about. The order of two ops matters only when this is the same. */
+export function subjectOf(op: Pick<Op, 'args'>): string {
+  const { passageId, memberId, projectId, languageId, inviteId } = op.args;
+  return id.safeParse(passageId ?? memberId ?? projectId ?? languageId ?? inviteId).data ?? TEAM_SCOPE;
 }

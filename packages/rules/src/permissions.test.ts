@@ -9,6 +9,7 @@ const ALLOWED = {
   recordNote: EVERYONE,
   deleteNote: EVERYONE,
   restoreTake: EVERYONE,
+  rescueTake: EVERYONE,
   recordTake: ['translator'],
   keepTake: ['translator'],
   deleteTake: ['translator'],
@@ -28,6 +29,7 @@ const ALLOWED = {
   removeMember: ['admin'],
   createInvite: ['admin'],
   revokeInvite: ['admin'],
+  revokePhone: ['admin'],
   restoreHeld: ['admin'],
   dismissHeld: ['admin'],
   saveLanguage: ['admin'],
@@ -39,7 +41,7 @@ const ALLOWED = {
 };
 
 /** Well formed for every command, since arguments are checked before roles. */
-const IDS = 'take submission check member invite op language project edited'.split(' ');
+const IDS = 'take submission check member invite op language project edited session'.split(' ');
 const ARGS = {
   ...Object.fromEntries(IDS.map((name) => [`${name}Id`, 'any-test-id'])),
   ...CONTENT,
@@ -47,6 +49,14 @@ const ARGS = {
   ...{ step: 'peer', outcome: 'approved', backSubmissionId: null, questions: [], answers: {} },
   ...{ notes: [{ id: 'response-1', text: 'Good' }], inPerson: IN_PERSON, meantToCount: false },
   ...{ name: 'Test', displayName: 'Test', code: 'qaa', steps: [], roles: ['reviewer'], role: 'reviewer' },
+  op: {
+    ...Object.fromEntries(['id', 'orgId', 'memberId', 'deviceId'].map((name) => [name, 'any-test-id'])),
+    seq: 1,
+    command: '',
+    format: 1,
+    at: 0,
+    args: {},
+  },
   ...{ tokenHash: AUDIO.sha256, validDays: 1, maxUses: 1 },
 };
 

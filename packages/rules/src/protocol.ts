@@ -5,12 +5,17 @@ import { opResultSchema, opSchema } from './op';
 
 /** The HTTP API's bodies. The server checks requests against them, and the phone checks replies. */
 
+/** The app sends its version in this header. It rises only when an older app or server would misread the other. */
+export const PROTOCOL = { header: 'obt-protocol', version: 1, oldestServed: 1 };
+
+/** In characters of JSON, before compression. */
+export const PAGE_SIZE = { least: 20_000, most: 1_000_000 };
 export const MAX_PUSH_OPS = 500;
 export const MAX_PUSH_BYTES = 8_000_000;
-export const MAX_CHUNK_BYTES = 4_000_000;
 
 export const ERROR_CODES = [
   'alreadyMember',
+  'appTooOld',
   'audioDamaged',
   'audioNotUploaded',
   'badRequest',
@@ -21,6 +26,7 @@ export const ERROR_CODES = [
   'mailUnavailable',
   'notFound',
   'serverError',
+  'serverTooOld',
   'tooLarge',
   'tooManyTries',
   'unauthorized',
@@ -34,7 +40,15 @@ export const requestCodeBody = z.object({ email });
 export const verifyCodeBody = z.object({ email, code: signInCode, deviceId: id });
 export const refreshBody = z.object({ refreshToken: z.string().max(100) });
 export const refreshReply = z.object({ accessToken: z.string() });
-export const sessionReply = refreshReply.extend({ refreshToken: z.string(), userId: id, email: z.string().nullable() });
+/** The server's signed word on a session and its memberships, for a restored server that has forgotten them. */
+const pass = z.string().max(50_000);
+export const rejoinBody = refreshBody.extend({ pass });
+export const sessionReply = refreshReply.extend({
+  refreshToken: z.string(),
+  userId: id,
+  email: z.string().nullable(),
+  pass,
+});
 export type SessionReply = z.infer<typeof sessionReply>;
 
 /** Links and QR codes carry the server's address, so a phone needs nothing typed. */
@@ -56,11 +70,13 @@ export const acceptLinkBody = z.object({
   orgName: name.optional(),
 });
 /** `session` is null when the caller was signed in and stays so. */
-export const acceptLinkReply = z.object({ orgId: id, session: sessionReply.nullable() });
+export const acceptLinkReply = z.object({ orgId: id, session: sessionReply.nullable(), pass });
 
 export const signInLinkReply = z.object({ token: linkToken, expiresAt: z.number() });
 export const devicesReply = z.object({
-  devices: z.array(z.object({ id, memberId: id, deviceId: id, signedInAt: z.number(), lastSeenAt: z.number() })),
+  devices: z.array(
+    z.object({ id, memberId: id, deviceId: id, signedInAt: z.number(), syncedAt: z.number().nullable() }),
+  ),
 });
 
 /** Table, scope, id, version, and the data or null for a tombstone. */
@@ -68,8 +84,8 @@ export type WireRow = [table: Table, scope: string, id: string, version: number,
 
 export const pullReply = z.object({
   cursor: z.string(),
-  /** Another page follows. */
-  more: z.boolean(),
+  /** About how many rows are still to come. Zero on the last page. */
+  left: z.int().min(0),
   /** The database was put back from an older copy, and these pages start again from nothing. */
   restored: z.boolean(),
   /** Every membership of the caller. `removed` is the explicit word that wipes an organization from a phone. */
@@ -77,11 +93,24 @@ export const pullReply = z.object({
 });
 export type PullReply = z.infer<typeof pullReply>;
 
-export const cursorField = z.string().max(20_000).optional();
-export const pushBody = z.object({ since: cursorField, ops: z.array(opSchema).max(MAX_PUSH_OPS) });
+export const pullQuery = z.object({
+  since: z.string().max(20_000).optional(),
+  /** Witnesses and other people's cursors, joined by `~`: writes that this phone counts on the server to remember. */
+  saw: z.string().max(20_000).optional(),
+  size: z.coerce.number().int().min(PAGE_SIZE.least).max(PAGE_SIZE.most).default(PAGE_SIZE.most),
+});
+/** The server's signed word that it ran an op, and when. A phone sends it back with the op after a restore. */
+const receipt = z.string().max(100).optional();
+export const pushBody = pullQuery.extend({ ops: z.array(opSchema.extend({ receipt })).max(MAX_PUSH_OPS) });
+export type PushedOp = z.infer<typeof pushBody>['ops'][number];
+const pushResult = opResultSchema.and(z.object({ receipt }));
+export type PushResult = z.infer<typeof pushResult>;
 /** One result for each op, in order, then what a pull from `since` would give. */
-export const pushReply = pullReply.extend({ results: z.array(opResultSchema) });
+export const pushReply = pullReply.extend({ results: z.array(pushResult) });
 export type PushReply = z.infer<typeof pushReply>;
 
-/** How much of a take the server has. `stored` means checked, and safe on its disk. */
-export const uploadReply = z.object({ offset: z.int().min(0), stored: z.boolean() });
+/**
+ * How much of a take the server has. `stored` means checked, and safe on its disk. The `witness` that comes with it
+ * goes into the next pull, so that a restore to the moment before the upload is noticed.
+ */
+export const uploadReply = z.object({ offset: z.int().min(0), stored: z.boolean(), witness: z.string().optional() });

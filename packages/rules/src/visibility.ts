@@ -10,6 +10,7 @@ export function audienceOf(row: Row): Audience {
     case 'contact':
     case 'invite':
     case 'heldOp':
+    case 'revocation':
       return '#manage';
     case 'take':
       if (!row.data || row.data.shared) return '#all';

@@ -2,10 +2,15 @@ import { row, TEAM_SCOPE } from '@obt/rules';
 import { expect, test } from 'vitest';
 import { PASSAGE, teamAt } from '../../rules/src/team.fixture';
 import { recordsDatabase } from './database.fixture';
-import { loadScopes, runOps, writeRows } from './index';
+import { loadScopes, runnerFor, writeRows } from './index';
 
 const ORG = 'test-org';
 const versioned = (rows) => rows.map((one) => ({ ...one, version: 1 }));
+
+async function runOps(db, orgId, ops, nowFor) {
+  const runner = await runnerFor(db, orgId, ops);
+  return { results: ops.map((op) => runner.run(op, { now: nowFor(op) })), rows: runner.rows() };
+}
 
 /** A whole passage's ops, with a late return among them, and a database that holds only their authors. */
 async function story() {

@@ -10,7 +10,7 @@ import {
 } from '@obt/rules';
 import { z } from 'zod';
 import { hashAscii, type Seat } from './device';
-import { forgetSeat, hasUnsentWork } from './local/forget';
+import { forgetSeats } from './local/forget';
 import { pinOpens, storePin } from './local/pin';
 import { readPreference, THIS_PHONE, writePreference } from './local/preferences';
 import type { Parts } from './parts';
@@ -74,11 +74,14 @@ export class Accounts {
     await writePreference(device.db, THIS_PHONE, attemptKey, { userId });
 
     const call = post(`${linkPath(token)}/accept`, { deviceId, attempt, ...names });
-    const { orgId, session } = await (userId
+    const { orgId, session, pass } = await (userId
       ? api.as(userId, call, acceptLinkReply)
       : api.anonymously(serverUrl, call, acceptLinkReply));
     if (session) await this.admit(serverUrl, session, orgId);
-    else if (userId) await this.enter({ userId, orgId });
+    else if (userId) {
+      await device.db.updateTable('people').set({ pass }).where('user_id', '=', userId).execute();
+      await this.enter({ userId, orgId });
+    }
     await device.secrets.remove(attemptKey);
     await writePreference(device.db, THIS_PHONE, attemptKey, undefined);
   }
@@ -103,10 +106,19 @@ export class Accounts {
 
   /** Takes a person and their data off this phone. False, with nothing changed, while their work is unsent. */
   async signOut(userId: string): Promise<boolean> {
-    for (const { memberId } of await this.seatsOf(userId)) {
-      if (await hasUnsentWork(this.parts.device.db, memberId)) return false;
-    }
-    return this.forget(userId);
+    const { api, changes, device } = this.parts;
+    const seats = await this.seatsOf(userId);
+    let serverUrl: string | undefined;
+    const forgotten = await forgetSeats(device, seats, async (trx) => {
+      const leaving = trx.deleteFrom('people').where('user_id', '=', userId).returning('server_url');
+      serverUrl = (await leaving.executeTakeFirst())?.server_url;
+      const current = await readPreference<Current>(trx, THIS_PHONE, CURRENT_KEY);
+      if (current?.userId === userId) await writePreference(trx, THIS_PHONE, CURRENT_KEY, undefined);
+    });
+    if (!forgotten) return false;
+    if (serverUrl) await api.endSession(userId, serverUrl);
+    changes.emit(...seats.map(({ orgId }) => ({ type: 'rows', orgId, scopes: 'all' }) as const), { type: 'people' });
+    return true;
   }
 
   /** A token for an invite link, and the hash that is all the server will know of it. */
@@ -123,16 +135,12 @@ export class Accounts {
     return (await this.parts.api.as(userId, { method: 'GET', path: `/orgs/${orgId}/devices` }, devicesReply)).devices;
   }
 
-  async revokeDevice({ userId, orgId }: Seat, id: string): Promise<void> {
-    await this.parts.api.as(userId, { method: 'DELETE', path: `/orgs/${orgId}/devices/${id}` }, nothing);
-  }
-
   private async admit(serverUrl: string, session: SessionReply, orgId?: string): Promise<void> {
     const { api, device } = this.parts;
-    const { userId, email } = session;
+    const { userId, email, pass } = session;
     await device.secrets.set(refreshTokenKey(userId), session.refreshToken);
     api.rememberAccess(userId, session.accessToken);
-    const signedIn = { server_url: serverUrl, email, expired: 0, pin_hash: null } as const;
+    const signedIn = { server_url: serverUrl, email, expired: 0, pin_hash: null, pass, must_rejoin: 0 } as const;
     await device.db
       .insertInto('people')
       .values({ user_id: userId, ...signedIn })
@@ -148,7 +156,7 @@ export class Accounts {
     let unsubscribe = () => {};
     const firstPage = new Promise<void>((resolve) => {
       unsubscribe = changes.subscribe(async ({ type }) => {
-        const seats = type === 'people' ? await this.seatsOf(current.userId) : [];
+        const seats = type !== 'sync' ? await this.seatsOf(current.userId) : [];
         if (seats.some(({ orgId }) => orgId === (current.orgId ?? orgId))) resolve();
       });
     });
@@ -164,21 +172,8 @@ export class Accounts {
     for (const other of await listPeople(this.parts.device.db)) {
       const seats = other.userId === userId ? [] : await this.seatsOf(other.userId);
       if (seats.length > 0 && seats.every(({ memberId }) => memberIds.includes(memberId)))
-        await this.forget(other.userId);
+        await this.signOut(other.userId);
     }
-  }
-
-  private async forget(userId: string): Promise<boolean> {
-    const { api, changes, device } = this.parts;
-    for (const seat of await this.seatsOf(userId)) {
-      if (!(await forgetSeat(device, seat))) return false;
-      changes.emit({ type: 'rows', orgId: seat.orgId, scopes: 'all' });
-    }
-    await api.endSession(userId);
-    if ((await readPreference<Current>(device.db, THIS_PHONE, CURRENT_KEY))?.userId === userId)
-      await this.switchTo(null);
-    changes.emit({ type: 'people' });
-    return true;
   }
 
   private seatsOf(userId: string): Promise<Seat[]> {

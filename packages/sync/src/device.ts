@@ -3,10 +3,12 @@ import type { PhoneTables } from './local/tables';
 
 export interface Request {
   url: string;
-  method: 'GET' | 'POST' | 'DELETE';
+  method: 'GET' | 'POST';
   headers: Record<string, string>;
   body?: string | Uint8Array;
+  /** How long nothing may arrive. */
   timeoutMs: number;
+  onReceived?(bytes: number): void;
 }
 
 /** All that a phone needs from the world, so that a test can hold six of them. */
@@ -23,8 +25,10 @@ export interface Device {
     set(key: string, value: string): Promise<void>;
     remove(key: string): Promise<void>;
   };
-  /** Rejects when no answer comes. */
+  /** Rejects when no answer comes. An answer that is cut off gives as much of its body as arrived. */
   send(request: Request): Promise<{ status: number; body: Uint8Array }>;
+  isOnMobileData(): Promise<boolean>;
+  freeBytes(): Promise<number>;
   clock: {
     now(): number;
     /** Returns the function that cancels it. */

@@ -18,3 +18,13 @@ export { Recorder, type RecorderState, type StopCause } from './recording/record
 export type { RecordingRequest } from './recording/sittings';
 export { Watched } from './watched';
 export { SILENT_METER } from './recording/run';
+export {
+  amountOf,
+  KEEP_OFFLINE_KEY,
+  listTransfers,
+  readLackingAmount,
+  readSpareAmount,
+  WIFI_ONLY_KEY,
+  type Amount,
+} from './views/transfers';
+export { PHONE_MIGRATIONS } from './local/tables';

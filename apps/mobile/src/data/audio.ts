@@ -15,6 +15,13 @@ export function usePlayback(takeId: string) {
   return useSyncExternalStore(playback.subscribe, () => (playback.get()?.fileId === fileId ? playback.get() : null));
 }
 
+/** How much of a take has arrived, from 0 to 1, while it is coming. */
+export function useArrivedShare(takeId: string): number | undefined {
+  const { shares } = useServices().phone.transfers.downloads;
+  const fileId = audioFileId(useMe().orgId, takeId);
+  return useSyncExternalStore(shares.subscribe, () => shares.get()[fileId]);
+}
+
 /** Flat until the audio is on this phone. */
 export function useWaveform(takeId: string, bars: number): number[] {
   const { phone } = useServices();

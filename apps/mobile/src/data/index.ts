@@ -1,7 +1,15 @@
-export { usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
+export { useArrivedShare, usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
 export { useCommands } from './commands';
 export { usePreference } from './preferences';
 export { MembershipContext, useCan, useMe, usePresence } from './presence';
 export { useList, useNameOf, usePassage, useTeam } from './rows';
-export { keepInSync, openServices, ServicesContext, usePhone, useServices, type Services } from './services';
-export { serverErrorText, useAudioPlace, useNotices, useSyncStatus } from './sync';
+export {
+  keepInSync,
+  openServices,
+  ServicesContext,
+  syncInBackground,
+  usePhone,
+  useServices,
+  type Services,
+} from './services';
+export { serverErrorText, useAudioPlace, useNotices, useStored, useSyncStatus } from './sync';

@@ -2,11 +2,11 @@ import { TEAM_SCOPE } from '@obt/rules';
 import { Phone, Recorder, type Change } from '@obt/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
+import { background } from '@/platform/background';
 import { openDevice } from '@/platform/device';
 import { microphone } from '@/platform/microphone';
 import { onConnectionChange, onFrontChange } from '@/platform/network';
 import { Player } from '@/platform/player';
-import { storage } from '@/platform/storage';
 
 /** What lives for as long as the app does. */
 export interface Services {
@@ -14,6 +14,7 @@ export interface Services {
   queries: QueryClient;
   player: Player;
   recorder: Recorder;
+  close(): void;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
@@ -26,16 +27,31 @@ export function useServices(): Services {
 
 export const usePhone = () => useServices().phone;
 
+let shared: { opening: Promise<Phone>; borrowers: number } | undefined;
+
+/** The screens and a background task can run at once, and must not each sync the same database. */
+async function borrowPhone(onWaiting: () => void): Promise<{ phone: Phone; giveBack(): void }> {
+  const borrowed = (shared ??= { opening: openDevice(onWaiting).then((device) => Phone.open(device)), borrowers: 0 });
+  borrowed.borrowers += 1;
+  const giveBack = () => void (--borrowed.borrowers === 0 && (shared = undefined));
+  return { phone: await borrowed.opening.catch((error: unknown) => (giveBack(), Promise.reject(error))), giveBack };
+}
+
+export async function syncInBackground(): Promise<void> {
+  const { phone, giveBack } = await borrowPhone(() => {});
+  await phone.sync.now().finally(giveBack);
+}
+
 export async function openServices(onWaiting: () => void): Promise<Services> {
-  const phone = await Phone.open(await openDevice(onWaiting));
+  const { phone, giveBack } = await borrowPhone(onWaiting);
   // Queries read this phone's database, which says when it has changed and needs no network.
   const defaults = { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true } as const;
   const queries = new QueryClient({ defaultOptions: { queries: defaults } });
   phone.changes.subscribe((change) => void queries.invalidateQueries({ predicate: (q) => isHit(q.queryKey, change) }));
   const player = new Player();
   const isPlaying = () => player.playback.get()?.playing ?? false;
-  const recorder = new Recorder(phone, { microphone, freeBytes: storage.freeBytes, isPlaying });
-  return { phone, queries, player, recorder };
+  const recorder = new Recorder(phone, { microphone, isPlaying });
+  return { phone, queries, player, recorder, close: giveBack };
 }
 
 /** Stands in a query key for "any passage". */
@@ -48,9 +64,10 @@ function isHit([type, orgId, scope]: readonly unknown[], change: Change): boolea
   return type === 'rows' && orgId === change.orgId && (scope === ALL_PASSAGES || touches(scope) || touches(TEAM_SCOPE));
 }
 
-/** Syncs while the app is in front. Returns the function that ends it. */
-export function keepInSync({ sync }: Phone): () => void {
+/** Syncs while the app is in front, and when the system allows it otherwise. Returns the function that ends it. */
+export function keepInSync({ phone: { sync }, close }: Services): () => void {
   sync.start();
+  background.schedule().catch(console.warn);
   const listeners = [
     onConnectionChange(() => void sync.now()),
     onFrontChange((inFront) => (inFront ? sync.start() : void sync.stop())),
@@ -58,5 +75,6 @@ export function keepInSync({ sync }: Phone): () => void {
   return () => {
     for (const stopListening of listeners) stopListening();
     void sync.stop();
+    close();
   };
 }

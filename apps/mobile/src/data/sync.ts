@@ -1,4 +1,4 @@
-import { listNotices, readAudioPlace, ServerError } from '@obt/sync';
+import { listNotices, readAudioPlace, ServerError, type PhoneDb } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useMe } from './presence';
@@ -16,6 +16,12 @@ export function useNotices() {
   const { memberId } = useMe();
   const queryFn = () => listNotices(db, memberId, NOTICES_SHOWN);
   return useQuery({ queryKey: ['sync', 'notices', memberId], queryFn }).data;
+}
+
+/** Something about the audio on this phone, read again whenever that changes. The key must be the reader's alone. */
+export function useStored<Result>(key: unknown[], read: (db: PhoneDb) => Promise<Result>) {
+  const { db } = usePhone();
+  return useQuery({ queryKey: ['sync', 'stored', ...key], queryFn: () => read(db), gcTime: 0 }).data;
 }
 
 export function useAudioPlace(takeId: string) {

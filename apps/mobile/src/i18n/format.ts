@@ -19,3 +19,6 @@ export function formatWhen(t: TFunction, at: number): string {
 
 export const formatBytes = (t: TFunction, bytes: number) =>
   t('common.megabytes', { amount: (Math.ceil(bytes / 100_000) / 10).toFixed(1) });
+
+export const formatAmount = (t: TFunction, { takes, bytes }: { takes: number; bytes: number }) =>
+  t('common.recordings', { count: takes, size: formatBytes(t, bytes) });

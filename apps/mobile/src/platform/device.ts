@@ -1,7 +1,8 @@
 import type { Device } from '@obt/sync';
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { customRandom } from 'nanoid';
-import { send } from './network';
+import { isOnMobileData } from './network';
+import { send } from './send';
 import { storage } from './storage';
 import { system } from './system';
 
@@ -14,6 +15,8 @@ export async function openDevice(onWaiting: () => void): Promise<Device> {
     files: storage.files,
     secrets: storage.secrets,
     send,
+    isOnMobileData,
+    freeBytes: storage.freeBytes,
     clock: {
       now: () => Date.now(),
       after(delayMs, run) {

@@ -27,12 +27,17 @@ function store<Value>(name: (typeof STORES)[number]) {
 const LOCK = 'obt database';
 /** On a reload, the page before holds the lock for a moment. */
 const PATIENCE_MS = 700;
+let hasLock = false;
 
 /** Held until the page closes. A second tab that tried to open the database would be broken for good. */
 async function takeLock(onWaiting: () => void): Promise<void> {
+  if (hasLock) return;
   const timer = setTimeout(onWaiting, PATIENCE_MS);
   await new Promise((granted) => void navigator.locks.request(LOCK, () => new Promise(granted)));
   clearTimeout(timer);
+  const root = await navigator.storage.getDirectory();
+  while (!(await filesAreFree(root))) await new Promise((resolve) => setTimeout(resolve, 50));
+  hasLock = true;
 }
 
 /** The last page's worker lets go of the database files a little after that page has let go of the lock. */
@@ -58,8 +63,6 @@ export const storage: Storage = {
   async openDatabase(onWaiting) {
     if (!isSecureContext) throw new Error('A browser runs this app only from localhost or an https:// address.');
     await takeLock(onWaiting);
-    const root = await navigator.storage.getDirectory();
-    while (!(await filesAreFree(root))) await new Promise((resolve) => setTimeout(resolve, 50));
     void navigator.storage.persist();
     return openDatabase('pragma locking_mode = exclusive; pragma journal_mode = truncate; pragma cache_size = -32000');
   },

@@ -9,6 +9,7 @@ export const system: System = {
   description: [Platform.OS, Platform.Version, Platform.OS === 'android' ? Platform.constants.Model : '']
     .join(' ')
     .trim(),
+  knowsNetworkType: true,
   async shareText(message) {
     await Share.share({ message });
     return 'shared';

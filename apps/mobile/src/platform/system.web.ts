@@ -7,6 +7,7 @@ export const system: System = {
   ownServerUrl: location.origin,
   openSettings: undefined,
   description: navigator.userAgent,
+  knowsNetworkType: false,
   async shareText(text) {
     await navigator.clipboard.writeText(text);
     return 'copied';

@@ -17,12 +17,20 @@ export interface System {
   ownServerUrl: string | undefined;
   openSettings: (() => void) | undefined;
   description: string;
+  /** A browser can't tell Wi-Fi from mobile data. */
+  knowsNetworkType: boolean;
   shareText(text: string): Promise<'shared' | 'copied'>;
   pickFile(): Promise<{ name: string; size: number; bytes(): Promise<Uint8Array> } | undefined>;
   /** Readies the QR reader. */
   prepareScanner(): Promise<void>;
   /** Keeps the app itself for use offline. */
   install(): void;
+}
+
+export interface Background {
+  /** Must be called as the code loads: the system may start the app for this alone, without any screen. */
+  define(work: () => Promise<void>): void;
+  schedule(): Promise<void>;
 }
 
 export interface Playback {

@@ -9,7 +9,8 @@ export function SignOutButton({ person }: { person: Person }) {
   const { accounts } = usePhone();
   const toast = useToast();
   const [asking, setAsking] = useState(false);
-  const blocked = useSyncStatus(person.userId)?.pending !== 0;
+  const status = useSyncStatus(person.userId);
+  const blocked = status?.pending !== 0;
 
   async function signOut() {
     setAsking(false);
@@ -33,6 +34,7 @@ export function SignOutButton({ person }: { person: Person }) {
       {asking && (
         <Sheet title={t('account.signOut')} onClose={() => setAsking(false)}>
           <Text>{t('account.signOutText')}</Text>
+          {status?.refused ? <Banner icon="info" text={t('account.signOutRefused')} /> : null}
           {!person.email && person.memberships.length > 0 && (
             <Banner icon="warning" tone="caution" text={t('account.signOutNoEmail')} />
           )}

@@ -68,6 +68,7 @@ import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WaveformIcon } from 'phosphor-react-native/src/icons/Waveform';
+import { WifiHighIcon } from 'phosphor-react-native/src/icons/WifiHigh';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 
 export const ICONS = {
@@ -141,6 +142,7 @@ export const ICONS = {
   up: CaretUpIcon,
   warning: WarningIcon,
   waveform: WaveformIcon,
+  wifi: WifiHighIcon,
 };
 
 export type IconName = keyof typeof ICONS;
@@ -163,4 +165,5 @@ export const STROKE_ICONS: IconName[] = [
   'sync',
   'up',
   'waveform',
+  'wifi',
 ];

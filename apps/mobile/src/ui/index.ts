@@ -14,6 +14,7 @@ export { SecondTapGuard } from './SecondTap';
 export { Sheet } from './Sheet';
 export { StepPath } from './StepPath';
 export * from './steps';
+export { SwitchRow } from './SwitchRow';
 export { Tabs } from './Tabs';
 export { Tag } from './Tag';
 export { Tap } from './Tap';

@@ -1,14 +1,22 @@
-import { fields, refreshBody, requestCodeBody, verifyCodeBody } from '@obt/rules';
+import { fields, refreshBody, rejoinBody, requestCodeBody, verifyCodeBody } from '@obt/rules';
 import { z } from 'zod';
 import type { App, Context } from '../context';
-import type { Db } from '../db/tables';
-import { Refusal } from '../errors';
+import { hashOf } from '../secrets';
 import { sendCode, spendCode } from './codes';
-import { callerOf, issueSession, refreshAccess, requireMember, SESSION_LAPSE_MS, signedIn } from './sessions';
+import { rejoin } from './pass';
+import { sessionsIn } from './seats';
+import {
+  callerOf,
+  endSessions,
+  issueSession,
+  refreshAccess,
+  requireMember,
+  SESSION_LAPSE_MS,
+  signedIn,
+} from './sessions';
 import { shareSeats, userFor } from './users';
 
-const sessionsIn = (db: Db, orgId: string) =>
-  db.selectFrom('sessions').innerJoin('seats', 'seats.user_id', 'sessions.user_id').where('org_id', '=', orgId);
+const REJOIN_BODY_BYTES = 60_000;
 
 export function authRoutes(app: App, context: Context): void {
   const { db, clock } = context;
@@ -38,43 +46,34 @@ export function authRoutes(app: App, context: Context): void {
     accessToken: await refreshAccess(context, body.refreshToken),
   }));
 
-  app.post('/auth/sign-out', guard, async (request) => {
-    await db.deleteFrom('sessions').where('id', '=', callerOf(request).sessionId).execute();
+  app.post('/auth/rejoin', { bodyLimit: REJOIN_BODY_BYTES, schema: { body: rejoinBody } }, async ({ body }) => {
+    await rejoin(context, body.refreshToken, body.pass);
+    return { accessToken: await refreshAccess(context, body.refreshToken) };
+  });
+
+  app.post('/auth/sign-out', { schema: { body: refreshBody } }, async ({ body }) => {
+    await db.transaction().execute(async (trx) => {
+      const session = trx.selectFrom('sessions').select('id').where('token_hash', '=', hashOf(body.refreshToken));
+      await endSessions(trx, await session.execute());
+    });
     return {};
   });
 
-  const inOrg = z.object({ orgId: fields.id });
-
-  app.get('/orgs/:orgId/devices', { ...guard, schema: { params: inOrg } }, async (request) => {
+  const params = z.object({ orgId: fields.id });
+  app.get('/orgs/:orgId/devices', { ...guard, schema: { params } }, async (request) => {
     const { orgId } = request.params;
-    await requireMember(db, callerOf(request), orgId, 'manage');
+    await requireMember(db, callerOf(request), orgId, 'coordinate');
     const devices = await sessionsIn(db, orgId)
       .select([
         'id',
         'member_id as memberId',
         'device_id as deviceId',
         'created_at as signedInAt',
-        'seen_at as lastSeenAt',
+        'synced_at as syncedAt',
       ])
       .where('seen_at', '>=', clock() - SESSION_LAPSE_MS)
-      .orderBy('seen_at', 'desc')
+      .orderBy('created_at', 'desc')
       .execute();
     return { devices };
   });
-
-  app.delete(
-    '/orgs/:orgId/devices/:id',
-    { ...guard, schema: { params: inOrg.extend({ id: fields.id }) } },
-    async (request) => {
-      const { orgId, id } = request.params;
-      await requireMember(db, callerOf(request), orgId, 'manage');
-      const revoked = await db
-        .deleteFrom('sessions')
-        .where('id', 'in', sessionsIn(db, orgId).select('id').where('id', '=', id))
-        .returning('id')
-        .executeTakeFirst();
-      if (!revoked) throw new Refusal('notFound');
-      return {};
-    },
-  );
 }

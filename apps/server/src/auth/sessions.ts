@@ -1,10 +1,12 @@
-import { can, TEAM_SCOPE, type Member, type Permission, type SessionReply } from '@obt/rules';
+import { can, type Member, type Permission, type SessionReply } from '@obt/rules';
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Context } from '../context';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { hashOf, randomId } from '../secrets';
+import { signPass } from './pass';
+import { seatsOf } from './seats';
 
 const ACCESS_LIFE_MS = HOUR_MS;
 export const SESSION_LAPSE_MS = 365 * DAY_MS;
@@ -13,11 +15,7 @@ const REFRESH_TOKEN_LENGTH = 43;
 export interface Caller {
   userId: string;
   sessionId: string;
-}
-
-export interface ServerSeat {
-  orgId: string;
-  member: Member;
+  syncedAt?: number | null;
 }
 
 function signAccess({ key, clock }: Context, { userId, sessionId }: Caller): Promise<string> {
@@ -39,17 +37,31 @@ export async function issueSession(
   const refreshToken = randomId(REFRESH_TOKEN_LENGTH);
   const now = context.clock();
   const device = { user_id: userId, device_id: deviceId };
-  await trx
-    .deleteFrom('sessions')
-    .where((eb) => eb.or([eb.and(device), eb('id', '=', sessionId)]))
-    .execute();
+  const earlier = trx
+    .selectFrom('sessions')
+    .select('id')
+    .where((eb) => eb.and(device));
+  await trx.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  await endSessions(trx, await earlier.execute());
   await trx
     .insertInto('sessions')
     .values({ id: sessionId, ...device, token_hash: hashOf(refreshToken), created_at: now, seen_at: now })
     .execute();
   const { email } = await trx.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirstOrThrow();
   const accessToken = await signAccess(context, { userId, sessionId });
-  return { sessionId, reply: { accessToken, refreshToken, userId, email } satisfies SessionReply };
+  const pass = await signPass(context, trx, sessionId);
+  return { sessionId, reply: { accessToken, refreshToken, userId, email, pass } satisfies SessionReply };
+}
+
+export async function endSessions(trx: Db, sessions: { id: string }[]): Promise<void> {
+  for (const { id } of sessions) {
+    await trx.deleteFrom('sessions').where('id', '=', id).execute();
+    await trx
+      .insertInto('ended_sessions')
+      .values({ id })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
 }
 
 async function resume({ db, clock }: Context, by: { id: string } | { token_hash: string }): Promise<Caller> {
@@ -60,10 +72,16 @@ async function resume({ db, clock }: Context, by: { id: string } | { token_hash:
     .executeTakeFirst();
   const now = clock();
   if (!session || now - session.seen_at > SESSION_LAPSE_MS) throw new Refusal('unauthorized');
-  if (now - session.seen_at > 5 * MINUTE_MS) {
+  if (now - session.seen_at > DAY_MS) {
     await db.updateTable('sessions').set({ seen_at: now }).where('id', '=', session.id).execute();
   }
-  return { userId: session.user_id, sessionId: session.id };
+  return { userId: session.user_id, sessionId: session.id, syncedAt: session.synced_at };
+}
+
+/** To within five minutes, so that an idle poll seldom writes. */
+export async function noteSynced({ db, clock }: Context, { sessionId, syncedAt }: Caller): Promise<void> {
+  if (clock() - (syncedAt ?? 0) < 5 * MINUTE_MS) return;
+  await db.updateTable('sessions').set({ synced_at: clock() }).where('id', '=', sessionId).execute();
 }
 
 export async function refreshAccess(context: Context, refreshToken: string): Promise<string> {
@@ -73,7 +91,8 @@ export async function refreshAccess(context: Context, refreshToken: string): Pro
 /** Looks the session up each time, so that revoking it takes effect at once. */
 export async function authenticate(context: Context, request: FastifyRequest): Promise<Caller> {
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  const options = { algorithms: ['HS256'], currentDate: new Date(context.clock()) };
+  // The same key signs passes, which have neither claim.
+  const options = { algorithms: ['HS256'], requiredClaims: ['sid', 'exp'], currentDate: new Date(context.clock()) };
   const verified = await jwtVerify<{ sid: string }>(token, context.key, options).catch(() => undefined);
   if (!verified) throw new Refusal('unauthorized');
   return resume(context, { id: verified.payload.sid });
@@ -87,24 +106,6 @@ export const signedIn = (context: Context) => ({
 });
 
 export const callerOf = (request: FastifyRequest) => request.getDecorator<Caller>('caller');
-
-/** Includes memberships that were removed. */
-export async function seatsOf(db: Db, userId: string): Promise<ServerSeat[]> {
-  const seats = await db
-    .selectFrom('seats')
-    .innerJoin('records', (join) =>
-      join
-        .onRef('records.org_id', '=', 'seats.org_id')
-        .on('scope', '=', TEAM_SCOPE)
-        .on('kind', '=', 'member')
-        .onRef('records.id', '=', 'member_id'),
-    )
-    .select(['seats.org_id', 'data'])
-    .where('user_id', '=', userId)
-    .orderBy('seats.org_id')
-    .execute();
-  return seats.map(({ org_id, data }) => ({ orgId: org_id, member: JSON.parse(data as string) as Member }));
-}
 
 export async function requireMember(
   db: Db,

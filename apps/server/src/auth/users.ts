@@ -3,7 +3,7 @@ import { changeScope } from '../db/counter';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { randomId } from '../secrets';
-import { seatsOf } from './sessions';
+import { seatsOf } from './seats';
 
 /** The user with this address, made if need be. With null, always a new one. */
 export async function userFor(trx: Db, email: string | null): Promise<string> {

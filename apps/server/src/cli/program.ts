@@ -1,10 +1,13 @@
 import { can, fields, joinLink, type Scope } from '@obt/rules';
 import { Command } from 'commander';
+import { openData } from '../data-folder';
 import { loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
+import { UsageError } from '../errors';
 import { createFirstStartLink, createOrganizationLink, createSignInLink } from '../invites/links';
-import { openData, serve } from './serve';
-import { publicUrlOf, readSettings, UsageError } from './settings';
+import { addDataCommands } from './data-commands';
+import { serve } from './serve';
+import { publicUrlOf, readSettings } from './settings';
 
 async function listTeams(db: Db) {
   const teams: { id: string; name: string; team: Scope }[] = [];
@@ -18,7 +21,7 @@ async function listTeams(db: Db) {
 export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => void): Command {
   async function withData(work: (db: Db, link: (token: string) => string) => Promise<void>): Promise<void> {
     const settings = readSettings(env);
-    const db = await openData(settings);
+    const db = await openData(settings.OBT_DATA_DIR);
     await work(db, (token) => joinLink(publicUrlOf(settings), token)).finally(() => db.destroy());
   }
 
@@ -75,5 +78,6 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
       }),
     );
 
+  addDataCommands(program, () => readSettings(env).OBT_DATA_DIR, print);
   return program;
 }

@@ -1,21 +1,12 @@
 import { existsSync } from 'node:fs';
-import { mkdir, writeFile } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createApp } from '../app';
 import { logCodeSender, smtpCodeSender } from '../auth/code-sender';
-import { openDatabase } from '../db/open';
-import type { Db } from '../db/tables';
-import { diskMediaStore } from '../media/disk';
-import { isPrivate, publicUrlOf, UsageError, type Settings } from './settings';
-
-export async function openData({ OBT_DATA_DIR }: Settings): Promise<Db> {
-  const file = join(OBT_DATA_DIR, 'obt.sqlite');
-  await mkdir(OBT_DATA_DIR, { recursive: true, mode: 0o700 });
-  // SQLite would make it readable by everyone.
-  await writeFile(file, '', { flag: 'a', mode: 0o600 });
-  return openDatabase(file);
-}
+import { mediaIn, openData } from '../data-folder';
+import { UsageError } from '../errors';
+import { keepRunningJobs } from '../jobs/run';
+import { isPrivate, publicUrlOf, type Settings } from './settings';
 
 function codeSenderFor(settings: Settings, log: (line: string) => void) {
   const { OBT_SMTP_URL, OBT_MAIL_FROM } = settings;
@@ -26,19 +17,21 @@ function codeSenderFor(settings: Settings, log: (line: string) => void) {
 
 export async function serve(settings: Settings, log: (line: string) => void, clock = Date.now) {
   const { PORT, OBT_HOST, OBT_DATA_DIR, OBT_WEB_DIR } = settings;
-  const db = await openData(settings);
+  const db = await openData(OBT_DATA_DIR);
+  const media = mediaIn(OBT_DATA_DIR);
   const hasWebApp = existsSync(join(OBT_WEB_DIR, 'index.html'));
   if (!hasWebApp) log(`There is no browser app in ${OBT_WEB_DIR}, so only the API is served. "npm start" builds it.`);
   const app = await createApp({
     db,
-    media: diskMediaStore(join(OBT_DATA_DIR, 'media')),
+    media,
     codeSender: codeSenderFor(settings, log),
     clock,
     log,
     webDir: hasWebApp ? OBT_WEB_DIR : undefined,
     behindProxy: settings.OBT_BEHIND_PROXY,
   });
-  app.addHook('onClose', () => db.destroy());
+  const stopJobs = keepRunningJobs({ db, media, clock, log });
+  app.addHook('onClose', () => stopJobs().then(() => db.destroy()));
 
   await app.listen({ port: PORT, host: OBT_HOST }).catch(async (error: NodeJS.ErrnoException) => {
     await app.close();

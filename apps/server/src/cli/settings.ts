@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { z } from 'zod';
+import { UsageError } from '../errors';
 
 const schema = z
   .object({
@@ -25,9 +26,6 @@ const schema = z
   });
 
 export type Settings = z.output<typeof schema>;
-
-/** A mistake of the operator's, shown without a stack trace. */
-export class UsageError extends Error {}
 
 export function readSettings(env: NodeJS.ProcessEnv): Settings {
   const parsed = schema.safeParse(Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '')));

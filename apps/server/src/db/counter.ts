@@ -7,9 +7,14 @@ const MARK_LENGTH = 8;
 
 /**
  * The only way that records change. It locks the organization's counter before `work` reads anything, and gives each
- * row that `work` returns its own next version.
+ * row that `work` returns its own next version. An empty list still moves the counter, for a write that phones must
+ * miss after a restore; undefined moves nothing.
  */
-export async function changeRecords(trx: Db, orgId: string, work: () => Promise<ScopedRow[]>): Promise<void> {
+export async function changeRecords(
+  trx: Db,
+  orgId: string,
+  work: () => Promise<ScopedRow[] | undefined>,
+): Promise<void> {
   const org = await trx
     .insertInto('orgs')
     .values({ id: orgId, counter: 0, mark: '' })
@@ -17,10 +22,10 @@ export async function changeRecords(trx: Db, orgId: string, work: () => Promise<
     .returning('counter')
     .executeTakeFirstOrThrow();
   const rows = await work();
-  if (rows.length === 0) return;
+  if (!rows) return;
   const versioned = rows.map((row, index) => ({ ...row, version: org.counter + index + 1 }));
   await writeRows(trx, orgId, versioned);
-  const head = { counter: org.counter + rows.length, mark: randomId(MARK_LENGTH) };
+  const head = { counter: org.counter + Math.max(1, rows.length), mark: randomId(MARK_LENGTH) };
   await trx.updateTable('orgs').set(head).where('id', '=', orgId).execute();
   await trx
     .insertInto('history')
@@ -33,8 +38,16 @@ export const loadScope = async (db: Db, orgId: string, scopeId: string): Promise
 
 export const loadTeam = (db: Db, orgId: string) => loadScope(db, orgId, TEAM_SCOPE);
 
-export function changeScope(trx: Db, orgId: string, scopeId: string, work: (scope: Scope) => Row[] | Promise<Row[]>) {
+export function changeScope(
+  trx: Db,
+  orgId: string,
+  scopeId: string,
+  work: (scope: Scope) => Row[] | undefined | Promise<Row[] | undefined>,
+) {
   return changeRecords(trx, orgId, async () =>
-    (await work(await loadScope(trx, orgId, scopeId))).map((row) => ({ ...row, scope: scopeId })),
+    (await work(await loadScope(trx, orgId, scopeId)))?.map((row) => ({ ...row, scope: scopeId })),
   );
 }
+
+export const headOf = (db: Db, orgId: string) =>
+  db.selectFrom('orgs').select(['counter', 'mark']).where('id', '=', orgId).executeTakeFirstOrThrow();

@@ -14,5 +14,6 @@ export async function openDatabase(file: string): Promise<Db> {
   return db;
 }
 
-export const isBusy = (error: unknown) =>
-  error instanceof Sqlite.SqliteError && /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN)/.test(error.code);
+/** A locked database or a full disk: nothing is wrong with the request. */
+export const isBusy = ({ code = '' }: { code?: string }) =>
+  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN)|ENOSPC|EDQUOT)/.test(code);

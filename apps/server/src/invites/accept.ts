@@ -1,6 +1,8 @@
 import { newMember, row, TEAM_SCOPE, withRole, type acceptLinkBody, type acceptLinkReply } from '@obt/rules';
 import type { z } from 'zod';
-import { issueSession, seatsOf, type Caller } from '../auth/sessions';
+import { signPass } from '../auth/pass';
+import { seatsOf } from '../auth/seats';
+import { issueSession, type Caller } from '../auth/sessions';
 import { seat, userFor } from '../auth/users';
 import type { Context } from '../context';
 import { changeScope } from '../db/counter';
@@ -20,12 +22,15 @@ export function acceptLink(context: Context, token: string, body: Body, caller: 
       .select(['org_id', 'session_id', 'user_id'])
       .where('attempt_hash', '=', attempt_hash)
       .executeTakeFirst();
-    const sessionFor = (userId: string, sessionId?: string) =>
-      userId === caller?.userId
-        ? { sessionId: caller.sessionId, reply: null }
-        : issueSession(context, trx, userId, body.deviceId, sessionId);
-    if (earlier)
-      return { orgId: earlier.org_id, session: (await sessionFor(earlier.user_id, earlier.session_id)).reply };
+    async function sessionFor(userId: string, earlierId?: string) {
+      if (userId === caller?.userId) {
+        const { sessionId } = caller;
+        return { sessionId, reply: { session: null, pass: await signPass(context, trx, sessionId) } };
+      }
+      const { sessionId, reply } = await issueSession(context, trx, userId, body.deviceId, earlierId);
+      return { sessionId, reply: { session: reply, pass: reply.pass } };
+    }
+    if (earlier) return { orgId: earlier.org_id, ...(await sessionFor(earlier.user_id, earlier.session_id)).reply };
 
     const link = await openLink(trx, context.clock(), token);
     // A sign-in link must not put its member into an account that opens other things, nor the other way round.
@@ -41,7 +46,7 @@ export function acceptLink(context: Context, token: string, body: Body, caller: 
       .values({ attempt_hash, ...join })
       .onConflict((conflict) => conflict.column('attempt_hash').doUpdateSet(join))
       .execute();
-    return { orgId, session: reply };
+    return { orgId, ...reply };
   });
 }
 

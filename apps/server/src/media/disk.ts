@@ -1,13 +1,13 @@
-import { createHash } from 'node:crypto';
 import { constants, createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat, type FileHandle } from 'node:fs/promises';
+import { appendFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import type { MediaStore } from './store';
+import { sha256Of, type MediaStore } from './store';
 
-async function withFile(path: string, flags: number, work: (file: FileHandle) => Promise<unknown>): Promise<void> {
-  const file = await open(path, flags, 0o600);
-  await work(file).finally(() => file.close());
+/** Forces a file or a folder to disk. Windows can't do that for a folder, nor needs to. */
+export async function syncToDisk(path: string, kind: 'file' | 'folder'): Promise<void> {
+  if (kind === 'folder' && process.platform === 'win32') return;
+  const file = await open(path, kind === 'file' ? constants.O_RDWR : constants.O_RDONLY);
+  await file.sync().finally(() => file.close());
 }
 
 const sizeOf = (path: string) =>
@@ -19,38 +19,40 @@ const sizeOf = (path: string) =>
 export function diskMediaStore(folder: string): MediaStore {
   const root = resolve(folder);
   const storedPath = (key: string) => join(root, key);
-  const stagedPath = (key: string) => join(root, 'staging', key.replaceAll('/', '.'));
+  const flatPath = (folder: string, key: string) => join(root, folder, key.replaceAll('/', '.'));
+  const stagedPath = (key: string) => flatPath('staging', key);
   const makeFolderFor = (path: string) => mkdir(dirname(path), { recursive: true, mode: 0o700 });
+  const discardStaged = (key: string) => rm(stagedPath(key), { force: true });
 
-  /** A new name is safe only once each folder above it is on disk too. Windows can't sync a folder, nor needs to. */
-  async function syncFolders(path: string): Promise<void> {
-    if (process.platform === 'win32' || path === root) return;
-    await withFile(dirname(path), constants.O_RDONLY, (file) => file.sync());
-    await syncFolders(dirname(path));
+  /** A new name is safe only once each folder above it is on disk too. */
+  async function moveDurably(from: string, to: string): Promise<void> {
+    await makeFolderFor(to);
+    await rename(from, to);
+    for (let path = to; path !== root; path = dirname(path)) await syncToDisk(dirname(path), 'folder');
   }
 
   return {
     isStored: async (key) => (await sizeOf(storedPath(key))) !== undefined,
     stagedBytes: async (key) => (await sizeOf(stagedPath(key))) ?? 0,
-    async stage(key, offset, chunk) {
+    async stage(key, piece) {
       await makeFolderFor(stagedPath(key));
-      await withFile(stagedPath(key), constants.O_WRONLY | constants.O_CREAT, (file) =>
-        file.write(chunk, 0, chunk.length, offset),
-      );
+      await appendFile(stagedPath(key), piece, { mode: 0o600 });
     },
+    discardStaged,
     async store(key, sha256) {
-      const hash = createHash('sha256');
-      await pipeline(createReadStream(stagedPath(key)), hash);
-      if (hash.digest('hex') !== sha256) {
-        await rm(stagedPath(key));
+      if ((await sha256Of(createReadStream(stagedPath(key)))) !== sha256) {
+        await discardStaged(key);
         return false;
       }
-      await withFile(stagedPath(key), constants.O_RDWR, (file) => file.sync());
-      await makeFolderFor(storedPath(key));
-      await rename(stagedPath(key), storedPath(key));
-      await syncFolders(storedPath(key));
+      await syncToDisk(stagedPath(key), 'file');
+      await moveDurably(stagedPath(key), storedPath(key));
       return true;
     },
-    read: (key, start, end) => createReadStream(storedPath(key), { start, end }),
+    read: (key, range) => createReadStream(storedPath(key), range),
+    setAside: (key) => moveDurably(storedPath(key), flatPath('damaged', key)),
+    async remove(key) {
+      await discardStaged(key);
+      await rm(storedPath(key), { force: true });
+    },
   };
 }

@@ -1,35 +1,48 @@
 import { createHash } from 'node:crypto';
 import { Readable } from 'node:stream';
 
-/** Audio by key. A file is staged chunk by chunk, then stored once and never written again. */
+/** Audio by key. A file is staged piece by piece, then stored once and never written again. */
 export interface MediaStore {
   isStored(key: string): Promise<boolean>;
   stagedBytes(key: string): Promise<number>;
-  /** Writing at an offset makes a repeated chunk harmless. */
-  stage(key: string, offset: number, chunk: Uint8Array): Promise<void>;
+  /** Adds to the end of what is staged. */
+  stage(key: string, piece: Uint8Array): Promise<void>;
+  discardStaged(key: string): Promise<void>;
   /** Stores the staged file durably if it has this hash. Otherwise discards it and gives false. */
   store(key: string, sha256: string): Promise<boolean>;
-  /** From `start` to `end`, inclusive. */
-  read(key: string, start: number, end: number): Readable;
+  /** The range includes its end. */
+  read(key: string, range?: { start: number; end: number }): Readable;
+  /** Frees the key, and keeps the damaged file in case no better copy turns up. */
+  setAside(key: string): Promise<void>;
+  remove(key: string): Promise<void>;
 }
 
-export function memoryMediaStore(): MediaStore {
+export async function sha256Of(stream: AsyncIterable<Uint8Array>): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const piece of stream) hash.update(piece);
+  return hash.digest('hex');
+}
+
+export function memoryMediaStore(stored = new Map<string, Buffer>()): MediaStore {
   const staged = new Map<string, Buffer>();
-  const stored = new Map<string, Buffer>();
   const stagedFile = (key: string) => staged.get(key) ?? Buffer.alloc(0);
   return {
     isStored: async (key) => stored.has(key),
     stagedBytes: async (key) => stagedFile(key).length,
-    async stage(key, offset, chunk) {
-      staged.set(key, Buffer.concat([stagedFile(key).subarray(0, offset), chunk]));
-    },
+    stage: async (key, piece) => void staged.set(key, Buffer.concat([stagedFile(key), piece])),
+    discardStaged: async (key) => void staged.delete(key),
     async store(key, sha256) {
       const file = stagedFile(key);
       staged.delete(key);
-      if (createHash('sha256').update(file).digest('hex') !== sha256) return false;
+      if ((await sha256Of(Readable.from([file]))) !== sha256) return false;
       stored.set(key, file);
       return true;
     },
-    read: (key, start, end) => Readable.from([stored.get(key)?.subarray(start, end + 1)]),
+    read: (key, range) => Readable.from([stored.get(key)?.subarray(range?.start, range && range.end + 1)]),
+    async setAside(key) {
+      stored.set(`damaged/${key}`, stored.get(key) ?? Buffer.alloc(0));
+      stored.delete(key);
+    },
+    remove: async (key) => void stored.delete(key),
   };
 }

@@ -22,7 +22,22 @@ export const formatCursor = (positions: Position[]): string =>
     .map(({ orgId, version, counter, mark, seen }) => [orgId, version, counter, mark, seen.join('-')].join('.'))
     .join('~');
 
-export function parseCursor(cursor: string | undefined): Position[] {
+/** A position that says only "this write happened". */
+export const formatWitness = (orgId: string, head: Pick<Position, 'counter' | 'mark'>) =>
+  formatCursor([{ orgId, version: 0, ...head, seen: [] }]);
+
+/** Where a phone stands, and the other writes that it knows of. */
+export interface Standpoint {
+  since: Position[];
+  saw: Position[];
+}
+
+export const parseStandpoint = ({ since, saw }: { since?: string; saw?: string }): Standpoint => ({
+  since: parseCursor(since),
+  saw: parseCursor(saw),
+});
+
+function parseCursor(cursor: string | undefined): Position[] {
   return (cursor ? cursor.split('~') : []).map((part) => {
     const [, orgId, version, counter, mark, seen] = POSITION.exec(part) ?? [];
     if (!orgId || !mark) throw new Refusal('badRequest', 'The cursor is not one that this server gave.');

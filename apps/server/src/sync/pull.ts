@@ -1,17 +1,16 @@
 import { audiencesOf, TEAM_SCOPE } from '@obt/rules';
 import { sql } from 'kysely';
-import { seatsOf, type ServerSeat } from '../auth/sessions';
+import { seatsOf, type ServerSeat } from '../auth/seats';
+import { headOf } from '../db/counter';
 import type { Db } from '../db/tables';
-import { audienceCode, formatCursor, type Position } from './cursor';
+import { audienceCode, formatCursor, type Position, type Standpoint } from './cursor';
 
-const PAGE_ROWS = 2_000;
-const PAGE_CHARACTERS = 1_000_000;
 const ROWS_PER_READ = 500;
 
-/** True if the cursor has seen a write that this database never made: it was put back from an older copy. */
-export async function isRestored(db: Db, seats: ServerSeat[], positions: Position[]): Promise<boolean> {
-  for (const { orgId, counter, mark } of positions) {
-    if (!seats.some((seat) => seat.orgId === orgId)) return true;
+/** True if the phone has seen a write that this database never made: it was put back from an older copy. */
+export async function isRestored(db: Db, seats: ServerSeat[], { since, saw }: Standpoint): Promise<boolean> {
+  if (since.some(({ orgId }) => !seats.some((seat) => seat.orgId === orgId))) return true;
+  for (const { orgId, counter, mark } of [...since, ...saw]) {
     const known = db.selectFrom('history').select('mark').where('org_id', '=', orgId).where('counter', '=', counter);
     if ((await known.executeTakeFirst())?.mark !== mark) return true;
   }
@@ -19,22 +18,25 @@ export async function isRestored(db: Db, seats: ServerSeat[], positions: Positio
 }
 
 /** A pull reply's fields as JSON, without the braces. Stored rows are spliced in and never parsed. */
-export function pull(db: Db, userId: string, since: Position[]): Promise<string> {
+export function pull(db: Db, userId: string, standpoint: Standpoint, size: number) {
   return db.transaction().execute(async (trx) => {
     const seats = await seatsOf(trx, userId);
-    const restored = await isRestored(trx, seats, since);
-    const room = { rows: PAGE_ROWS, characters: PAGE_CHARACTERS };
+    const restored = await isRestored(trx, seats, standpoint);
+    // The phone first has to rejoin and to offer its ops again, so rows would only have to be sent twice.
+    if (restored) return { isLast: false, json: '"cursor":"","left":0,"restored":true,"orgs":[]' };
+    const room = { characters: size };
     const positions: Position[] = [];
     const orgs: string[] = [];
     for (const seat of seats) {
-      const from = restored ? undefined : since.find(({ orgId }) => orgId === seat.orgId);
+      const from = standpoint.since.find(({ orgId }) => orgId === seat.orgId);
       const { position, rows } = await readOrg(trx, seat, from, room);
       positions.push(position);
       const { orgId, member } = seat;
       orgs.push(`{"orgId":"${orgId}","memberId":"${member.id}","removed":${!member.active},"rows":[${rows.join()}]}`);
     }
-    const more = positions.some(({ version, counter }) => version < counter);
-    return `"cursor":"${formatCursor(positions)}","more":${more},"restored":${restored},"orgs":[${orgs.join()}]`;
+    const left = positions.reduce((sum, { version, counter }) => sum + counter - version, 0);
+    const json = `"cursor":"${formatCursor(positions)}","left":${left},"restored":false,"orgs":[${orgs.join()}]`;
+    return { isLast: left === 0, json };
   });
 }
 
@@ -46,13 +48,9 @@ async function readOrg(
   trx: Db,
   { orgId, member }: ServerSeat,
   from: Position | undefined,
-  room: { rows: number; characters: number },
+  room: { characters: number },
 ) {
-  const head = await trx
-    .selectFrom('orgs')
-    .select(['counter', 'mark'])
-    .where('id', '=', orgId)
-    .executeTakeFirstOrThrow();
+  const head = await headOf(trx, orgId);
   const audiences = audiencesOf(member);
   const seen = audiences.map(audienceCode);
   // Someone who may now see more must go over the old rows again.
@@ -72,9 +70,8 @@ async function readOrg(
   while (position.version < head.counter) {
     const found = await rest.where('version', '>', position.version).orderBy('version').limit(ROWS_PER_READ).execute();
     for (const { version, json } of found) {
-      if (room.rows <= 0 || room.characters <= 0) return { position, rows };
+      if (room.characters <= 0) return { position, rows };
       rows.push(json);
-      room.rows -= 1;
       room.characters -= json.length;
       position.version = version;
     }

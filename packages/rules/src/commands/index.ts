@@ -2,9 +2,18 @@ import type { z } from 'zod';
 import { decideCheck, decideFinal, logInPersonCheck, replyToCheck } from './checks';
 import { archivePassage, createProject, editPassage, editProject, importPassage, saveLanguage } from './content';
 import { assignPassage, countLateReturn, countLateSubmission, dismissFlag } from './coordination';
-import { createInvite, dismissHeld, removeMember, renameMember, restoreHeld, revokeInvite, setRoles } from './people';
+import {
+  createInvite,
+  dismissHeld,
+  removeMember,
+  renameMember,
+  restoreHeld,
+  revokeInvite,
+  revokePhone,
+  setRoles,
+} from './people';
 import { openReview, submitBackTranslation, submitDraft, withdrawSubmission } from './submissions';
-import { deleteNote, deleteTake, keepTake, recordNote, recordTake, restoreTake } from './takes';
+import { deleteNote, deleteTake, keepTake, recordNote, recordTake, rescueTake, restoreTake } from './takes';
 
 /** These names and their arguments are stored in waiting ops, so they are part of the op format. */
 export const commands = {
@@ -31,9 +40,11 @@ export const commands = {
   removeMember,
   renameMember,
   replyToCheck,
+  rescueTake,
   restoreHeld,
   restoreTake,
   revokeInvite,
+  revokePhone,
   saveLanguage,
   setRoles,
   submitBackTranslation,

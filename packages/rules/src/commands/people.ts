@@ -52,10 +52,11 @@ export const createInvite = teamCommand({
     maxUses: z.int().min(1).max(1_000),
   }),
   needs: 'manage',
-  run({ actor, now }, { inviteId, validDays, ...fields }) {
+  run({ actor, now, replayed = false }, { inviteId, validDays, ...fields }) {
     const expiresAt = now + validDays * DAY_MS;
+    // A restored server can't know how often the invite was used, so it stays shut.
     return accept(
-      create('invite', { id: inviteId, ...fields, expiresAt, uses: 0, revoked: false, createdBy: actor.id }),
+      create('invite', { id: inviteId, ...fields, expiresAt, uses: 0, revoked: replayed, createdBy: actor.id }),
     );
   },
 });
@@ -69,6 +70,12 @@ export const revokeInvite = teamCommand({
   },
 });
 
+export const revokePhone = teamCommand({
+  args: z.object({ sessionId: id }),
+  needs: 'manage',
+  run: (_, { sessionId }) => accept(row('revocation', { id: sessionId })),
+});
+
 /** Lets held work in, under its author's name. `passageId` is the held op's, where it has one. */
 export const restoreHeld = command({
   args: z.object({ passageId: id.optional(), opId: id }),
@@ -78,6 +85,8 @@ export const restoreHeld = command({
     if (!held) return conflict('alreadyDecided');
     const { result, writes } = runAsAuthor(held.op);
     if (result.status === 'waiting') return conflict('needsEarlierWork');
+    // Its author's phone has delivered it since.
+    if (scope.get('take', recordingOf(held.op)?.takeId)) return accept(tombstone('heldOp', opId));
     return {
       result,
       writes: writes.length > 0 || result.status === 'accepted' ? [...writes, tombstone('heldOp', opId)] : [],

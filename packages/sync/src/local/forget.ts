@@ -1,7 +1,8 @@
 import { audiencesOf, TEAM_SCOPE } from '@obt/rules';
 import { anyOf, loadScopes } from '@obt/store';
+import { sql } from 'kysely';
 import type { Device, Seat } from '../device';
-import { audioFileId, unsentAudio } from './audio';
+import { ofItsTake, removeAudio, unsentAudio } from './audio';
 import { rebuild } from './overlay';
 import type { PhoneDb } from './tables';
 
@@ -17,58 +18,61 @@ export async function dropUnseenRows(trx: PhoneDb, orgId: string): Promise<void>
   await trx.deleteFrom('records').where('org_id', '=', orgId).where('audience', 'not in', anyOf(audiences)).execute();
 }
 
-/** Removes audio whose take has left this phone, unless it may be the only copy. */
-export async function dropUnseenAudio({ db, files }: Device, orgId: string): Promise<void> {
-  const unseen = await db
-    .selectFrom('audio')
-    .select('take_id')
-    .where('org_id', '=', orgId)
-    .where(({ or, not, exists, eb, selectFrom }) =>
-      or([eb('on_server', '=', 1), not(exists(selectFrom('ops').select('id').whereRef('ops.id', '=', 'audio.op_id')))]),
-    )
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('records')
-            .select('id')
-            .whereRef('records.org_id', '=', 'audio.org_id')
-            .whereRef('scope', '=', 'passage_id')
-            .where('kind', '=', 'take')
-            .whereRef('id', '=', 'take_id')
-            .where('data', 'is not', null),
-        ),
-      ),
-    )
+/** Removes audio that was emptied from the trash, and audio that the server has and nobody here may see any more. */
+export async function dropUnseenAudio(device: Device): Promise<void> {
+  await removeAudio(device, sql`${ofItsTake('purged')} or (on_server and ${ofItsTake('id')} is null)`);
+  await device.db
+    .deleteFrom('download_parts')
+    .where(({ selectFrom }) => sql`org_id not in ${selectFrom('seats').select('org_id')}`)
     .execute();
-  for (const { take_id } of unseen) {
-    await files.remove(audioFileId(orgId, take_id));
-    await db.deleteFrom('audio').where('org_id', '=', orgId).where('take_id', '=', take_id).execute();
-  }
-  await db.deleteFrom('download_parts').where('org_id', '=', orgId).execute();
 }
 
-export async function hasUnsentWork(db: PhoneDb, memberId: string): Promise<boolean> {
-  const op = db.selectFrom('ops').select('id').where('confirmed', '=', 0).where('member_id', '=', memberId);
-  const audio = unsentAudio(db).select('take_id as id').where('ops.member_id', '=', memberId);
-  const sitting = db.selectFrom('sittings').select('id').where('member_id', '=', memberId);
+/** A member's own unsent audio, and any of their teammates' that the server is asking for. */
+export const unsentAudioOf = (db: PhoneDb, seats: Pick<Seat, 'orgId' | 'memberId'>[]) =>
+  unsentAudio(db)
+    .where('audio.org_id', 'in', anyOf(seats.map(({ orgId }) => orgId)))
+    .where(({ eb, or }) =>
+      or([eb('ops.id', 'is', null), eb('ops.member_id', 'in', anyOf(seats.map(({ memberId }) => memberId)))]),
+    );
+
+async function hasUnsentWork(db: PhoneDb, seat: Seat): Promise<boolean> {
+  const op = db.selectFrom('ops').select('id').where('confirmed', '=', 0).where('member_id', '=', seat.memberId);
+  const audio = unsentAudioOf(db, [seat]).select('take_id as id');
+  const sitting = db.selectFrom('sittings').select('id').where('member_id', '=', seat.memberId);
   return (await op.unionAll(audio).unionAll(sitting).limit(1).execute()).length > 0;
 }
 
-/** Wipes an organization for one person, leaving what others on this phone need. False if work is still unsent. */
-export async function forgetSeat(device: Device, { userId, orgId, memberId }: Seat): Promise<boolean> {
+/**
+ * Wipes organizations for one person, leaving what others on this phone need. False, with nothing changed, if work is
+ * still unsent. `alongside` runs in the same transaction.
+ */
+export async function forgetSeats(
+  device: Device,
+  seats: Seat[],
+  alongside?: (trx: PhoneDb) => Promise<unknown>,
+): Promise<boolean> {
   const forgotten = await device.db.transaction().execute(async (trx) => {
-    const holders = await trx.selectFrom('seats').select('user_id').where('member_id', '=', memberId).execute();
-    const isLastHolder = holders.every(({ user_id }) => user_id === userId);
-    if (isLastHolder && (await hasUnsentWork(trx, memberId))) return false;
-    await rebuild(trx, orgId, 'all', async () => {
-      await trx.deleteFrom('seats').where('user_id', '=', userId).where('org_id', '=', orgId).execute();
-      await dropUnseenRows(trx, orgId);
-      if (!isLastHolder) return;
-      await trx.deleteFrom('ops').where('member_id', '=', memberId).execute();
-      await trx.deleteFrom('preferences').where('owner', '=', memberId).execute();
-    });
+    const lastHeld: Seat[] = [];
+    for (const seat of seats) {
+      const others = trx.selectFrom('seats').select('user_id').where('member_id', '=', seat.memberId);
+      if (await others.where('user_id', '!=', seat.userId).executeTakeFirst()) continue;
+      if (await hasUnsentWork(trx, seat)) return false;
+      lastHeld.push(seat);
+    }
+    for (const seat of seats) {
+      const { userId, orgId, memberId } = seat;
+      await rebuild(trx, orgId, 'all', async () => {
+        await trx.deleteFrom('seats').where('user_id', '=', userId).where('org_id', '=', orgId).execute();
+        await dropUnseenRows(trx, orgId);
+        if (!lastHeld.includes(seat)) return;
+        // What was refused exists nowhere else. It shows again when its author signs back in.
+        await trx.deleteFrom('ops').where('member_id', '=', memberId).where('status', '!=', 'refused').execute();
+        await trx.deleteFrom('preferences').where('owner', '=', memberId).execute();
+      });
+    }
+    await alongside?.(trx);
     return true;
   });
-  if (forgotten) await dropUnseenAudio(device, orgId);
+  if (forgotten) await dropUnseenAudio(device);
   return forgotten;
 }

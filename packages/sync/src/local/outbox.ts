@@ -1,4 +1,15 @@
-import { ID_LENGTH, OP_FORMAT, recordingOf, scopeOf, type CommandCall, type Op, type OpResult } from '@obt/rules';
+import {
+  ID_LENGTH,
+  MAX_PUSH_OPS,
+  OP_FORMAT,
+  recordingOf,
+  scopeOf,
+  type CommandCall,
+  type Op,
+  type OpResult,
+  type PushedOp,
+  type PushResult,
+} from '@obt/rules';
 import { sql } from 'kysely';
 import type { Device, Seat } from '../device';
 import { cover, runOnPhone } from './overlay';
@@ -40,32 +51,46 @@ export async function enqueue(
 
 export interface Answer {
   op: Op;
-  result: OpResult;
+  result: PushResult;
 }
 
 /** A result that repeats the one before, as after a restore, makes no new notice. */
 export async function recordAnswers(trx: PhoneDb, answers: readonly Answer[]): Promise<void> {
   if (answers.length === 0) return;
-  const values = answers.map(({ op, result }) => [op.seq, result.status, 'reason' in result ? result.reason : null]);
+  const values = answers.map(({ op, result }) => [
+    op.seq,
+    result.status,
+    'reason' in result ? result.reason : null,
+    result.receipt,
+  ]);
   await sql`
     update ops set
       confirmed = answer.value ->> 1 != 'waiting',
       unread = case when status is answer.value ->> 1 then unread
         else answer.value ->> 1 not in ('accepted', 'waiting') end,
       status = answer.value ->> 1,
-      reason = answer.value ->> 2
+      reason = answer.value ->> 2,
+      receipt = coalesce(answer.value ->> 3, receipt)
     from json_each(${JSON.stringify(values)}) as answer where seq = answer.value ->> 0
   `.execute(trx);
 }
 
-const BATCH_OPS = 250;
-const BATCH_CHARACTERS = 300_000;
+/** What a member was refused for want of a role is offered again when their roles change. */
+export async function offerForbiddenAgain(trx: PhoneDb, memberId: string): Promise<void> {
+  await trx
+    .updateTable('ops')
+    .set({ confirmed: 0, status: null, reason: null, unread: 0 })
+    .where('status', '=', 'refused')
+    .where('member_id', '=', memberId)
+    .where('reason', 'in', ['forbidden', 'authorUnknown'])
+    .execute();
+}
 
 /** The next unconfirmed ops after `afterSeq` that are all one member's, so that people's work goes up in order. */
-export async function nextBatch(db: PhoneDb, afterSeq: number): Promise<Op[]> {
+export async function nextBatch(db: PhoneDb, afterSeq: number, size: number): Promise<PushedOp[]> {
   const candidates = await db
     .selectFrom('ops')
-    .select(['op', 'member_id'])
+    .select(['op', 'member_id', 'receipt'])
     .where('seq', 'in', (eb) =>
       eb
         .selectFrom('ops')
@@ -73,15 +98,15 @@ export async function nextBatch(db: PhoneDb, afterSeq: number): Promise<Op[]> {
         .where('confirmed', '=', 0)
         .where(sql`+seq`, '>', afterSeq)
         .orderBy(sql`+seq`)
-        .limit(BATCH_OPS),
+        .limit(MAX_PUSH_OPS),
     )
     .orderBy('seq')
     .execute();
-  const batch: Op[] = [];
+  const batch: PushedOp[] = [];
   let characters = 0;
-  for (const { op, member_id } of candidates) {
-    if (member_id !== candidates[0]?.member_id || characters > BATCH_CHARACTERS) break;
-    batch.push(JSON.parse(op) as Op);
+  for (const { op, member_id, receipt } of candidates) {
+    if (member_id !== candidates[0]?.member_id || characters >= size) break;
+    batch.push({ ...(JSON.parse(op) as Op), receipt: receipt ?? undefined });
     characters += op.length;
   }
   return batch;

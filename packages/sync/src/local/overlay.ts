@@ -1,12 +1,14 @@
 import { TEAM_SCOPE, type Op, type ScopedRow } from '@obt/rules';
-import { anyOf, runOps, writeRows, type Ran } from '@obt/store';
+import { anyOf, runnerFor, writeRows } from '@obt/store';
 import { sql } from 'kysely';
 import type { PhoneDb } from './tables';
 
 /** What a phone shows is its confirmed rows plus its unconfirmed ops. This file keeps that true. */
 
-export const runOnPhone = (trx: PhoneDb, orgId: string, ops: Op[]): Promise<Ran> =>
-  runOps(trx, orgId, ops, (op) => op.at);
+export async function runOnPhone(trx: PhoneDb, orgId: string, ops: Op[]) {
+  const runner = await runnerFor(trx, orgId, ops);
+  return { results: ops.map((op) => runner.run(op, { now: op.at })), rows: runner.rows() };
+}
 
 /** Shows rows that unconfirmed ops wrote, and puts aside the confirmed rows that they cover. */
 export async function cover(trx: PhoneDb, orgId: string, rows: ScopedRow[]): Promise<void> {

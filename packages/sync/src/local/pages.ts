@@ -3,21 +3,28 @@ import { anyOf, loadScopes, writeRows, type VersionedRow } from '@obt/store';
 import type { Change } from '../changes';
 import type { Device, Seat } from '../device';
 import { dropUnseenAudio, dropUnseenRows } from './forget';
-import { recordAnswers, type Answer } from './outbox';
+import { offerForbiddenAgain, recordAnswers, type Answer } from './outbox';
 import { rebuild } from './overlay';
-import { beginRestore } from './restore';
+import { beginRestore, replaceWitnesses, type Standpoint } from './restore';
 import type { PhoneDb } from './tables';
 
 type OrgPage = PullReply['orgs'][number];
 
 /** Commits a page of the server's rows together with its cursor and the results that it completes. */
-export async function applyPage(device: Device, userId: string, page: PullReply, answers: Answer[]): Promise<Change[]> {
+export async function applyPage(
+  device: Device,
+  from: Standpoint,
+  page: PullReply,
+  answers: Answer[],
+): Promise<Change[]> {
+  const { userId } = from;
   const changes: Change[] = [];
-  const narrowed: string[] = [];
+  let mayDropAudio = false;
   await device.db.transaction().execute(async (trx) => {
     const person = await trx.selectFrom('people').selectAll().where('user_id', '=', userId).executeTakeFirst();
     if (!person) return;
-    if (page.restored) await beginRestore(trx, person.server_url);
+    if (page.restored) return beginRestore(trx, person.server_url);
+    await replaceWitnesses(trx, from, page.cursor);
     const seats = await trx.selectFrom('seats').selectAll().where('user_id', '=', userId).execute();
 
     for (const org of page.orgs) {
@@ -35,28 +42,34 @@ export async function applyPage(device: Device, userId: string, page: PullReply,
 
       const answered = answers.filter(({ op }) => op.orgId === orgId);
       const touched = new Set([...org.rows.map(([, scope]) => scope), ...answered.map(({ op }) => scopeOf(op))]);
+      const seat = { userId, orgId, memberId };
+      const rightsChanged = org.removed
+        ? !known?.removed
+        : org.rows.some(([table, , id]) => table === 'member' && id === memberId);
+      if (rightsChanged) touched.add(TEAM_SCOPE);
       if (touched.size === 0) continue;
       const scopes = await rebuild(trx, orgId, touched, async () => {
-        await confirmRows(trx, org);
+        mayDropAudio = (await confirmRows(trx, org)) || mayDropAudio;
         await recordAnswers(trx, answered);
-        const seat = { userId, orgId, memberId };
-        if (touched.has(TEAM_SCOPE) && !org.removed && (await noteAudiences(trx, seat, known?.audiences))) {
+        if (rightsChanged) await offerForbiddenAgain(trx, memberId);
+        if (rightsChanged && !org.removed && (await noteAudiences(trx, seat, known?.audiences))) {
           await dropUnseenRows(trx, orgId);
-          narrowed.push(orgId);
+          mayDropAudio = true;
         }
       });
-      changes.push({ type: 'rows', orgId, scopes }, ...(scopes === 'all' ? [{ type: 'people' } as const] : []));
+      changes.push({ type: 'rows', orgId, scopes });
     }
 
-    const synced_at = page.more ? person.synced_at : device.clock.now();
+    const synced_at = page.left > 0 ? person.synced_at : device.clock.now();
     await trx.updateTable('people').set({ cursor: page.cursor, synced_at }).where('user_id', '=', userId).execute();
     if (person.synced_at === null && synced_at !== null) changes.push({ type: 'people' });
   });
-  for (const orgId of narrowed) await dropUnseenAudio(device, orgId);
+  if (mayDropAudio) await dropUnseenAudio(device);
   return changes;
 }
 
-async function confirmRows(trx: PhoneDb, { orgId, rows: wireRows }: OrgPage): Promise<void> {
+/** True if a take among them was emptied from the trash. */
+async function confirmRows(trx: PhoneDb, { orgId, rows: wireRows }: OrgPage): Promise<boolean> {
   const rows = wireRows.map(
     ([table, scope, id, version, data]) => ({ table, scope, id, version, data }) as VersionedRow,
   );
@@ -70,8 +83,10 @@ async function confirmRows(trx: PhoneDb, { orgId, rows: wireRows }: OrgPage): Pr
       .set({ on_server: uploaded ? 1 : 0 })
       .where('org_id', '=', orgId)
       .where('take_id', 'in', anyOf(takeIds))
+      .$if(!uploaded, (query) => query.where('unusable', '=', 0))
       .execute();
   }
+  return rows.some((row) => row.table === 'take' && row.data?.purged);
 }
 
 /** Notes what the member may see now. True if that is less than before. */

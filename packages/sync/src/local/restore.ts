@@ -7,6 +7,41 @@ import type { PhoneDb } from './tables';
 
 const restoringKey = (serverUrl: string) => `restoring ${serverUrl}`;
 
+/** What a request tells the server of the past that this phone knows. */
+export interface Standpoint {
+  userId: string;
+  serverUrl: string;
+  since: string | undefined;
+  saw: string[];
+}
+
+/** The rest go with the next request. */
+const WITNESSES_AT_ONCE = 40;
+
+export async function readStandpoint(db: PhoneDb, userId: string, serverUrl: string): Promise<Standpoint> {
+  const person = await db.selectFrom('people').select('cursor').where('user_id', '=', userId).executeTakeFirst();
+  const others = db.selectFrom('witnesses').select('witness').where('server_url', '=', serverUrl);
+  const saw = await others
+    .where('witness', '!=', person?.cursor ?? '')
+    .limit(WITNESSES_AT_ONCE)
+    .execute();
+  return { userId, serverUrl, since: person?.cursor ?? undefined, saw: saw.map(({ witness }) => witness) };
+}
+
+export async function addWitness(trx: PhoneDb, server_url: string, witness: string): Promise<void> {
+  if (witness) await trx.replaceInto('witnesses').values({ server_url, witness }).execute();
+}
+
+/** A new cursor vouches for all that its request named. It stays a witness even if its person leaves the phone. */
+export async function replaceWitnesses(trx: PhoneDb, { serverUrl, since = '', saw }: Standpoint, cursor: string) {
+  await trx
+    .deleteFrom('witnesses')
+    .where('server_url', '=', serverUrl)
+    .where('witness', 'in', anyOf([since, ...saw]))
+    .execute();
+  await addWitness(trx, serverUrl, cursor);
+}
+
 /** Unconfirms every row, op and file of that server. The rows stay on show until `finishRestore`. */
 export async function beginRestore(trx: PhoneDb, serverUrl: string): Promise<void> {
   const seats = await trx
@@ -20,14 +55,15 @@ export async function beginRestore(trx: PhoneDb, serverUrl: string): Promise<voi
   const orgs = anyOf(orgIds);
   await trx.updateTable('records').set({ version: 0 }).where('org_id', 'in', orgs).execute();
   await trx.updateTable('shadows').set({ version: 0 }).where('org_id', 'in', orgs).execute();
-  await trx.updateTable('audio').set({ on_server: 0 }).where('org_id', 'in', orgs).execute();
+  await trx.updateTable('audio').set({ on_server: 0 }).where('org_id', 'in', orgs).where('unusable', '=', 0).execute();
   await trx
     .updateTable('ops')
     .set({ confirmed: 0 })
     .where('org_id', 'in', orgs)
     .where('status', 'is not', 'refused')
     .execute();
-  await trx.updateTable('people').set({ cursor: null }).where('server_url', '=', serverUrl).execute();
+  await trx.updateTable('people').set({ cursor: null, must_rejoin: 1 }).where('server_url', '=', serverUrl).execute();
+  await trx.deleteFrom('witnesses').where('server_url', '=', serverUrl).execute();
   await writePreference(trx, THIS_PHONE, restoringKey(serverUrl), orgIds);
 }
 

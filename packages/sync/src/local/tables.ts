@@ -19,6 +19,7 @@ export interface PhoneTables extends StoreTables {
     status: OpResult['status'] | null;
     reason: Reason | null;
     unread: Bit;
+    receipt: string | null;
   };
   people: {
     user_id: string;
@@ -29,11 +30,28 @@ export interface PhoneTables extends StoreTables {
     expired: Bit;
     synced_at: number | null;
     pin_hash: string | null;
+    pass: string;
+    /** The server was restored, and has not been shown the pass since. */
+    must_rejoin: Bit;
   };
+  /** Writes on a server that this phone counts on, until a pull has found that the server remembers them. */
+  witnesses: { server_url: string; witness: string };
   /** `audiences` is what the member could see at the end of this person's last pull, as JSON. */
   seats: { user_id: string; org_id: string; member_id: string; removed: Bit; audiences: string | null };
-  /** The audio on this phone. `op_id` is the op that brought it, if it was recorded here. */
-  audio: { org_id: string; take_id: string; passage_id: string; op_id: string | null; size: number; on_server: Bit };
+  /** The audio on this phone. */
+  audio: {
+    org_id: string;
+    take_id: string;
+    passage_id: string;
+    /** The op in this phone's outbox that tells of it. */
+    op_id: string | null;
+    /** Its recording op as JSON, to give back to a server that has forgotten it. */
+    origin: string | null;
+    size: number;
+    on_server: Bit;
+    /** Its file is damaged, missing or being removed. */
+    unusable: Bit;
+  };
   download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
   /** A run of the microphone that has not all become takes. Its audio before `done_ms` is dealt with. */
   sittings: {
@@ -93,18 +111,19 @@ export const PHONE_MIGRATIONS: Migration[] = [
     `create table ops (
       seq integer primary key autoincrement, id text not null unique, org_id text not null, member_id text not null,
       scope text not null, op text not null, confirmed integer not null, status text, reason text,
-      unread integer not null)`,
+      unread integer not null, receipt text)`,
     `create index unconfirmed_ops on ops (confirmed, org_id, scope)`,
     `create index ops_by_status on ops (status, member_id)`,
     `create table people (
       user_id text primary key, server_url text not null, email text, cursor text, expired integer not null,
-      synced_at integer, pin_hash text)`,
+      synced_at integer, pin_hash text, pass text not null, must_rejoin integer not null)`,
+    `create table witnesses (server_url text not null, witness text not null, primary key (server_url, witness))`,
     `create table seats (
       user_id text not null, org_id text not null, member_id text not null, removed integer not null, audiences text,
       primary key (user_id, org_id))`,
     `create table audio (
-      org_id text not null, take_id text not null, passage_id text not null, op_id text, size integer not null,
-      on_server integer not null, primary key (org_id, take_id))`,
+      org_id text not null, take_id text not null, passage_id text not null, op_id text, origin text,
+      size integer not null, on_server integer not null, unusable integer not null, primary key (org_id, take_id))`,
     `create index unsent_audio on audio (on_server)`,
     `create table download_parts (
       org_id text not null, take_id text not null, start integer not null, bytes blob not null,

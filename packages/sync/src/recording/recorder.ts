@@ -15,7 +15,6 @@ export type RecorderState =
 
 export interface Studio {
   microphone: Microphone;
-  freeBytes(): Promise<number>;
   /** Hands-free pauses while this is true. */
   isPlaying(): boolean;
 }
@@ -36,6 +35,7 @@ export class Recorder {
     private readonly studio: Studio,
   ) {
     this.sittings = new Sittings(phone, studio.microphone);
+    this.state.subscribe(() => phone.sync.setRecording(!['idle', 'stopped'].includes(this.state.get().is)));
   }
 
   /** Makes takes of whatever a kill or a full disk left behind, and gives their number. For launch, and a retry. */
@@ -93,7 +93,7 @@ export class Recorder {
     const { seat, passageId, kind, basisId } = request;
     let run: Run | undefined;
     try {
-      if ((await studio.freeBytes()) < NO_STORAGE_BYTES) return { takeIds: [], cause: 'noStorage' as const };
+      if ((await phone.device.freeBytes()) < NO_STORAGE_BYTES) return { takeIds: [], cause: 'noStorage' as const };
       await this.rescuing?.catch(() => {});
       if (this.unsavedRun) await this.rescue();
       const takes = (await readPassage(phone.db, seat, passageId))?.takes ?? [];

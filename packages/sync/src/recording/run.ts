@@ -29,7 +29,6 @@ interface Surroundings {
   phone: Phone;
   sittings: Sittings;
   microphone: Microphone;
-  freeBytes(): Promise<number>;
   isPlaying(): boolean;
   onLimit(limit: Limit): void;
 }
@@ -113,6 +112,6 @@ export class Run {
   }
 
   private async checkStorage(): Promise<void> {
-    if ((await this.around.freeBytes()) < NO_STORAGE_BYTES) this.around.onLimit('noStorage');
+    if ((await this.around.phone.device.freeBytes()) < NO_STORAGE_BYTES) this.around.onLimit('noStorage');
   }
 }

@@ -1,7 +1,9 @@
-import { errorReply, refreshReply, type ErrorCode } from '@obt/rules';
+import { errorReply, PROTOCOL, refreshReply, type ErrorCode } from '@obt/rules';
+import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
 import type { Changes } from '../changes';
 import type { Device, Request } from '../device';
+import type { PhoneTables } from '../local/tables';
 
 /** `unreachable` also stands for an answer that is not our server's, such as a captive portal's page. */
 export class ServerError extends Error {
@@ -19,12 +21,19 @@ export interface Call {
   json?: unknown;
   bytes?: Uint8Array;
   headers?: Record<string, string>;
+  onReceived?: Request['onReceived'];
 }
 
 /** Long enough for a 2G link to get a request across. */
-const STALL_MS = 90_000;
+const STALL_MS = 60_000;
+/** Nothing reports how a request's body is getting on, so it is given the time that 5 kbit/s would need. */
+const SLOWEST_MS_PER_BYTE = 1.6;
+const LONGEST_SENDING_MS = 120_000;
+const COMPRESS_FROM_CHARACTERS = 1_000;
 
 export const refreshTokenKey = (userId: string) => `refresh.${userId}`;
+
+type Signed = Pick<PhoneTables['people'], 'user_id' | 'server_url' | 'pass'>;
 
 /** Speaks to the team's server, as nobody or as a person on this phone. */
 export class Api {
@@ -60,28 +69,37 @@ export class Api {
     } catch (error) {
       if (!failedWith(error, 'unauthorized')) throw error;
     }
-    return withToken(await this.refresh(userId, person.server_url));
+    return withToken(await this.refresh(person));
   }
 
   /** Forgets a person's session at once, and tells the server if it can be reached. */
-  async endSession(userId: string): Promise<void> {
-    const { db, secrets } = this.device;
-    const accessToken = this.accessTokens.get(userId);
-    const person = await db.deleteFrom('people').where('user_id', '=', userId).returningAll().executeTakeFirst();
+  async endSession(userId: string, serverUrl: string): Promise<void> {
+    const { secrets } = this.device;
+    const refreshToken = await secrets.get(refreshTokenKey(userId));
     await secrets.remove(refreshTokenKey(userId));
     this.accessTokens.delete(userId);
-    if (!person || !accessToken) return;
-    const headers = { authorization: `Bearer ${accessToken}` };
-    this.send(person.server_url, { method: 'POST', path: '/auth/sign-out', json: {}, headers }).catch(() => {});
+    this.send(serverUrl, { method: 'POST', path: '/auth/sign-out', json: { refreshToken } }).catch(() => {});
   }
 
-  private async refresh(userId: string, serverUrl: string): Promise<string> {
+  /** Has a restored server learn this person's session and memberships again. */
+  async rejoin(person: Signed): Promise<void> {
+    await this.refresh(person, true);
+    await this.device.db.updateTable('people').set({ must_rejoin: 0 }).where('user_id', '=', person.user_id).execute();
+  }
+
+  private async refresh({ user_id: userId, server_url, pass }: Signed, showsPass = false): Promise<string> {
     const { db, secrets } = this.device;
     const refreshToken = await secrets.get(refreshTokenKey(userId));
+    const post = (path: string, json: object) =>
+      this.anonymously(server_url, { method: 'POST', path, json }, refreshReply);
+    const withPass = () => post('/auth/rejoin', { refreshToken, pass });
     try {
       if (!refreshToken) throw new ServerError('unauthorized');
-      const call: Call = { method: 'POST', path: '/auth/refresh', json: { refreshToken } };
-      const { accessToken } = await this.anonymously(serverUrl, call, refreshReply);
+      const { accessToken } = await (showsPass
+        ? withPass()
+        : post('/auth/refresh', { refreshToken }).catch((error: unknown) =>
+            failedWith(error, 'unauthorized') ? withPass() : Promise.reject(error),
+          ));
       this.rememberAccess(userId, accessToken);
       return accessToken;
     } catch (error) {
@@ -94,22 +112,21 @@ export class Api {
     }
   }
 
-  private async send(serverUrl: string, { method, path, json, bytes, headers }: Call): Promise<Uint8Array> {
-    const body = bytes ?? (json === undefined ? undefined : JSON.stringify(json));
-    const contentType = body !== undefined && {
-      'content-type': bytes ? 'application/octet-stream' : 'application/json',
-    };
+  private async send(serverUrl: string, call: Call): Promise<Uint8Array> {
+    const { body, headers } = encode(call);
     const request = {
-      url: serverUrl + path,
-      method,
-      headers: { ...contentType, ...headers },
+      url: serverUrl + call.path,
+      method: call.method,
+      headers: { ...headers, ...call.headers, [PROTOCOL.header]: String(PROTOCOL.version) },
       body,
-      timeoutMs: STALL_MS,
+      timeoutMs: STALL_MS + Math.min(LONGEST_SENDING_MS, (body?.length ?? 0) * SLOWEST_MS_PER_BYTE),
+      onReceived: call.onReceived,
     };
     const answer = await this.device.send(request).catch(() => {
       throw new ServerError('unreachable');
     });
-    if (answer.status >= 200 && answer.status < 300) return answer.body;
+    // Only its status tells audio from a captive portal's page.
+    if (answer.status === (call.headers?.range ? 206 : 200)) return answer.body;
     const code = errorReply.safeParse(this.json(answer.body)).data?.error;
     throw new ServerError(code ?? (answer.status >= 500 ? 'serverError' : 'unreachable'));
   }
@@ -127,4 +144,13 @@ export class Api {
       return undefined;
     }
   }
+}
+
+function encode({ json, bytes }: Call): Pick<Request, 'body' | 'headers'> {
+  if (bytes) return { body: bytes, headers: { 'content-type': 'application/octet-stream' } };
+  if (json === undefined) return { headers: {} };
+  const text = JSON.stringify(json);
+  const headers = { 'content-type': 'application/json' };
+  if (text.length < COMPRESS_FROM_CHARACTERS) return { body: text, headers };
+  return { body: gzipSync(strToU8(text), { mtime: 0 }), headers: { ...headers, 'content-encoding': 'gzip' } };
 }

@@ -1,6 +1,7 @@
-import type { Seat } from '../device';
-import { forgetSeat } from '../local/forget';
+import { dropUnseenAudio, forgetSeats } from '../local/forget';
 import type { Parts } from '../parts';
+import { listLiveSeats } from '../views/people';
+import { Watched } from '../watched';
 import { failedWith } from './api';
 import { exchangeRecords } from './exchange';
 import { Lane } from './lane';
@@ -14,29 +15,30 @@ const FAILURES_TO_SHOW = 3;
 /** Stands for a user id when the phone's own database fails. */
 const EVERYONE = '';
 
-export type Connection = 'online' | 'offline' | 'failing';
+export type Connection = 'online' | 'offline' | 'failing' | 'appTooOld' | 'serverTooOld';
 
 /** Decides when to sync. Audio has a lane of its own, so that a long upload never holds up a decision. */
 export class Syncer {
+  /** Null unless rows are arriving in several pages. */
+  readonly arriving = new Watched<{ left: number; total: number } | null>(null);
   private readonly records = new Lane(() => this.syncRecords());
   private readonly audio = new Lane(() => this.syncAudio());
   private recordFailures = new Map<string, unknown>();
   private audioFailure: unknown;
   private failuresInARow = { records: 0, audio: 0 };
-  private mayLackAudio = true;
+  private hasTidied = false;
   private isAutomatic = false;
   private cancelTimer: (() => void) | undefined;
 
   constructor(
     private readonly parts: Parts,
     private readonly transfers: Transfers,
-  ) {
-    parts.changes.subscribe(({ type }) => (this.mayLackAudio ||= type === 'rows'));
-  }
+  ) {}
 
   connectionOf(userId: string): Connection {
     const failure = this.recordFailures.get(userId) ?? this.recordFailures.get(EVERYONE) ?? this.audioFailure;
     if (failedWith(failure, 'unreachable')) return 'offline';
+    if (failedWith(failure, 'appTooOld', 'serverTooOld')) return failure.code as Connection;
     return failure && this.failures() >= FAILURES_TO_SHOW ? 'failing' : 'online';
   }
 
@@ -52,6 +54,11 @@ export class Syncer {
     this.cancelTimer?.();
     await this.records.idle();
     await this.audio.idle();
+  }
+
+  /** While the microphone runs, requests stay small and nothing is fetched ahead. */
+  setRecording(isRecording: boolean): void {
+    this.parts.link.isRecording = isRecording;
   }
 
   afterWrite(): void {
@@ -77,11 +84,16 @@ export class Syncer {
     this.cancelTimer?.();
     let anyGotThrough = false;
     try {
-      this.recordFailures = await exchangeRecords(this.parts);
-      anyGotThrough = (await this.seats()).some(({ userId }) => !this.recordFailures.has(userId));
+      this.recordFailures = await exchangeRecords(this.parts, (left) =>
+        this.arriving.set(left > 0 ? { left, total: Math.max(left, this.arriving.get()?.total ?? 0) } : null),
+      );
+      anyGotThrough = (await listLiveSeats(this.parts.device.db)).some(
+        ({ userId }) => !this.recordFailures.has(userId),
+      );
     } catch (error) {
       this.recordFailures = new Map([[EVERYONE, error]]);
     }
+    this.arriving.set(null);
     const failed = this.recordFailures.size > 0 && !anyGotThrough;
     this.failuresInARow.records = failed ? this.failuresInARow.records + 1 : 0;
     if (anyGotThrough) void this.audio.run();
@@ -90,15 +102,13 @@ export class Syncer {
 
   private async syncAudio(): Promise<void> {
     try {
-      await this.transfers.uploadAll().finally(() => this.wipeRemoved());
-      if (this.mayLackAudio) {
-        this.mayLackAudio = false;
-        await this.transfers.downloadAhead((await this.seats()).filter(({ removed }) => !removed));
-      }
+      // A kill may have cut a removal short.
+      if (!this.hasTidied) await dropUnseenAudio(this.parts.device);
+      this.hasTidied = true;
+      await this.transfers.moveAll().finally(() => this.wipeRemoved());
       this.audioFailure = undefined;
       this.failuresInARow.audio = 0;
     } catch (error) {
-      this.mayLackAudio = true;
       this.audioFailure = error;
       this.failuresInARow.audio += 1;
     }
@@ -106,20 +116,11 @@ export class Syncer {
   }
 
   private async wipeRemoved(): Promise<void> {
-    for (const seat of await this.seats()) {
-      if (seat.removed && (await forgetSeat(this.parts.device, seat))) {
+    for (const seat of await listLiveSeats(this.parts.device.db)) {
+      if (seat.removed && (await forgetSeats(this.parts.device, [seat]))) {
         this.parts.changes.emit({ type: 'people' }, { type: 'rows', orgId: seat.orgId, scopes: 'all' });
       }
     }
-  }
-
-  private async seats(): Promise<(Seat & { removed: number })[]> {
-    return this.parts.device.db
-      .selectFrom('seats')
-      .innerJoin('people', 'people.user_id', 'seats.user_id')
-      .select(['seats.user_id as userId', 'org_id as orgId', 'member_id as memberId', 'removed'])
-      .where('expired', '=', 0)
-      .execute();
   }
 
   /** Tells the screens, and sets the next round. Trouble with audio alone never slows the records. */

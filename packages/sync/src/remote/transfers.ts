@@ -1,174 +1,134 @@
-import { MAX_CHUNK_BYTES, uploadReply, type Take } from '@obt/rules';
-import { sql } from 'kysely';
-import type { Seat } from '../device';
-import { audioFileId, hasAudio, unsentAudio } from '../local/audio';
+import { LOW_STORAGE_BYTES, NO_STORAGE_BYTES } from '@obt/rules';
+import { audioFileId, isAudio } from '../local/audio';
+import { readPreference, THIS_PHONE } from '../local/preferences';
 import type { Parts } from '../parts';
-import { audioForNextSteps } from '../views/passages';
-import { failedWith, ServerError } from './api';
+import { listTransfers, WIFI_ONLY_KEY, type Transfer } from '../views/transfers';
+import { Watched } from '../watched';
+import { failedWith } from './api';
+import { Downloads, type Wanted } from './downloads';
+import { persist, TRIES_AT_ONCE } from './link';
+import { Upload } from './upload';
 
-const SMALLEST_CHUNK_BYTES = 16_000;
-/** A chunk should take about this long: little is lost to a reset, and little to round trips. */
-const CHUNK_MS = 8_000;
+const keyOf = ({ way, seat, takeId }: Transfer) => `${way} ${audioFileId(seat.orgId, takeId)}`;
 
-const mediaPath = (orgId: string, takeId: string) => `/media/${takeId}?org=${orgId}`;
-
-/** Moves audio up and down in chunks that resume and are sized to the link. */
+/** Moves audio up and down a chunk at a time, and chooses again after each, so that what is needed most goes first. */
 export class Transfers {
-  private chunkBytes = 4 * SMALLEST_CHUNK_BYTES;
-  private readonly downloads = new Map<string, Promise<void>>();
+  readonly downloads: Downloads;
+  /** Null while nothing is moving. */
+  readonly progress = new Watched<{ doneBytes: number; totalBytes: number } | null>(null);
+  /** The passages that may have audio to fetch. */
+  private unsure: Set<string> | 'all' = 'all';
+  private isStale = true;
+  private readonly askedFor = new Set<Promise<void>>();
 
-  constructor(private readonly parts: Parts) {}
+  /** `rescue` tells the server again of a take that it has forgotten. */
+  constructor(
+    private readonly parts: Parts,
+    private readonly rescue: (transfer: Transfer) => Promise<void>,
+  ) {
+    this.downloads = new Downloads(parts);
+    parts.changes.subscribe((change) => change.type === 'rows' && this.reconsider(change.scopes));
+  }
 
-  /** Sends what others are waiting to hear first. One take's trouble stops no other; the last trouble is thrown. */
-  async uploadAll(): Promise<void> {
-    const tried = new Set<string>();
+  reconsider(scopes: Iterable<string> | 'all'): void {
+    this.isStale = true;
+    if (scopes === 'all') this.unsure = 'all';
+    else if (this.unsure !== 'all') for (const scope of scopes) this.unsure.add(scope);
+  }
+
+  /** For someone who is waiting to hear it. The rest make way. */
+  async download(wanted: Wanted): Promise<void> {
+    const whole = (async () => {
+      while ((await persist(() => this.downloads.step(wanted))) < wanted.size);
+    })();
+    this.askedFor.add(whole);
+    await whole.finally(() => this.askedFor.delete(whole));
+  }
+
+  /** One take's trouble stops no other; the last trouble is thrown. */
+  async moveAll(): Promise<void> {
+    const reached = new Map<string, number>();
+    const passed = new Set<string>();
+    let queue: Transfer[] = [];
+    let upload: Upload | undefined;
+    let doneBytes = 0;
+    let leftBytes = 0;
+    let fruitless = 0;
     let trouble: unknown;
-    for (;;) {
-      const next = (await this.readyToUpload()).find(({ take_id }) => !tried.has(take_id));
-      if (!next) break;
-      tried.add(next.take_id);
-      try {
-        await this.upload(next.user_id, next.org_id, next.take_id);
-      } catch (error) {
-        if (failedWith(error, 'unreachable')) throw error;
-        // A restored server may not know a teammate's take until their phone has told it.
-        if (next.op_id || !failedWith(error, 'notFound')) trouble = error;
+    const remaining = (transfer: Transfer) => transfer.size - (reached.get(keyOf(transfer)) ?? 0);
+
+    this.isStale = true;
+    try {
+      for (;;) {
+        await Promise.allSettled(this.askedFor);
+        if (this.isStale) {
+          queue = (await this.plan()).filter((transfer) => !passed.has(keyOf(transfer))).reverse();
+          leftBytes = queue.reduce((sum, transfer) => sum + remaining(transfer), 0);
+        }
+        const next = queue.at(-1);
+        if (!next) break;
+        const key = keyOf(next);
+        const before = remaining(next);
+        let isOver = true;
+        try {
+          if (await this.mayMove(next)) {
+            this.progress.set({ doneBytes, totalBytes: doneBytes + leftBytes });
+            if (next.way === 'up' && (!upload || keyOf(upload.transfer) !== key)) upload = new Upload(this.parts, next);
+            reached.set(key, await (next.way === 'up' && upload ? upload.step() : this.downloads.step(next)));
+            if (remaining(next) < before) fruitless = 0;
+            isOver = remaining(next) === 0;
+          }
+        } catch (error) {
+          if (failedWith(error, 'unreachable') && ++fruitless >= TRIES_AT_ONCE) throw error;
+          isOver = !failedWith(error, 'unreachable');
+          if (isOver && !(await this.settle(next, error))) trouble = error;
+        }
+        doneBytes += before - remaining(next);
+        leftBytes -= isOver ? before : before - remaining(next);
+        if (!isOver) continue;
+        passed.add(key);
+        queue.pop();
+        if (next.way === 'up') this.parts.changes.emit({ type: 'sync' });
       }
+    } finally {
+      this.progress.set(null);
     }
     if (trouble) throw trouble;
   }
 
-  /** Fetches ahead what the people on this phone will need to hear, so that they can do it offline. */
-  async downloadAhead(seats: Seat[]): Promise<void> {
-    for (const seat of seats) {
-      for (const { passageId, take } of await audioForNextSteps(this.parts.device.db, seat)) {
-        await this.download(seat, passageId, take).catch((error: unknown) => {
-          if (!failedWith(error, 'notFound', 'audioNotUploaded', 'audioDamaged')) throw error;
-        });
-      }
-    }
-  }
-
-  /** Resolves once the take's audio is on this phone. */
-  download(seat: Seat, passageId: string, take: Pick<Take, 'id' | 'audio'>): Promise<void> {
-    const fileId = audioFileId(seat.orgId, take.id);
-    const running =
-      this.downloads.get(fileId) ?? this.fetch(seat, passageId, take).finally(() => this.downloads.delete(fileId));
-    this.downloads.set(fileId, running);
-    return running;
-  }
-
-  /** Each with someone to send it: its author if they are signed in, or else a teammate on this phone. */
-  private readyToUpload() {
-    return unsentAudio(this.parts.device.db)
-      .innerJoin('seats', 'seats.org_id', 'audio.org_id')
-      .innerJoin('people', 'people.user_id', 'seats.user_id')
-      .leftJoin('records', (join) =>
-        join
-          .onRef('records.org_id', '=', 'audio.org_id')
-          .onRef('records.scope', '=', 'audio.passage_id')
-          .on('records.kind', '=', 'take')
-          .onRef('records.id', '=', 'audio.take_id'),
-      )
-      .select(['audio.org_id', 'take_id', 'op_id', 'seats.user_id'])
-      .where('ops.confirmed', 'is not', 0)
-      .where('expired', '=', 0)
-      .where(sql<boolean>`(seats.member_id = ops.member_id or audience in (select value from json_each(audiences)))`)
-      .orderBy(sql`data ->> 'shared'`, 'desc')
-      .orderBy(sql`seats.member_id = ops.member_id`, 'desc')
-      .orderBy('ops.seq')
-      .execute();
-  }
-
-  private async upload(userId: string, orgId: string, takeId: string): Promise<void> {
-    const { api, device, changes } = this.parts;
-    const audio = await device.files.read(audioFileId(orgId, takeId));
-    if (!audio) throw new ServerError('audioDamaged');
-    const post = (offset: number, bytes: Uint8Array) =>
-      api.as(userId, { method: 'POST', path: `${mediaPath(orgId, takeId)}&offset=${offset}`, bytes }, uploadReply);
-
-    // Asking where the server stands costs a round trip, which only a take of several chunks repays.
-    let state = audio.length > this.chunkBytes ? await post(0, new Uint8Array()) : { offset: 0, stored: false };
-    while (!state.stored) {
-      const { offset } = state;
-      const chunk = audio.subarray(offset, offset + this.chunkBytes);
-      state = await this.paced(chunk.length, () => post(offset, chunk));
-      if (!state.stored && state.offset === offset) throw new ServerError('serverError');
-    }
-    await device.db
-      .updateTable('audio')
-      .set({ on_server: 1 })
-      .where('org_id', '=', orgId)
-      .where('take_id', '=', takeId)
-      .execute();
-    changes.emit({ type: 'sync' });
-  }
-
-  private async fetch({ userId, orgId }: Seat, passageId: string, take: Pick<Take, 'id' | 'audio'>): Promise<void> {
-    const { api, device, changes } = this.parts;
-    const { db } = device;
-    if (await hasAudio(db, orgId, take.id)) return;
-    const key = { org_id: orgId, take_id: take.id };
-    const { size, sha256 } = take.audio;
-
-    const audio = new Uint8Array(size);
-    let received = 0;
-    const append = (bytes: Uint8Array) => {
-      audio.set(bytes, received);
-      received += bytes.length;
-    };
-    const earlier = db
-      .selectFrom('download_parts')
-      .select('bytes')
-      .where((eb) => eb.and(key));
-    for (const { bytes } of await earlier.orderBy('start').execute()) append(bytes);
-
-    while (received < size) {
-      const start = received;
-      const length = Math.min(this.chunkBytes, size - start);
-      const headers = { range: `bytes=${start}-${start + length - 1}` };
-      const bytes = await this.paced(length, () =>
-        api.bytesAs(userId, { method: 'GET', path: mediaPath(orgId, take.id), headers }),
-      );
-      if (bytes.length !== length) throw new ServerError('unreachable');
-      append(bytes);
-      if (received < size)
-        await db
-          .replaceInto('download_parts')
-          .values({ ...key, start, bytes })
-          .execute();
-    }
-
-    const isWhole = (await device.sha256(audio)) === sha256;
-    if (isWhole) {
-      await device.files.write(audioFileId(orgId, take.id), audio);
-      await db
-        .replaceInto('audio')
-        .values({ ...key, passage_id: passageId, op_id: null, size, on_server: 1 })
-        .execute();
-    }
-    await db
-      .deleteFrom('download_parts')
-      .where((eb) => eb.and(key))
-      .execute();
-    if (!isWhole) throw new ServerError('audioDamaged');
-    changes.emit({ type: 'sync' });
-  }
-
-  private async paced<T>(bytes: number, move: () => Promise<T>): Promise<T> {
-    const { clock } = this.parts.device;
-    const resize = (wanted: number) => {
-      this.chunkBytes = Math.round(Math.min(Math.max(wanted, SMALLEST_CHUNK_BYTES), MAX_CHUNK_BYTES));
-    };
-    const startedAt = clock.now();
-    try {
-      const moved = await move();
-      const fitting = (bytes * CHUNK_MS) / Math.max(1, clock.now() - startedAt);
-      if (bytes >= this.chunkBytes) resize(Math.min(fitting, 4 * bytes));
-      return moved;
-    } catch (error) {
-      resize(this.chunkBytes / 2);
+  /** Looks for downloads only in the passages that have changed or still lacked audio, so an idle round reads little. */
+  private async plan(): Promise<Transfer[]> {
+    const { unsure } = this;
+    this.unsure = new Set();
+    this.isStale = false;
+    const transfers = await listTransfers(this.parts.device.db, unsure).catch((error: unknown) => {
+      this.reconsider(unsure);
       throw error;
-    }
+    });
+    const lacking = transfers.filter(({ way }) => way === 'down').map(({ passageId }) => passageId);
+    if (this.unsure instanceof Set) for (const passageId of lacking) this.unsure.add(passageId);
+    return transfers;
+  }
+
+  private async mayMove({ way, urgent, size }: Transfer): Promise<boolean> {
+    const { device, link } = this.parts;
+    if (!urgent && (await readPreference(device.db, THIS_PHONE, WIFI_ONLY_KEY)) && (await device.isOnMobileData()))
+      return false;
+    if (way === 'up') return true;
+    // Writing a whole file holds up the thread, and fetching ahead must never take the room that recording needs.
+    const reserve = urgent ? 2 * NO_STORAGE_BYTES : LOW_STORAGE_BYTES;
+    return !link.isRecording && (await device.freeBytes()) - size > reserve;
+  }
+
+  /** Deals with the failures that trying again would not mend. False for any other. */
+  private async settle(transfer: Transfer, error: unknown): Promise<boolean> {
+    const { way, seat, takeId } = transfer;
+    if (way === 'down') return failedWith(error, 'notFound', 'audioNotUploaded', 'audioDamaged');
+    if (failedWith(error, 'notFound')) await this.rescue(transfer);
+    else if (failedWith(error, 'audioDamaged')) {
+      const key = { org_id: seat.orgId, take_id: takeId };
+      await this.parts.device.db.updateTable('audio').set({ unusable: 1 }).where(isAudio(key)).execute();
+    } else return false;
+    return true;
   }
 }

@@ -1,13 +1,4 @@
-import {
-  can,
-  stepsOwnedBy,
-  TEAM_SCOPE,
-  type Member,
-  type Passage,
-  type PassageText,
-  type Status,
-  type Take,
-} from '@obt/rules';
+import { can, stepsOwnedBy, TEAM_SCOPE, type Member, type Passage, type PassageText, type Status } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Seat } from '../device';
@@ -109,7 +100,7 @@ function inWork(db: PhoneDb, seat: Seat): List {
 }
 
 /** The member's roles own the step, it is not assigned to another, and it is no review of their own voice. */
-function awaiting(db: PhoneDb, seat: Seat, member: Member): List {
+export function awaiting(db: PhoneDb, seat: Seat, member: Member): List {
   const inPersonToo = can(member, 'coordinate') ? ['communityCheck', 'consultantCheck'] : [];
   const reviews = ['peerReview', 'checkBackTranslation', 'communityCheck', 'consultantCheck'];
   const voices = sql`recorded_by || case next when 'checkBackTranslation' then back_translated_by else '' end`;
@@ -134,21 +125,4 @@ export async function listNextSteps(db: PhoneDb, seat: Seat, limit: number): Pro
 
 export function listFlagged(db: PhoneDb, seat: Seat, limit: number): Promise<Passage[]> {
   return passagesIn(db, seat, inWork(db, seat).where('flagged', '=', 1).orderBy('sort_order').limit(limit));
-}
-
-/** The submitted takes and voice notes, not yet on this phone, of the passages that wait for this member. */
-export async function audioForNextSteps(db: PhoneDb, seat: Seat): Promise<{ passageId: string; take: Take }[]> {
-  const member = await memberAt(db, seat);
-  if (!member) return [];
-  const takes = await db
-    .selectFrom('records')
-    .select(['scope', 'data'])
-    .where('org_id', '=', seat.orgId)
-    .where('scope', 'in', awaiting(db, seat, member).where('status', '!=', 'notStarted').select('passage_list.id'))
-    .where('kind', '=', 'take')
-    .where(sql<boolean>`data ->> 'shared' and data ->> 'uploaded'`)
-    .where(sql<boolean>`not exists (select 1 from audio where audio.org_id = records.org_id and take_id = records.id)`)
-    .orderBy('version', 'desc')
-    .execute();
-  return takes.map(({ scope, data }) => ({ passageId: scope, take: JSON.parse(data as string) as Take }));
 }

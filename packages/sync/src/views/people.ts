@@ -63,3 +63,13 @@ export async function readPresence(db: PhoneDb): Promise<Presence> {
   const membership = person?.memberships.find(({ orgId }) => orgId === current?.orgId) ?? null;
   return { people, person, membership };
 }
+
+/** The seats whose people can sync. */
+export function listLiveSeats(db: PhoneDb, { expiredToo = false } = {}): Promise<(Seat & { removed: number })[]> {
+  return db
+    .selectFrom('seats')
+    .innerJoin('people', 'people.user_id', 'seats.user_id')
+    .select(['seats.user_id as userId', 'org_id as orgId', 'member_id as memberId', 'removed'])
+    .$if(!expiredToo, (query) => query.where('expired', '=', 0))
+    .execute();
+}

@@ -1,7 +1,8 @@
 import type { Op, OpResult } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
-import { unsentAudio } from '../local/audio';
+import { readAudio } from '../local/audio';
+import { unsentAudioOf } from '../local/forget';
 import type { PhoneDb } from '../local/tables';
 import type { Connection } from '../remote/syncer';
 
@@ -9,7 +10,13 @@ export interface SyncStatus {
   badge: 'error' | 'pending' | 'offline' | 'synced';
   /** Changes and recordings that the server lacks. A take counts once. */
   pending: number;
+  unsentOps: number;
+  unsentTakes: number;
   unsentBytes: number;
+  /** Recordings that the server lacks and whose files on this phone are damaged. */
+  damaged: number;
+  /** Changes that were turned down, read or not. */
+  refused: number;
   unreadNotices: number;
   connection: Connection;
   expired: boolean;
@@ -18,9 +25,13 @@ export interface SyncStatus {
 
 /** Covers all of one person's organizations. */
 export async function readSyncStatus(db: PhoneDb, userId: string, connection: Connection): Promise<SyncStatus> {
-  const theirs = db.selectFrom('seats').select('member_id').where('user_id', '=', userId);
-  const ops = db.selectFrom('ops').where('member_id', 'in', theirs);
-  const audio = unsentAudio(db).where('ops.member_id', 'in', theirs);
+  const seats = await db
+    .selectFrom('seats')
+    .select(['org_id as orgId', 'member_id as memberId'])
+    .where('user_id', '=', userId)
+    .execute();
+  const ops = db.selectFrom('ops').where('member_id', 'in', anyOf(seats.map(({ memberId }) => memberId)));
+  const audio = unsentAudioOf(db, seats);
   const unread = ops.where('status', 'in', NOTICED).where('unread', '=', 1);
   const count = sql<number>`count(*)`.as('count');
   const found = await db
@@ -29,7 +40,10 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
       'expired',
       'synced_at',
       ops.where('confirmed', '=', 0).select(count).as('ops'),
-      audio.where('ops.confirmed', '=', 1).select(count).as('files'),
+      audio.where('ops.confirmed', 'is not', 0).select(count).as('files'),
+      audio.select(count).as('takes'),
+      db.selectFrom('audio').where('on_server', '=', 0).where('unusable', '=', 1).select(count).as('damaged'),
+      ops.where('status', '=', 'refused').select(count).as('refused'),
       audio.select(sql<number>`total(size)`.as('bytes')).as('bytes'),
       unread.select(count).as('notices'),
       unread.where('status', '=', 'refused').select(count).as('refusals'),
@@ -39,11 +53,15 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
 
   const pending = (found?.ops ?? 0) + (found?.files ?? 0);
   const expired = found?.expired === 1;
-  const isError = expired || connection === 'failing' || Boolean(found?.refusals);
+  const isError = expired || (connection !== 'online' && connection !== 'offline') || Boolean(found?.refusals);
   const calm = connection === 'offline' ? 'offline' : 'synced';
   return {
     badge: isError ? 'error' : pending > 0 ? 'pending' : calm,
     pending,
+    unsentOps: found?.ops ?? 0,
+    unsentTakes: found?.takes ?? 0,
+    damaged: found?.damaged ?? 0,
+    refused: found?.refused ?? 0,
     unsentBytes: found?.bytes ?? 0,
     unreadNotices: found?.notices ?? 0,
     connection,
@@ -86,8 +104,7 @@ export async function markRead(db: PhoneDb, opIds: string[]): Promise<void> {
 export type AudioPlace = 'onPhone' | 'sent' | 'elsewhere';
 
 export async function readAudioPlace(db: PhoneDb, orgId: string, takeId: string): Promise<AudioPlace> {
-  const query = db.selectFrom('audio').select('on_server').where('org_id', '=', orgId).where('take_id', '=', takeId);
-  const found = await query.executeTakeFirst();
+  const found = await readAudio(db, { org_id: orgId, take_id: takeId });
   if (!found) return 'elsewhere';
   return found.on_server ? 'sent' : 'onPhone';
 }

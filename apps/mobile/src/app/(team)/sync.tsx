@@ -1,1 +1,1 @@
-export { SyncDetails as default } from '@/features/settings/SyncDetails';
+export { SyncDetails as default } from '@/features/sync/SyncDetails';

@@ -28,6 +28,7 @@ import {
   Tag,
   Text,
 } from '@/ui';
+import { KeepOffline } from './KeepOffline';
 
 const PAGE = 40;
 
@@ -181,6 +182,7 @@ function Filters({
         selected={assignedToMe}
         onPress={() => choose({ assignedToMe: !assignedToMe })}
       />
+      <KeepOffline projectId={project.id} />
       {choosing === 'book' && (
         <Sheet title={t('project.book')} onClose={() => setChoosing(undefined)}>
           <Choices<string | null | undefined>

@@ -4,7 +4,7 @@ import { RoundButton, Row, useToast } from '@/ui';
 import type { Work } from './work';
 
 /** Hands-free, record and submit. Coral moves from record to submit once a take is kept. */
-export function RecordBar({ work: { passageId, kind, basisId, kept, returned } }: { work: Work }) {
+export function RecordBar({ work: { passageId, kind, basisId, kept, returned, submitCommand } }: { work: Work }) {
   const { t } = useTranslation();
   const { memberId } = useMe();
   const { run, newId } = useCommands();
@@ -17,7 +17,7 @@ export function RecordBar({ work: { passageId, kind, basisId, kept, returned } }
 
   function submit() {
     if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
-    return run(kind === 'draft' ? 'submitDraft' : 'submitBackTranslation', {
+    return run(submitCommand, {
       passageId,
       takeId: ownKept.id,
       submissionId: newId(),

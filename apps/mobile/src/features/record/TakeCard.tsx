@@ -37,13 +37,12 @@ function Actions({ take, work, label }: { take: Take; work: Work; label: string 
   const { t } = useTranslation();
   const { run, runAll, newId } = useCommands();
   const toast = useToast();
-  const { passageId, submission } = work;
+  const { passageId, submission, submitCommand: command } = work;
   const args = { passageId, takeId: take.id };
   const isKept = work.kept?.id === take.id;
 
   async function remove() {
     if (!(await run('deleteTake', args))) return;
-    const command = work.kind === 'draft' ? 'submitDraft' : 'submitBackTranslation';
     const resubmit =
       submission?.takeId === take.id ? ([{ command, args: { ...args, submissionId: newId() } }] as const) : [];
     const undo = () => runAll([{ command: isKept ? 'keepTake' : 'restoreTake', args }, ...resubmit]);

@@ -13,7 +13,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
   const takes = takesOfKind(everyTake, kind, basisId);
   const folded = foldedTakeIds(takes);
   const shelfOf = (take: Take) => {
-    if (take.deletedAt !== null) return 'trash';
+    if (take.deletedAt !== null) return take.purged ? 'gone' : 'trash';
     if (take.id === keptId) return 'shown';
     return folded.has(take.id) ? 'folded' : take.faint ? 'faint' : 'shown';
   };
@@ -21,6 +21,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
     passageId: passage.id,
     kind,
     basisId,
+    submitCommand: isDraft ? ('submitDraft' as const) : ('submitBackTranslation' as const),
     kept: takes.find(({ id }) => id === keptId),
     returned: standing.returned && (standing.next === 'record') === isDraft,
     submission: isDraft ? standing.draft : standing.back,

@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useThresholdDb } from '@/data';
 import { system } from '@/platform/system';
+import { Facts } from '@/shared/Facts';
 import { MicrophoneBanner } from '@/shared/audio/RecorderNotice';
 import { Button, Choices, IconButton, LevelMeter, Row, Screen, Section, Stone, Text, usePalette, useToast } from '@/ui';
-import { Facts } from './Facts';
 import { useMicrophoneTrial } from './useMicrophoneTrial';
 
 const FIRST_THRESHOLD_DB = -36;

@@ -59,8 +59,8 @@ function Started() {
       (count) => count > 0 && toast({ text: t('record.rescued', { count }), icon: 'record' }),
       () => toast({ text: t('microphone.saveFailedText'), icon: 'warning' }),
     );
-    return keepInSync(start.services.phone);
   }, [start, t, toast]);
+  useEffect(() => (start.is === 'open' ? keepInSync(start.services) : undefined), [start]);
 
   if (!hasTypeface || start.is === 'opening') return <Loading />;
   if (start.is === 'failed') return <Failure error={start.error} retry={() => setTries(tries + 1)} />;

@@ -19,13 +19,16 @@ export function HeldWork() {
       ) : (
         <Text quiet>{t('team.heldText')}</Text>
       )}
-      {held.map(({ op, heldAt }) => {
+      {held.map(({ op, heldAt, why }) => {
         const scope = scopeOf(op);
         const args = { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope };
         return (
           <Stone key={op.id} role="listitem">
             <Byline authorId={op.memberId} createdAt={heldAt} />
             <OpSummary op={op} />
+            <Text variant="detail" quiet>
+              {t(`team.heldWhy.${why}`)}
+            </Text>
             <Button icon="check" label={t('team.restore')} onPress={() => run('restoreHeld', args)} />
             {!recordingOf(op) && (
               <Button kind="bare" icon="close" label={t('passage.dismiss')} onPress={() => run('dismissHeld', args)} />

@@ -2,7 +2,7 @@ import { joinLink, type Member } from '@obt/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { serverErrorText, useMe, usePhone } from '@/data';
+import { serverErrorText, useCommands, useMe, usePhone } from '@/data';
 import { formatDate, formatWhen } from '@/i18n/format';
 import { Banner, Button, IconButton, ListRow, Pebble, Section, Sheet, Text, useToast } from '@/ui';
 import { ShareButton, SharedLink } from './SharedLink';
@@ -10,7 +10,8 @@ import { ShareButton, SharedLink } from './SharedLink';
 /** Where a member is signed in. Only the server knows, so this needs a connection. */
 export function Phones({ member }: { member: Member }) {
   const { t } = useTranslation();
-  const { accounts, deviceId } = usePhone();
+  const { accounts, deviceId, sync } = usePhone();
+  const { run } = useCommands();
   const me = useMe();
   const toast = useToast();
   const [sheet, setSheet] = useState<{ link: string } | { revokeId: string }>();
@@ -30,7 +31,9 @@ export function Phones({ member }: { member: Member }) {
       .then(({ token }) => setSheet({ link: joinLink(me.person.serverUrl, token) }), tell);
 
   async function revoke(id: string) {
-    await accounts.revokeDevice(me, id).then(() => refetch(), tell);
+    await run('revokePhone', { sessionId: id });
+    await sync.catchUp();
+    await refetch();
     close();
   }
 
@@ -47,7 +50,7 @@ export function Phones({ member }: { member: Member }) {
               ? t('team.thisPhone')
               : t('team.phone', { date: formatDate(t, device.signedInAt) })
           }
-          detail={t('team.lastContact', { when: formatWhen(t, device.lastSeenAt) })}
+          detail={t('team.lastContact', { when: device.syncedAt ? formatWhen(t, device.syncedAt) : t('sync.never') })}
           end={
             // Revoking the session in use would lock its own admin out.
             (member.id !== me.memberId || device.deviceId !== deviceId) && (

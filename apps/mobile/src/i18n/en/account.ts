@@ -58,6 +58,7 @@ export const account = {
   emailAdded: 'Email address added',
   signOut: 'Sign out',
   signOutBlocked: 'You can sign out when your work has been sent. Switching person keeps it safe meanwhile.',
-  signOutText: "This removes your organization's data from this phone. Everything you did is on the server.",
+  signOutText: "This removes your organization's data from this phone. What you sent is safe on the server.",
+  signOutRefused: 'Changes that were turned down stay on this phone, and show again when you sign in.',
   signOutNoEmail: 'You have no email address, so you will need a QR code from an admin to get back in.',
 };

@@ -32,6 +32,12 @@ export const project = {
   import: 'Import passages',
   noMatch: 'No passage matches',
   clearFilters: 'Clear filters',
+  keepOffline: 'Keep offline',
+  keepOfflineText:
+    "Keeps this project's submitted recordings and voice notes, and your own takes, on this phone. New ones follow.",
+  startKeeping: 'Keep it on this phone',
+  stopKeeping: 'Stop keeping it',
+  allHere: 'All of its audio is on this phone.',
 };
 
 export const flag = {

@@ -4,6 +4,7 @@ export const player = {
   play: 'Play {{label}}',
   pause: 'Pause {{label}}',
   seek: 'Move within {{label}}',
+  arriving: 'Fetching {{label}}',
   back: 'Back 5 s',
   slower: 'Slower',
   stillOnPhone: 'Still on the phone of {{name}}',

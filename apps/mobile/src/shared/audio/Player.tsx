@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import {
   serverErrorText,
+  useArrivedShare,
   useAudioPlace,
   useMe,
   useNameOf,
@@ -14,7 +15,7 @@ import {
   useWaveform,
 } from '@/data';
 import { formatDuration } from '@/i18n/format';
-import { Chip, Column, IconButton, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
+import { Chip, Column, IconButton, ProgressBar, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
 
 const BARS = 36;
 const BACK_MS = 5_000;
@@ -37,6 +38,7 @@ export function Player({ label, passageId, take, eager }: Props) {
   const palette = usePalette();
   const playback = usePlayback(take.id);
   const isElsewhere = useAudioPlace(take.id) === 'elsewhere';
+  const arrived = useArrivedShare(take.id);
   const bars = useWaveform(take.id, BARS);
   const width = useRef(1);
   const fileId = audioFileId(me.orgId, take.id);
@@ -98,6 +100,9 @@ export function Player({ label, passageId, take, eager }: Props) {
           {formatDuration(playback ? positionMs : durationMs)}
         </Text>
       </Row>
+      {isElsewhere && arrived !== undefined && (
+        <ProgressBar label={t('player.arriving', { label })} percent={100 * arrived} tone="river" height={6} />
+      )}
       {playback && !playback.failed && <Controls onBack={() => play(Math.max(0, positionMs - BACK_MS))} />}
       {playback?.failed && (
         <Text role="alert" color={palette.tones.danger.strong}>

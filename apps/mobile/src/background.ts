@@ -1,0 +1,4 @@
+import { syncInBackground } from '@/data';
+import { background } from '@/platform/background';
+
+background.define(syncInBackground);

@@ -1,0 +1,32 @@
+import type { Db, Media } from '../db/tables';
+import { allMedia, keyOf } from '../media/library';
+import { sha256Of, type MediaStore } from '../media/store';
+
+/** Copies the audio that `db` lists and `to` lacks, checking each file's hash. Gives the takes that could not be copied. */
+export async function copyAudio(db: Db, from: MediaStore, to: MediaStore, onProgress: (done: number) => void) {
+  const copied = { takes: 0, bytes: 0, failed: [] as Media[] };
+  for await (const media of allMedia(db)) {
+    if (!media.stored) continue;
+    if (await ensureCopy(media, from, to)) {
+      copied.takes += 1;
+      copied.bytes += media.size;
+    } else {
+      copied.failed.push(media);
+    }
+    onProgress(copied.takes + copied.failed.length);
+  }
+  return copied;
+}
+
+async function ensureCopy(media: Media, from: MediaStore, to: MediaStore): Promise<boolean> {
+  const key = keyOf(media);
+  if (await to.isStored(key)) {
+    if ((await sha256Of(to.read(key))) === media.sha256) return true;
+    await to.setAside(key);
+  }
+  if (!(await from.isStored(key))) return false;
+  await to.discardStaged(key);
+  await to.stage(key, new Uint8Array());
+  for await (const piece of from.read(key)) await to.stage(key, piece as Uint8Array);
+  return to.store(key, media.sha256);
+}

@@ -1,0 +1,57 @@
+import { row } from '@obt/rules';
+import type { AppOptions } from '../context';
+import { changeScope } from '../db/counter';
+import type { Db, Media } from '../db/tables';
+import { scheduleEmptying } from '../jobs/schedule';
+
+/** The audio files together with the database that lists them. */
+export type Library = Pick<AppOptions, 'db' | 'media' | 'clock'>;
+
+export const keyOf = ({ org_id, passage_id, take_id, format }: Media) =>
+  `org/${org_id}/passage/${passage_id}/${take_id}.${format}`;
+
+export const findMedia = (db: Db, orgId: string, takeId: string) =>
+  db.selectFrom('media').selectAll().where('org_id', '=', orgId).where('take_id', '=', takeId).executeTakeFirst();
+
+/** Every take that the server has been told of, a page at a time. */
+export async function* allMedia(db: Db): AsyncGenerator<Media> {
+  for (let last: Media | undefined; ;) {
+    const { org_id = '', take_id = '' } = last ?? {};
+    const page: Media[] = await db
+      .selectFrom('media')
+      .selectAll()
+      .where(({ eb, refTuple, tuple }) => eb(refTuple('org_id', 'take_id'), '>', tuple(org_id, take_id)))
+      .orderBy('org_id')
+      .orderBy('take_id')
+      .limit(1_000)
+      .execute();
+    yield* page;
+    if (!(last = page.at(-1))) return;
+  }
+}
+
+/** True if that is news. */
+export async function setStored(trx: Db, { org_id, take_id }: Media, isStored: boolean): Promise<boolean> {
+  const stored = isStored ? 1 : 0;
+  const changed = await trx
+    .updateTable('media')
+    .set({ stored })
+    .where((eb) => eb.and({ org_id, take_id }))
+    .where('stored', '!=', stored)
+    .returning('take_id')
+    .executeTakeFirst();
+  return changed !== undefined;
+}
+
+/** Makes the records say whether the file is there. Phones that hold a take which is not `uploaded` send it. */
+export function announce({ db, media: store }: Library, media: Media): Promise<void> {
+  return db.transaction().execute((trx) =>
+    changeScope(trx, media.org_id, media.passage_id, async (scope) => {
+      const uploaded = await store.isStored(keyOf(media));
+      if (!(await setStored(trx, media, uploaded))) return undefined;
+      const take = scope.get('take', media.take_id);
+      if (take) await scheduleEmptying(trx, media.org_id, take);
+      return take ? [row('take', { ...take, uploaded })] : [];
+    }),
+  );
+}

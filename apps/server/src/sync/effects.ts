@@ -1,0 +1,60 @@
+import { recordingOf, type Op, type ScopedRow } from '@obt/rules';
+import { anyOf } from '@obt/store';
+import { sessionsIn } from '../auth/seats';
+import { endSessions } from '../auth/sessions';
+import type { Db } from '../db/tables';
+import { scheduleEmptying } from '../jobs/schedule';
+
+/** Does what ops mean for the server's own tables, and gives the rows to store. */
+export async function carryOut(trx: Db, orgId: string, ops: Op[], rows: ScopedRow[]): Promise<ScopedRow[]> {
+  await expectAudio(trx, ops);
+  for (const { table, data } of rows) {
+    if (table === 'take' && data) await scheduleEmptying(trx, orgId, data);
+    if (table === 'revocation' && data) {
+      await endSessions(trx, await sessionsIn(trx, orgId).select('id').where('id', '=', data.id).execute());
+    }
+    if (table === 'invite' && data) {
+      await trx
+        .insertInto('links')
+        .values({ token_hash: data.tokenHash, kind: 'invite', org_id: orgId, target: data.id })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+    }
+  }
+  return markUploaded(trx, orgId, rows);
+}
+
+async function expectAudio(trx: Db, ops: Op[]): Promise<void> {
+  const expected = ops.flatMap((op) => {
+    const recording = recordingOf(op);
+    if (!recording) return [];
+    const { size, sha256, format } = recording.audio;
+    const place = { org_id: op.orgId, take_id: recording.takeId, passage_id: recording.passageId };
+    return { ...place, size, sha256, format, stored: 0 as const };
+  });
+  if (expected.length === 0) return;
+  await trx
+    .insertInto('media')
+    .values(expected)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+/** A held take's audio arrives before its row does. */
+async function markUploaded(trx: Db, orgId: string, rows: ScopedRow[]): Promise<ScopedRow[]> {
+  const takeIds = rows.filter((row) => row.table === 'take' && !row.data?.uploaded).map(({ id }) => id);
+  if (takeIds.length === 0) return rows;
+  const stored = await trx
+    .selectFrom('media')
+    .select(['take_id', 'sha256'])
+    .where('org_id', '=', orgId)
+    .where('take_id', 'in', anyOf(takeIds))
+    .where('stored', '=', 1)
+    .execute();
+  const hashes = new Map(stored.map(({ take_id, sha256 }) => [take_id, sha256]));
+  return rows.map((row) =>
+    row.table === 'take' && row.data && hashes.get(row.id) === row.data.audio.sha256
+      ? { ...row, data: { ...row.data, uploaded: true } }
+      : row,
+  );
+}

@@ -1,0 +1,66 @@
+import { subjectOf, type Op, type PushResult } from '@obt/rules';
+import { anyOf } from '@obt/store';
+import type { Db } from '../db/tables';
+
+export interface Answered {
+  op: Op;
+  result: PushResult;
+}
+
+/** Puts the settled ops' results into `results`, and gives when each of the others began to wait. */
+export async function readKnown(trx: Db, orgId: string, opIds: string[], results: Map<string, PushResult>) {
+  const known = await trx
+    .selectFrom('ops')
+    .select(['id', 'result', 'received_at'])
+    .where('org_id', '=', orgId)
+    .where('id', 'in', anyOf(opIds))
+    .execute();
+  const waitingSince = new Map<string, number>();
+  for (const { id, result: json, received_at } of known) {
+    const result = JSON.parse(json) as PushResult;
+    if (result.status === 'waiting') waitingSince.set(id, received_at);
+    else results.set(id, result);
+  }
+  return waitingSince;
+}
+
+export async function storeAnswers(trx: Db, org_id: string, answered: Answered[], received_at: number): Promise<void> {
+  if (answered.length === 0) return;
+  const rows = answered.map(({ op, result }) => ({
+    org_id,
+    id: op.id,
+    op: JSON.stringify(op),
+    result: JSON.stringify(result),
+    received_at,
+  }));
+  await trx
+    .insertInto('ops')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .columns(['org_id', 'id'])
+        .doUpdateSet(({ ref }) => ({ op: ref('excluded.op'), result: ref('excluded.result') })),
+    )
+    .execute();
+}
+
+export async function readTurns(trx: Db, orgId: string, ops: Op[]): Promise<Map<string, string>> {
+  const turns = await trx
+    .selectFrom('turns')
+    .select(['subject', 'op_id'])
+    .where('org_id', '=', orgId)
+    .where('subject', 'in', anyOf(ops.map(subjectOf)))
+    .execute();
+  return new Map(turns.map(({ subject, op_id }) => [subject, op_id]));
+}
+
+export async function storeTurns(trx: Db, org_id: string, turns: Map<string, string>): Promise<void> {
+  if (turns.size === 0) return;
+  await trx
+    .insertInto('turns')
+    .values([...turns].map(([subject, op_id]) => ({ org_id, subject, op_id })))
+    .onConflict((conflict) =>
+      conflict.columns(['org_id', 'subject']).doUpdateSet(({ ref }) => ({ op_id: ref('excluded.op_id') })),
+    )
+    .execute();
+}

@@ -1,0 +1,123 @@
+import { deepStrictEqual, ok } from 'node:assert';
+import { audiencesOf, recordingOf, scopeOf } from '@obt/rules';
+import { audioFileId } from '@obt/sync';
+
+const parsed = (records) => records.map(({ data, ...rest }) => ({ ...rest, data: JSON.parse(data) }));
+const recordsOn = (machine, where = 'true', ...parameters) =>
+  parsed(machine.all(`select * from records where data is not null and ${where} order by 1, 2, 3, 4`, ...parameters));
+const opsOn = (host) =>
+  host.all('select * from ops').map(({ op, result }) => ({ ...JSON.parse(op), result: JSON.parse(result) }));
+
+async function takesHeldBy(handsets) {
+  const held = [];
+  for (const handset of handsets) {
+    for (const { org_id, take_id } of handset.all('select * from audio where not unusable')) {
+      ok(await handset.disk.files.read(audioFileId(org_id, take_id)), `A phone lists ${take_id} and lacks its file`);
+      held.push(take_id);
+    }
+  }
+  return held;
+}
+
+function phonesAgreeWithServer({ host, handsets }) {
+  for (const handset of handsets) {
+    const seen = handset.all('select * from seats').flatMap(({ org_id, member_id }) => {
+      const [member] = recordsOn(host, `org_id = ? and kind = 'member' and id = ?`, org_id, member_id);
+      ok(member?.data.active, 'A phone keeps the seat of someone who is no member');
+      return audiencesOf(member.data).map((audience) => `${org_id} ${audience}`);
+    });
+    const visible = recordsOn(host).filter(({ org_id, audience }) => seen.includes(`${org_id} ${audience}`));
+    const [here, there] = [recordsOn(handset), visible].map((rows) => rows.map((row) => JSON.stringify(row)));
+    const onlyIn = (these, those) => these.filter((row) => !those.includes(row));
+    deepStrictEqual({ onPhone: onlyIn(here, there), onServer: onlyIn(there, here) }, { onPhone: [], onServer: [] });
+    deepStrictEqual(handset.all('select * from shadows'), []);
+  }
+}
+
+async function outboxesAreEmpty({ handsets }) {
+  for (const handset of handsets) {
+    deepStrictEqual(handset.all('select op, status, reason from ops where not confirmed'), []);
+    for (const { userId } of await handset.memberships()) {
+      const { pending, connection, expired, damaged } = await handset.phone.syncStatus(userId);
+      deepStrictEqual(
+        { pending, connection, expired, damaged },
+        { pending: 0, connection: 'online', expired: false, damaged: 0 },
+      );
+    }
+  }
+}
+
+/** A passage counts the ops that changed it, so one that ran twice shows. */
+function noOpRanTwice({ host }) {
+  const ops = opsOn(host);
+  const WRITING_CONFLICTS = ['lateDecision', 'lateSubmission', 'keptTakeChanged'];
+  const MAY_CHANGE_NOTHING = ['openReview', 'rescueTake'];
+  for (const { id, data } of recordsOn(host, `kind = 'passage'`)) {
+    const wrote = ops.filter(
+      (op) => scopeOf(op) === id && (op.result.status === 'accepted' || WRITING_CONFLICTS.includes(op.result.reason)),
+    );
+    const surely = wrote.filter(({ command }) => !MAY_CHANGE_NOTHING.includes(command));
+    ok(data.changes <= wrote.length, `${wrote.length} ops changed a passage ${data.changes} times`);
+    ok(
+      host.restores > 0 || data.changes >= surely.length,
+      `${surely.length} ops changed a passage ${data.changes} times`,
+    );
+  }
+}
+
+function noOpIsLost({ host, handsets }) {
+  const known = new Set(opsOn(host).map(({ id }) => id));
+  for (const handset of handsets) {
+    for (const { id, op } of handset.all(`select * from ops where status != 'refused'`))
+      ok(known.has(id), `The server lacks ${op}`);
+  }
+}
+
+function audioIsOnServer({ host, takes }, takeIds) {
+  const rows = new Map(recordsOn(host, `kind = 'take'`).map(({ id, data }) => [id, data]));
+  const held = new Set(recordsOn(host, `kind = 'heldOp'`).map(({ data }) => recordingOf(data.op)?.takeId));
+  const fileOf = (takeId) =>
+    host.files.get([...host.files.keys()].find((key) => key.startsWith('org/') && key.includes(takeId)));
+  const isWhole = (takeId) => fileOf(takeId)?.equals(takes.get(takeId).bytes);
+  for (const [takeId, { uploaded }] of rows)
+    ok(!uploaded || isWhole(takeId), `${takeId} is called uploaded and can't be played`);
+  for (const takeId of takeIds) {
+    const take = rows.get(takeId);
+    if (take && take.deletedAt !== null) continue;
+    ok(take ? take.uploaded : held.has(takeId), `The server has no record of the audio of ${takeId}`);
+    ok(isWhole(takeId), `The server lacks the audio of ${takeId}`);
+  }
+}
+
+function nothingCrossed({ host, orgs, network }) {
+  for (const { orgId, marker, passageIds } of orgs) {
+    const secrets = [marker, orgId, ...passageIds];
+    const elsewhere = [
+      JSON.stringify(recordsOn(host, 'org_id != ?', orgId)),
+      ...network.pages.filter(({ handset }) => !handset.orgIds.has(orgId)).map(({ text }) => text),
+    ].join();
+    for (const secret of secrets) ok(!elsewhere.includes(secret), `${secret} left its organization`);
+  }
+}
+
+/** `calmDown` ends the faults and lets everyone sync. */
+export async function checkWorld(world, calmDown) {
+  const { host, handsets, takes, hasDisasters } = world;
+  const idsIn = (keys) => [...keys].map((key) => /(\w+)\.m4a$/.exec(key)[1]);
+  const heldBefore = await takesHeldBy(handsets);
+  await calmDown();
+
+  deepStrictEqual(host.errors, []);
+  await outboxesAreEmpty(world);
+  phonesAgreeWithServer(world);
+  noOpRanTwice(world);
+  noOpIsLost(world);
+  nothingCrossed(world);
+
+  const saved = [...takes.values()].filter(({ isSaved }) => isSaved).map(({ takeId }) => takeId);
+  const backedUp = idsIn([...(host.restored?.files.keys() ?? [])].filter((key) => key.startsWith('org/')));
+  // A file that was spoilt on the server can come back only from a phone that still has it.
+  const spoilt = idsIn(host.spoilt);
+  const once = [...heldBefore, ...backedUp].filter((takeId) => !spoilt.includes(takeId));
+  audioIsOnServer(world, new Set([...(hasDisasters ? once : saved), ...(await takesHeldBy(handsets))]));
+}

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { simulate } from './world';
+
+const SEEDS = Array.from({ length: 36 }, (_, index) => index + 1);
+const happened = {};
+
+test.each(SEEDS)('every guarantee holds in the world of seed %i', (seed) =>
+  expect(simulate(seed, happened)).resolves.toBeUndefined(),
+);
+
+test('those worlds meet every kind of fault, and get real work done', () => {
+  const faults = ['lostRequest', 'lostReply', 'duplicate', 'cutRequest', 'cutReply', 'portal', 'unavailable'];
+  const blows = ['phone dead', 'phone full', 'server dead', 'server full', 'restored', 'spoilt'];
+  const work = ['setRoles', 'removeMember', 'joined', 'submitDraft', 'submitBackTranslation', 'decideCheck'];
+  expect(Object.keys(happened)).toEqual(expect.arrayContaining([...faults, ...blows, ...work]));
+});
