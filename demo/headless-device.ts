@@ -1,9 +1,8 @@
 import { createHash } from 'node:crypto';
-import type { Device } from '@obt/sync';
+import { sendOverHttp, type Device } from '@obt/sync';
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect } from 'kysely';
 import { customAlphabet } from 'nanoid';
-import { send } from '../apps/mobile/src/platform/send';
 
 /** A phone's surroundings in Node, all in memory: for filling the demo, and for tests. */
 export function headlessDevice(database = new Sqlite(':memory:')): Device {
@@ -21,7 +20,7 @@ export function headlessDevice(database = new Sqlite(':memory:')): Device {
       set: async (key, value) => void secrets.set(key, value),
       remove: async (key) => void secrets.delete(key),
     },
-    send,
+    send: sendOverHttp,
     isOnMobileData: async () => false,
     freeBytes: async () => Infinity,
     clock: {

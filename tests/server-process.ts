@@ -2,14 +2,16 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 
-/** `obt serve` as a process of its own. `nodeOptions` go to Node. */
-export async function startServer(dataDir, port = 0, nodeOptions = []) {
-  const child = spawn(process.execPath, [...nodeOptions, '--import', 'tsx', 'apps/server/src/main.ts', 'serve'], {
+/** `obt serve` as a process of its own. */
+export async function startServer(dataDir, port = 0) {
+  const child = spawn(process.execPath, ['--import', 'tsx', 'apps/server/src/main.ts', 'serve'], {
     cwd: join(import.meta.dirname, '..'),
     env: { ...process.env, PORT: String(port), OBT_DATA_DIR: dataDir },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const kill = () => child.kill();
+  process.on('exit', kill);
+  const exited = once(child, 'exit').then(() => process.off('exit', kill));
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   async function printed(pattern) {

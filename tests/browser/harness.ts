@@ -68,7 +68,7 @@ export const test = base.extend({
         'request',
         (request) =>
           /^https?:/.test(request.url()) &&
-          !request.url().startsWith(server.url) &&
+          !request.url().startsWith(options.baseURL ?? server.url) &&
           faults.push(`Asked ${request.url()}`),
       );
       if (as) await signIn(page, server, as);
@@ -92,6 +92,10 @@ export async function signIn(page, server, { seat }) {
   await press(page, /^Continue as/);
   await expect(badge(page)).toHaveText('synced');
 }
+
+/** Keeps a picture of the screen, for people to look at, when SCREENSHOTS names a folder. */
+export const snap = (page, name) =>
+  process.env.SCREENSHOTS && page.screenshot({ path: `${process.env.SCREENSHOTS}/${name}.png` });
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 

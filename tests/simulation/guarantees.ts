@@ -1,4 +1,5 @@
 import { deepStrictEqual, ok } from 'node:assert';
+import { isDeepStrictEqual } from 'node:util';
 import { audiencesOf, recordingOf, scopeOf } from '@obt/rules';
 import { audioFileId } from '@obt/sync';
 
@@ -27,8 +28,9 @@ function phonesAgreeWithServer({ host, handsets }) {
       return audiencesOf(member.data).map((audience) => `${org_id} ${audience}`);
     });
     const visible = recordsOn(host).filter(({ org_id, audience }) => seen.includes(`${org_id} ${audience}`));
-    const [here, there] = [recordsOn(handset), visible].map((rows) => rows.map((row) => JSON.stringify(row)));
-    const onlyIn = (these, those) => these.filter((row) => !those.includes(row));
+    const [here, there] = [recordsOn(handset), visible];
+    const onlyIn = (these, those) =>
+      these.filter((row) => !those.some((other) => other.id === row.id && isDeepStrictEqual(other, row)));
     deepStrictEqual({ onPhone: onlyIn(here, there), onServer: onlyIn(there, here) }, { onPhone: [], onServer: [] });
     deepStrictEqual(handset.all('select * from shadows'), []);
   }

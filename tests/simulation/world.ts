@@ -163,12 +163,13 @@ async function calmDown(world) {
     for (let round = 0, before; before !== state(); round++) {
       if (round === 40) throw new Error('Syncing never comes to rest');
       before = state();
+      await host.runJobs();
       for (const { phone } of [...handsets, ...handsets]) await phone.sync.now();
     }
   }
   await syncUntilStill();
-  // Ops that rest on work which no phone holds any more go to an admin only after weeks.
-  if (host.restores === 0) return;
+  // Ops that rest on work which is held, or which no phone has any more, go to an admin only after weeks.
+  if (handsets.every((each) => each.all('select 1 from ops where not confirmed').length === 0)) return;
   await repeat(2, async () => {
     host.now += 46 * DAY_MS;
     await syncUntilStill();

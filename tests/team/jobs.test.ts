@@ -96,11 +96,14 @@ test('obt verify names missing and damaged files, and any phone that holds them 
   await obt('verify');
 });
 
-test('a file that is found missing when someone plays it is asked for at once', async () => {
+test.each([
+  ['missing', rmSync, 'audioNotUploaded'],
+  ['damaged', (path) => writeFileSync(path, Buffer.alloc(VOICE.bytes.length)), 'audioDamaged'],
+])('a file that is found %s when someone plays it is asked for at once', async (_, spoil, error) => {
   const { admin, translator, passageId, pathOf } = await teamOnDisk('peerReview');
   const [take] = (await admin.view(passageId)).takes;
-  rmSync(pathOf(take.id));
-  await expect(hear(admin, passageId, take)).rejects.toThrow('audioNotUploaded');
+  spoil(pathOf(take.id));
+  await expect(hear(admin, passageId, take)).rejects.toThrow(error);
   await translator.sync();
   expect(await hear(admin, passageId, take)).toEqual(VOICE.bytes);
 });

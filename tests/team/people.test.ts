@@ -2,7 +2,18 @@ import { Phone, readHeldOps, readPresence, readTeam } from '@obt/sync';
 import { expect, test } from 'vitest';
 import { Actor } from '../../demo/actor';
 import { VOICE } from '../sample';
-import { goOffline, goOnline, hear, rowsOn, SERVER_URL, setNetwork, statusOf, storedAudio, teamAt } from './harness';
+import {
+  DAY_MS,
+  goOffline,
+  goOnline,
+  hear,
+  rowsOn,
+  SERVER_URL,
+  setNetwork,
+  statusOf,
+  storedAudio,
+  teamAt,
+} from './harness';
 
 test('people on one phone hand work over offline, each seeing only their own share', async () => {
   const { admin, translator, coordinator, passageId } = await teamAt();
@@ -144,6 +155,18 @@ test('a join whose reply was lost gives the same member, though the invite is no
   expect((await readPresence(phone.db)).membership.member.displayName).toBe('Test Newcomer');
   await admin.sync();
   expect((await readTeam(admin.phone.db, admin.seat)).members).toHaveLength(6);
+});
+
+test('a first try at joining that arrives after the second leaves its person signed in', async () => {
+  const { host, admin } = await teamAt();
+  const phone = await Phone.open(host.device());
+  const tries = [];
+  setNetwork({ phone }, (_, deliver) => (tries.push(deliver), deliver()));
+  const newcomer = await admin.invite('reviewer', 'Test Newcomer', phone);
+  await tries[0]();
+  host.now += DAY_MS;
+  await newcomer.sync();
+  expect((await statusOf(newcomer)).badge).toBe('synced');
 });
 
 test('a PIN opens its person, and five wrong tries make everyone wait a minute', async () => {

@@ -1,4 +1,4 @@
-import { PROTOCOL } from '@obt/rules';
+import { fromColumns, PROTOCOL } from '@obt/rules';
 import { migrate } from '@obt/store';
 import { listNextSteps, listNotices, listPassages, Phone, PHONE_MIGRATIONS, readTeam } from '@obt/sync';
 import { expect, test } from 'vitest';
@@ -170,7 +170,9 @@ test('a large project arrives page by page, and a first sync that breaks goes on
   let rowsAfter = 0;
   setNetwork(translator, async (_, deliver) => {
     const reply = await deliver();
-    rowsAfter += JSON.parse(Buffer.from(reply.body)).orgs[0].rows.filter(([table]) => table === 'passage').length;
+    rowsAfter += fromColumns(JSON.parse(Buffer.from(reply.body)).orgs[0].rows).filter(
+      ({ table }) => table === 'passage',
+    ).length;
     return reply;
   });
   await translator.sync();

@@ -164,6 +164,27 @@ test('low storage warns, and a phone call stops the recording with what was said
   await sees('Sent');
 });
 
+test('with the app closed, the background task sends what waits, but on mobile data no draft if told not to', async () => {
+  const takesOnServer = () => readdirSync(dataDir, { recursive: true }).filter((path) => path.endsWith('.m4a'));
+  await openRecordTab();
+  await sees('synced');
+  network.set(false);
+  await startRecording();
+  await press('Stop');
+  await press(/^Sync: pending/);
+  await sees(/^1 recording, 0.1 MB/);
+  await press('Other audio on Wi-Fi only', 'switch');
+  await screen.findByRole('switch', { checked: true, busy: false });
+  screen.unmount();
+
+  Object.assign(network, { isUp: true, type: 'CELLULAR' });
+  expect(await wake()).toEqual([1]);
+  expect(takesOnServer()).toHaveLength(0);
+  network.type = 'WIFI';
+  await wake();
+  expect(takesOnServer()).toHaveLength(1);
+});
+
 test('Sign in takes a typed server address, an email address and its code', async () => {
   launch();
   await type('Server address', /http\S+/.exec(output)[0]);

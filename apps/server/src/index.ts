@@ -10,4 +10,6 @@ export { createFirstStartLink, createOrganizationLink, createSignInLink } from '
 export { runJobs } from './jobs/run';
 export { diskMediaStore } from './media/disk';
 export { memoryMediaStore } from './media/store';
+export { loadKey } from './secrets';
+export { applyOnce } from './sync/push';
 export { verify } from './media/verify';

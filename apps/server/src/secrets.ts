@@ -7,9 +7,10 @@ export const randomId = customAlphabet('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcd
 
 export const hashOf = (secret: string) => createHash('sha256').update(secret).digest('hex');
 
-/** 72 bits of HMAC: one goes over the air with every op, and only this server can test a guess. */
-export const seal = (key: Buffer, text: string) =>
-  createHmac('sha256', key).update(text).digest('base64url').slice(0, 12);
+export const mac = (key: Buffer, text: string) => createHmac('sha256', key).update(text).digest('base64url');
+
+/** 72 bits: one goes over the air with every op, and only this server can test a guess. */
+export const seal = (key: Buffer, text: string) => mac(key, text).slice(0, 12);
 
 export function isSealed(key: Buffer, text: string, given: string): boolean {
   const [expected, found] = [Buffer.from(seal(key, text)), Buffer.from(given)];

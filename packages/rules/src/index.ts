@@ -1,4 +1,5 @@
 export { applyOp, type Terms } from './apply';
+export * from './columns';
 export { commands, type ArgsOf, type CommandCall, type CommandName } from './commands';
 export type { Note } from './commands/checks';
 export { isLastAdmin } from './commands/people';

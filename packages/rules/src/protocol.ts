@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import type { Columns } from './columns';
 import { email, id, linkToken, name, signInCode } from './fields';
-import { ROLES, type Table, type Tables } from './model';
+import { ROLES } from './model';
 import { opResultSchema, opSchema } from './op';
 
 /** The HTTP API's bodies. The server checks requests against them, and the phone checks replies. */
@@ -79,9 +80,6 @@ export const devicesReply = z.object({
   ),
 });
 
-/** Table, scope, id, version, and the data or null for a tombstone. */
-export type WireRow = [table: Table, scope: string, id: string, version: number, data: Tables[Table] | null];
-
 export const pullReply = z.object({
   cursor: z.string(),
   /** About how many rows are still to come. Zero on the last page. */
@@ -89,7 +87,7 @@ export const pullReply = z.object({
   /** The database was put back from an older copy, and these pages start again from nothing. */
   restored: z.boolean(),
   /** Every membership of the caller. `removed` is the explicit word that wipes an organization from a phone. */
-  orgs: z.array(z.object({ orgId: id, memberId: id, removed: z.boolean(), rows: z.custom<WireRow[]>(Array.isArray) })),
+  orgs: z.array(z.object({ orgId: id, memberId: id, removed: z.boolean(), rows: z.custom<Columns[]>(Array.isArray) })),
 });
 export type PullReply = z.infer<typeof pullReply>;
 

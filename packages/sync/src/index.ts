@@ -28,3 +28,4 @@ export {
   type Amount,
 } from './views/transfers';
 export { PHONE_MIGRATIONS } from './local/tables';
+export { sendOverHttp } from './remote/http';

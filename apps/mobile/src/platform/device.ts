@@ -1,8 +1,7 @@
-import type { Device } from '@obt/sync';
+import { sendOverHttp, type Device } from '@obt/sync';
 import { CryptoDigestAlgorithm, digest, getRandomValues } from 'expo-crypto';
 import { customRandom } from 'nanoid';
 import { isOnMobileData } from './network';
-import { send } from './send';
 import { storage } from './storage';
 import { system } from './system';
 
@@ -14,7 +13,7 @@ export async function openDevice(onWaiting: () => void): Promise<Device> {
     db: await storage.openDatabase(onWaiting),
     files: storage.files,
     secrets: storage.secrets,
-    send,
+    send: sendOverHttp,
     isOnMobileData,
     freeBytes: storage.freeBytes,
     clock: {

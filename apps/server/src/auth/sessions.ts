@@ -26,15 +26,14 @@ function signAccess({ key, clock }: Context, { userId, sessionId }: Caller): Pro
     .sign(key);
 }
 
-/** Starts a session or, given the id of one whose tokens never arrived, issues it anew. */
+/** Starts a session or, given its id and token again, repeats the answer that may never have arrived. */
 export async function issueSession(
   context: Context,
   trx: Db,
   userId: string,
   deviceId: string,
-  sessionId = randomId(),
+  { sessionId = randomId(), refreshToken = randomId(REFRESH_TOKEN_LENGTH) } = {},
 ) {
-  const refreshToken = randomId(REFRESH_TOKEN_LENGTH);
   const now = context.clock();
   const device = { user_id: userId, device_id: deviceId };
   const earlier = trx

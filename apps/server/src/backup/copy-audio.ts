@@ -1,6 +1,6 @@
 import type { Db, Media } from '../db/tables';
-import { allMedia, keyOf } from '../media/library';
-import { sha256Of, type MediaStore } from '../media/store';
+import { allMedia, inspect, keyOf } from '../media/library';
+import type { MediaStore } from '../media/store';
 
 /** Copies the audio that `db` lists and `to` lacks, checking each file's hash. Gives the takes that could not be copied. */
 export async function copyAudio(db: Db, from: MediaStore, to: MediaStore, onProgress: (done: number) => void) {
@@ -20,10 +20,7 @@ export async function copyAudio(db: Db, from: MediaStore, to: MediaStore, onProg
 
 async function ensureCopy(media: Media, from: MediaStore, to: MediaStore): Promise<boolean> {
   const key = keyOf(media);
-  if (await to.isStored(key)) {
-    if ((await sha256Of(to.read(key))) === media.sha256) return true;
-    await to.setAside(key);
-  }
+  if ((await inspect(to, media)) === 'sound') return true;
   if (!(await from.isStored(key))) return false;
   await to.discardStaged(key);
   await to.stage(key, new Uint8Array());

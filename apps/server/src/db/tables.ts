@@ -3,7 +3,7 @@ import type { Kysely } from 'kysely';
 
 type Bit = 0 | 1;
 
-export type JobKind = 'emptyTrash' | 'dropUpload';
+export type JobKind = 'emptyTrash' | 'dropUpload' | 'findAudio';
 
 export interface ServerTables extends StoreTables {
   /** Each organization's counter, and the random mark of its latest write. */

@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { changeScope } from '../db/counter';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
-import { hashOf, randomId } from '../secrets';
+import { hashOf, mac, randomId } from '../secrets';
 import { openLink, type OpenLink } from './links';
 
 type Body = z.output<typeof acceptLinkBody>;
@@ -27,7 +27,12 @@ export function acceptLink(context: Context, token: string, body: Body, caller: 
         const { sessionId } = caller;
         return { sessionId, reply: { session: null, pass: await signPass(context, trx, sessionId) } };
       }
-      const { sessionId, reply } = await issueSession(context, trx, userId, body.deviceId, earlierId);
+      // The same for each try, since a first try that was held up on the way can arrive after the second.
+      const refreshToken = mac(context.key, `refresh ${token} ${body.attempt}`);
+      const { sessionId, reply } = await issueSession(context, trx, userId, body.deviceId, {
+        sessionId: earlierId,
+        refreshToken,
+      });
       return { sessionId, reply: { session: reply, pass: reply.pass } };
     }
     if (earlier) return { orgId: earlier.org_id, ...(await sessionFor(earlier.user_id, earlier.session_id)).reply };

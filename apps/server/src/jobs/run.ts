@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS, type AppOptions } from '../context';
 import type { JobKind, Media } from '../db/tables';
-import { findMedia, keyOf, type Library } from '../media/library';
+import { announce, findMedia, inspect, keyOf, type Library } from '../media/library';
 import { schedule } from './schedule';
 import { emptyTrash } from './trash';
 
@@ -8,6 +8,7 @@ import { emptyTrash } from './trash';
 const WORK: Record<JobKind, (library: Library, media: Media) => Promise<number | void>> = {
   emptyTrash,
   dropUpload: ({ media: store }, media) => store.discardStaged(keyOf(media)),
+  findAudio: (library, media) => inspect(library.media, media).then(() => announce(library, media)),
 };
 
 const retryMs = (failures: number) => Math.min(MINUTE_MS * 4 ** failures, 24 * HOUR_MS);

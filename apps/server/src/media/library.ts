@@ -3,6 +3,7 @@ import type { AppOptions } from '../context';
 import { changeScope } from '../db/counter';
 import type { Db, Media } from '../db/tables';
 import { scheduleEmptying } from '../jobs/schedule';
+import { sha256Of, type MediaStore } from './store';
 
 /** The audio files together with the database that lists them. */
 export type Library = Pick<AppOptions, 'db' | 'media' | 'clock'>;
@@ -28,6 +29,15 @@ export async function* allMedia(db: Db): AsyncGenerator<Media> {
     yield* page;
     if (!(last = page.at(-1))) return;
   }
+}
+
+/** Sets a file aside if it doesn't match its hash. */
+export async function inspect(store: MediaStore, media: Media): Promise<'sound' | 'damaged' | 'missing'> {
+  const key = keyOf(media);
+  if (!(await store.isStored(key))) return 'missing';
+  if ((await sha256Of(store.read(key))) === media.sha256) return 'sound';
+  await store.setAside(key);
+  return 'damaged';
 }
 
 /** True if that is news. */

@@ -5,7 +5,7 @@ import type { Media } from '../db/tables';
 import { Refusal } from '../errors';
 import { ABANDONED_MS, schedule } from '../jobs/schedule';
 import { formatWitness } from '../sync/cursor';
-import { announce, keyOf, type Library } from './library';
+import { announce, inspect, keyOf, type Library } from './library';
 
 /** Takes audio in piece by piece as it arrives, so that a request which is cut off still counts to its last byte. */
 export class Uploads {
@@ -22,6 +22,10 @@ export class Uploads {
     const { db, clock } = this.library;
     const { org_id, take_id } = media;
     const key = keyOf(media);
+    // A file that is already there is not taken on trust: the phone may be about to let go of the last good copy.
+    if ((await this.inTurn(key, () => inspect(this.library.media, media))) !== 'sound' && media.stored) {
+      await announce(this.library, media);
+    }
     let reached = await this.inTurn(key, () => this.add(media, offset, new Uint8Array()));
     const reachedBefore = reached;
     try {

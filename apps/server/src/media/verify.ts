@@ -1,6 +1,5 @@
 import type { Media } from '../db/tables';
-import { allMedia, announce, keyOf, type Library } from './library';
-import { sha256Of } from './store';
+import { allMedia, announce, inspect, type Library } from './library';
 
 export interface Verified {
   sound: number;
@@ -15,14 +14,11 @@ export async function verify(library: Library, onProgress: (checked: number) => 
   const { db, media: store } = library;
   const verified: Verified = { sound: 0, lost: [], absent: 0 };
   for await (const media of allMedia(db)) {
-    const key = keyOf(media);
-    const exists = await store.isStored(key);
-    const isSound = exists && (await sha256Of(store.read(key)).catch(() => '')) === media.sha256;
-    if (exists && !isSound) await store.setAside(key);
-    if (isSound !== Boolean(media.stored)) await announce(library, media);
+    const found = await inspect(store, media);
+    if ((found === 'sound') !== Boolean(media.stored)) await announce(library, media);
 
-    if (isSound) verified.sound += 1;
-    else if (exists || media.stored) verified.lost.push({ media, problem: exists ? 'damaged' : 'missing' });
+    if (found === 'sound') verified.sound += 1;
+    else if (found === 'damaged' || media.stored) verified.lost.push({ media, problem: found });
     else verified.absent += 1;
     onProgress(verified.sound + verified.lost.length + verified.absent);
   }

@@ -1,8 +1,8 @@
-import { audiencesOf, TEAM_SCOPE } from '@obt/rules';
-import { sql } from 'kysely';
+import { audiencesOf, TEAM_SCOPE, toColumns, type PullReply, type WireRow } from '@obt/rules';
 import { seatsOf, type ServerSeat } from '../auth/seats';
 import { headOf } from '../db/counter';
 import type { Db } from '../db/tables';
+import { abridge, type Earlier } from './abridge';
 import { audienceCode, formatCursor, type Position, type Standpoint } from './cursor';
 
 const ROWS_PER_READ = 500;
@@ -17,65 +17,70 @@ export async function isRestored(db: Db, seats: ServerSeat[], { since, saw }: St
   return false;
 }
 
-/** A pull reply's fields as JSON, without the braces. Stored rows are spliced in and never parsed. */
-export function pull(db: Db, userId: string, standpoint: Standpoint, size: number) {
+/** One page of about `size` characters. `earlier` is what some rows were before the push that this answers. */
+export function pull(
+  db: Db,
+  userId: string,
+  standpoint: Standpoint,
+  size: number,
+  earlier?: Earlier,
+): Promise<PullReply> {
   return db.transaction().execute(async (trx) => {
     const seats = await seatsOf(trx, userId);
-    const restored = await isRestored(trx, seats, standpoint);
     // The phone first has to rejoin and to offer its ops again, so rows would only have to be sent twice.
-    if (restored) return { isLast: false, json: '"cursor":"","left":0,"restored":true,"orgs":[]' };
+    if (await isRestored(trx, seats, standpoint)) return { cursor: '', left: 0, restored: true, orgs: [] };
     const room = { characters: size };
     const positions: Position[] = [];
-    const orgs: string[] = [];
+    const orgs: PullReply['orgs'] = [];
     for (const seat of seats) {
-      const from = standpoint.since.find(({ orgId }) => orgId === seat.orgId);
-      const { position, rows } = await readOrg(trx, seat, from, room);
-      positions.push(position);
       const { orgId, member } = seat;
-      orgs.push(`{"orgId":"${orgId}","memberId":"${member.id}","removed":${!member.active},"rows":[${rows.join()}]}`);
+      const audiences = audiencesOf(member);
+      const seen = audiences.map(audienceCode);
+      const from = standpoint.since.find((position) => position.orgId === orgId);
+      // Someone who may now see more must go over the old rows again.
+      const start = from && seen.every((code) => from.seen.includes(code)) ? from.version : 0;
+      const head = await headOf(trx, orgId);
+      const position = { orgId, ...head, seen, version: member.active ? start : head.counter };
+      const rows = await readOn(trx, position, audiences, room);
+      const sent = earlier ? rows.map((row) => abridge(row, earlier, { orgId, version: start, audiences })) : rows;
+      positions.push(position);
+      orgs.push({ orgId, memberId: member.id, removed: !member.active, rows: toColumns(sent) });
     }
     const left = positions.reduce((sum, { version, counter }) => sum + counter - version, 0);
-    const json = `"cursor":"${formatCursor(positions)}","left":${left},"restored":false,"orgs":[${orgs.join()}]`;
-    return { isLast: left === 0, json };
+    return { cursor: formatCursor(positions), left, restored: false, orgs };
   });
 }
 
-// Kinds, scopes and ids hold nothing that JSON must escape.
-const wireRow = sql<string>`
-  '["' || kind || '","' || scope || '","' || id || '",' || version || ',' || coalesce(data, 'null') || ']'`.as('json');
-
-async function readOrg(
+/** Reads while there is room, and moves `position` on. */
+async function readOn(
   trx: Db,
-  { orgId, member }: ServerSeat,
-  from: Position | undefined,
+  position: Position,
+  audiences: string[],
   room: { characters: number },
-) {
-  const head = await headOf(trx, orgId);
-  const audiences = audiencesOf(member);
-  const seen = audiences.map(audienceCode);
-  // Someone who may now see more must go over the old rows again.
-  const start = from && seen.every((code) => from.seen.includes(code)) ? from.version : 0;
-  const position = { orgId, ...head, seen, version: member.active ? start : head.counter };
-  const rows: string[] = [];
-  if (position.version >= head.counter) return { position, rows };
-
+): Promise<WireRow[]> {
+  if (position.version >= position.counter) return [];
   const visible = trx
     .selectFrom('records')
-    .select(['version', wireRow])
-    .where('org_id', '=', orgId)
+    .select(['kind', 'scope', 'id', 'version', 'data'])
+    .where('org_id', '=', position.orgId)
     .where('audience', 'in', audiences);
   // The team's rows come first, so that a new phone can show its Home while the rest follows.
-  if (start === 0) rows.push(...(await visible.where('scope', '=', TEAM_SCOPE).execute()).map(({ json }) => json));
-  const rest = start === 0 ? visible.where('scope', '!=', TEAM_SCOPE) : visible;
-  while (position.version < head.counter) {
+  const isFirst = position.version === 0;
+  const records = isFirst ? await visible.where('scope', '=', TEAM_SCOPE).execute() : [];
+  const rest = isFirst ? visible.where('scope', '!=', TEAM_SCOPE) : visible;
+  while (position.version < position.counter && room.characters > 0) {
     const found = await rest.where('version', '>', position.version).orderBy('version').limit(ROWS_PER_READ).execute();
-    for (const { version, json } of found) {
-      if (room.characters <= 0) return { position, rows };
-      rows.push(json);
-      room.characters -= json.length;
-      position.version = version;
+    for (const record of found) {
+      if (room.characters <= 0) break;
+      records.push(record);
+      room.characters -= (record.data ?? record.id).length;
+      position.version = record.version;
     }
-    if (found.length < ROWS_PER_READ) position.version = head.counter;
+    if (found.length < ROWS_PER_READ && room.characters > 0) position.version = position.counter;
   }
-  return { position, rows };
+  return records.map(({ kind: table, scope, id, version, data }) =>
+    data === null
+      ? { table, scope, version, data: { id }, gone: true }
+      : { table, scope, version, data: JSON.parse(data) as WireRow['data'] },
+  );
 }

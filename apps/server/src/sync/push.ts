@@ -4,6 +4,8 @@ import { seatsOf } from '../auth/seats';
 import { DAY_MS, type Context } from '../context';
 import { changeRecords } from '../db/counter';
 import type { Db } from '../db/tables';
+import { schedule } from '../jobs/schedule';
+import { readEarlier, type Earlier } from './abridge';
 import type { Standpoint } from './cursor';
 import { carryOut } from './effects';
 import { readKnown, readTurns, storeAnswers, storeTurns, type Answered } from './op-log';
@@ -15,20 +17,22 @@ const PATIENCE_MS = 45 * DAY_MS;
 
 const WAITING: OpResult = { status: 'waiting', reason: 'notArrived' };
 
-export function push(context: Context, userId: string, standpoint: Standpoint, ops: PushedOp[]): Promise<PushResult[]> {
-  return context.db.transaction().execute(async (trx) => {
+export function push(context: Context, userId: string, standpoint: Standpoint, ops: PushedOp[]) {
+  return context.db.transaction().execute(async (trx): Promise<{ results: PushResult[]; earlier: Earlier }> => {
+    const earlier: Earlier = new Map();
     const seats = await seatsOf(trx, userId);
     // The phone must first offer the older ops that this database has forgotten.
-    if (await isRestored(trx, seats, standpoint)) return ops.map(() => WAITING);
+    if (await isRestored(trx, seats, standpoint)) return { results: ops.map(() => WAITING), earlier };
 
     const results = new Map<PushedOp, PushResult | undefined>();
     for (const { orgId, member } of seats) {
       const own = ops.filter((op) => op.orgId === orgId && op.memberId === member.id);
       if (own.length === 0) continue;
+      await readEarlier(trx, orgId, own, earlier);
       const byId = await applyOnce(context, trx, orgId, own);
       for (const op of own) results.set(op, byId.get(op.id));
     }
-    return ops.map((op) => results.get(op) ?? { status: 'refused', reason: 'authorUnknown' });
+    return { results: ops.map((op) => results.get(op) ?? { status: 'refused', reason: 'authorUnknown' }), earlier };
   });
 }
 
@@ -69,6 +73,9 @@ export async function applyOnce(
       }
       if (takesTurns && leavesAMark(result)) turns.set(subject, op.id);
       results.set(op.id, result);
+      // A restore may have left its file on the disk, when no phone has it any more.
+      const take_id = receipt && recordingOf(op)?.takeId;
+      if (take_id) await schedule(trx, { kind: 'findAudio', org_id: orgId, take_id }, now);
       // A role can be granted later, or be one that a restore has forgotten, so that refusal is not final.
       const isForbidden = result.status === 'refused' && result.reason === 'forbidden';
       if (!isForbidden && (result.status !== 'waiting' || !waitingSince.has(op.id))) answered.push({ op, result });

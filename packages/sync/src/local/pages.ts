@@ -1,4 +1,4 @@
-import { audiencesOf, scopeOf, TEAM_SCOPE, type PullReply } from '@obt/rules';
+import { audiencesOf, fromColumns, scopeOf, TEAM_SCOPE, type PullReply, type WireRow } from '@obt/rules';
 import { anyOf, loadScopes, writeRows, type VersionedRow } from '@obt/store';
 import type { Change } from '../changes';
 import type { Device, Seat } from '../device';
@@ -7,8 +7,6 @@ import { offerForbiddenAgain, recordAnswers, type Answer } from './outbox';
 import { rebuild } from './overlay';
 import { beginRestore, replaceWitnesses, type Standpoint } from './restore';
 import type { PhoneDb } from './tables';
-
-type OrgPage = PullReply['orgs'][number];
 
 /** Commits a page of the server's rows together with its cursor and the results that it completes. */
 export async function applyPage(
@@ -40,16 +38,17 @@ export async function applyPage(
         changes.push({ type: 'people' });
       }
 
+      const rows = fromColumns(org.rows);
       const answered = answers.filter(({ op }) => op.orgId === orgId);
-      const touched = new Set([...org.rows.map(([, scope]) => scope), ...answered.map(({ op }) => scopeOf(op))]);
+      const touched = new Set([...rows.map(({ scope }) => scope), ...answered.map(({ op }) => scopeOf(op))]);
       const seat = { userId, orgId, memberId };
       const rightsChanged = org.removed
         ? !known?.removed
-        : org.rows.some(([table, , id]) => table === 'member' && id === memberId);
+        : rows.some(({ table, data }) => table === 'member' && data.id === memberId);
       if (rightsChanged) touched.add(TEAM_SCOPE);
       if (touched.size === 0) continue;
       const scopes = await rebuild(trx, orgId, touched, async () => {
-        mayDropAudio = (await confirmRows(trx, org)) || mayDropAudio;
+        mayDropAudio = (await confirmRows(trx, orgId, rows)) || mayDropAudio;
         await recordAnswers(trx, answered);
         if (rightsChanged) await offerForbiddenAgain(trx, memberId);
         if (rightsChanged && !org.removed && (await noteAudiences(trx, seat, known?.audiences))) {
@@ -68,11 +67,27 @@ export async function applyPage(
   return changes;
 }
 
+/** Fills in the rows of which only the changed fields were sent. */
+async function wholeRows(trx: PhoneDb, orgId: string, rows: WireRow[]): Promise<VersionedRow[]> {
+  const scopes = new Set(rows.filter(({ base }) => base).map(({ scope }) => scope));
+  const stored = trx
+    .selectFrom('records')
+    .select(['version', 'data'])
+    .where('org_id', '=', orgId)
+    .where('scope', 'in', anyOf(scopes));
+  const bases = new Map((scopes.size > 0 ? await stored.execute() : []).map(({ version, data }) => [version, data]));
+  return rows.map(({ table, scope, version, data, gone, base }) => {
+    const before = base ? bases.get(base) : undefined;
+    // The ops then go again, and a repeat is answered with whole rows.
+    if (base && !before) throw new Error(`This phone lacks version ${base} of the ${table} ${data.id}`);
+    const whole = before ? { ...(JSON.parse(before) as object), ...data } : data;
+    return { table, scope, id: data.id, version, data: gone ? null : whole } as VersionedRow;
+  });
+}
+
 /** True if a take among them was emptied from the trash. */
-async function confirmRows(trx: PhoneDb, { orgId, rows: wireRows }: OrgPage): Promise<boolean> {
-  const rows = wireRows.map(
-    ([table, scope, id, version, data]) => ({ table, scope, id, version, data }) as VersionedRow,
-  );
+async function confirmRows(trx: PhoneDb, orgId: string, wireRows: WireRow[]): Promise<boolean> {
+  const rows = await wholeRows(trx, orgId, wireRows);
   await writeRows(trx, orgId, rows);
   // The server's word on each take decides whether this phone's copy must go up, also when a file was lost there.
   for (const uploaded of [true, false]) {

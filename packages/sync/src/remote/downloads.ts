@@ -69,8 +69,9 @@ export class Downloads {
     return size;
   }
 
-  private async store({ passageId, size, sha256 }: Wanted, key: AudioKey, audio: Uint8Array): Promise<void> {
-    const { device, changes } = this.parts;
+  private async store(wanted: Wanted, key: AudioKey, audio: Uint8Array): Promise<void> {
+    const { api, device, changes } = this.parts;
+    const { seat, passageId, size, sha256 } = wanted;
     const isWhole = (await device.sha256(audio)) === sha256;
     if (isWhole) await device.files.write(audioFileId(key.org_id, key.take_id), audio);
     await device.db.transaction().execute(async (trx) => {
@@ -86,7 +87,9 @@ export class Downloads {
         .values({ ...row, on_server, unusable: 0 })
         .execute();
     });
-    if (!isWhole) throw new ServerError('audioDamaged');
-    changes.emit({ type: 'sync' });
+    if (isWhole) return changes.emit({ type: 'sync' });
+    // An empty upload has the server check its own file, and ask the phones for it if that is where the damage is.
+    await api.bytesAs(seat.userId, { method: 'POST', path: mediaPath(wanted), bytes: new Uint8Array() });
+    throw new ServerError('audioDamaged');
   }
 }

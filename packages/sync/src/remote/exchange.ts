@@ -64,12 +64,14 @@ async function exchange(parts: Parts, { user_id, server_url }: Person, ops: Push
   const pushed = ops.length > 0 ? await push(parts, from, ops) : undefined;
   let page = pushed?.page ?? (await pull(parts, from));
   for (;;) {
-    const isLast = page.left === 0;
-    changes.emit(...(await applyPage(device, from, page, (isLast && pushed?.answers) || [])), { type: 'sync' });
+    const next = { ...from, since: page.cursor, saw: [] };
+    // The next page comes while this one is written.
+    const coming = page.left > 0 ? persist(() => pull(parts, next)) : undefined;
+    coming?.catch(() => {});
+    changes.emit(...(await applyPage(device, from, page, (!coming && pushed?.answers) || [])), { type: 'sync' });
     onPage(page.left);
-    if (isLast) return page.restored ? 'restored' : 'done';
-    const next = (from = { ...from, since: page.cursor, saw: [] });
-    page = await persist(() => pull(parts, next));
+    if (!coming) return page.restored ? 'restored' : 'done';
+    [from, page] = [next, await coming];
   }
 }
 
