@@ -58,7 +58,10 @@ export class Host {
   }
 
   backUp() {
-    this.backups.push({ database: this.sqlite.serialize(), files: new Map(this.files) });
+    // As `obt backup` does, it takes the audio that the database lists.
+    const listed = this.all('select take_id from media where stored').map(({ take_id }) => take_id);
+    const files = [...this.files].filter(([key]) => listed.some((takeId) => key.includes(takeId)));
+    this.backups.push({ database: this.sqlite.serialize(), files: new Map(files) });
   }
 
   async restore(backup, losesDisk) {

@@ -141,7 +141,7 @@ const notes = async (at) => [
 ];
 
 function onOwnTake({ view, member, dice, run }, command) {
-  const take = dice.pick(view.takes.filter(({ authorId }) => authorId === member.id));
+  const take = dice.pick(view.takes.filter(({ authorId, purged }) => authorId === member.id && !purged));
   return take && run(command, { takeId: take.id });
 }
 
@@ -162,7 +162,8 @@ export async function doWork(world, handset) {
   const seat = dice.pick(await handset.memberships());
   const org = world.orgs.find(({ orgId }) => orgId === seat?.orgId);
   const view = org && (await readPassage(phone.db, seat, dice.pick(org.passageIds)));
-  if (!view) return;
+  // Between two pages, a passage can be ahead of its submissions.
+  if (!view || view.standing.next !== view.passage.next) return;
   const run = async (command, args) => {
     const { status } = await phone.run(seat, command, { passageId: view.passage.id, ...args });
     if (status === 'accepted') world.count(command);
