@@ -9,7 +9,13 @@ const APP = 'apps/mobile/src';
 const TESTS = ['**/*.test.*', '**/*.fixture.*'];
 
 /** The workspace packages that each package may import. */
-const PACKAGES = { rules: [], audio: [], scripture: [], store: ['rules'], sync: ['rules', 'store', 'audio'] };
+const PACKAGES = {
+  rules: [],
+  audio: [],
+  scripture: ['rules'],
+  store: ['rules'],
+  sync: ['rules', 'store', 'audio', 'scripture'],
+};
 
 /** The app's folders that each of its folders may import. */
 const LAYERS = {

@@ -1,6 +1,6 @@
 import { DEFAULT_STEPS, stepToReview, type ArgsOf, type CommandCall, type CommandName, type Role } from '@obt/rules';
-import { planImport, readSheet } from '@obt/scripture';
-import { Phone, readPassage, readPresence, type Device, type Recording, type Seat } from '@obt/sync';
+import { planImport } from '@obt/scripture/import';
+import { listContent, Phone, readPassage, readPresence, type Device, type Recording, type Seat } from '@obt/sync';
 
 type Audio = Pick<Recording, 'bytes' | 'format' | 'durationMs'>;
 type Decision = Partial<Pick<ArgsOf<'decideCheck'>, 'questions' | 'answers' | 'notes'>>;
@@ -50,16 +50,24 @@ export class Actor {
 
   /** Gives the ids of the project and of its passages. */
   async importProject(language: string, name: string, csv: string) {
-    const sheet = readSheet(csv);
-    if (sheet.refused) throw new Error(sheet.refused);
     const [languageId, projectId] = [this.phone.newId(), this.phone.newId()];
-    const passages = planImport(projectId, [], sheet.passages).map(({ passage }) => passage);
-    await this.runAll([
-      { command: 'saveLanguage', args: { languageId, name: language, code: '' } },
-      { command: 'createProject', args: { projectId, languageId, name, steps: DEFAULT_STEPS } },
-      ...passages.map((passage) => ({ command: 'importPassage' as const, args: { projectId, ...passage } })),
-    ]);
-    return { projectId, passageIds: passages.map(({ passageId }) => passageId) };
+    await this.run('saveLanguage', { languageId, name: language, code: '' });
+    await this.run('createProject', { projectId, languageId, name, steps: DEFAULT_STEPS });
+    const { planned } = await this.importFiles(projectId, { 'passages.csv': csv });
+    return { languageId, projectId, passageIds: planned.map(({ passageId }) => passageId) };
+  }
+
+  /** Takes each file's text by its name. */
+  async importFiles(projectId: string, texts: Record<string, string>) {
+    const files = Object.entries(texts).map(([name, text]) => ({
+      name,
+      size: text.length,
+      bytes: async () => Buffer.from(text),
+    }));
+    const existing = await listContent(this.phone.db, this.seat, projectId);
+    const plan = await planImport(files, { id: projectId, credits: '' }, existing, this.phone.device);
+    await this.runAll(plan.calls);
+    return plan;
   }
 
   /** Records a draft or, when that is the next step, a back translation. */
@@ -112,7 +120,7 @@ export class Actor {
     return this.run('decideCheck', { questions: [], answers: {}, ...args, step, backSubmissionId });
   }
 
-  private async runAll(calls: CommandCall[]): Promise<void> {
+  async runAll(calls: CommandCall[]): Promise<void> {
     const result = await this.phone.runAll(this.seat, calls);
     if (result.status !== 'accepted') throw new Error(`${calls[0]?.command}: ${result.reason}`);
   }

@@ -8,6 +8,7 @@ const STOOD_IN = [
   'keep-awake',
   'network',
   'secure-store',
+  'sharing',
   'task-manager',
 ];
 const SHIPPED_AS_MODULES = [
@@ -17,7 +18,9 @@ const SHIPPED_AS_MODULES = [
   '@expo',
   '@noble',
   '@shopify',
+  'bible-passage-reference-parser',
   'kysely',
+  'marked',
   'nanoid',
   'phosphor-react-native',
   'standard-navigation',

@@ -1,4 +1,4 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { createOrganizationLink, createSignInLink, readSettings, serve } from '@obt/server';
 import { test as base, chromium, expect } from '@playwright/test';
@@ -160,9 +160,19 @@ export async function answerQuestions(page) {
   }
 }
 
-export async function importCsv(page, content, name = 'Choose a CSV file') {
+/** Presses a button that asks for files, and gives it these, by name. */
+export async function chooseFiles(page, files, name = 'Choose files') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
-  await chooser.setFiles({ name: 'passages.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await chooser.setFiles(
+    Object.entries(files).map(([file, content]) => ({ name: file, mimeType: '', buffer: Buffer.from(content) })),
+  );
+}
+
+export const importCsv = (page, content) => chooseFiles(page, { 'passages.csv': content });
+
+export async function downloaded(page, name) {
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, name)]);
+  return { name: download.suggestedFilename(), bytes: readFileSync(await download.path()) };
 }
 
 /** The bytes that the page hands to its player, once the player has really begun to play them. */

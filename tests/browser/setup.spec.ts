@@ -39,9 +39,9 @@ test('a bad file is explained, and importing again changes only what differs', a
   await importCsv(
     page,
     'Reference;Guide\r\nJON 1:1–3;A new guide\r\nJonah 1:4-6;Why are the sailors afraid?\r\n01:10:00;x\r\n',
-    'Choose another file',
   );
-  for (const text of ['1 changed', '1 unchanged', '1 skipped', 'Row 4']) await expect(shown(page, text)).toBeVisible();
+  for (const text of ['1 changed', '1 unchanged', '1 skipped', 'passages.csv · Row 4'])
+    await expect(shown(page, text)).toBeVisible();
   await press(page, 'Import 1 passage');
   await expect(button(page, /Next: /)).toHaveCount(4);
   await press(page, /^JON 1:1–3/);

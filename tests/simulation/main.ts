@@ -1,8 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { simulate } from './world';
+
+const HANG_MS = 120_000;
 
 const number = (fallback) => ({ type: 'string', default: String(fallback) });
 const options = { seeds: number(200), from: number(1), jobs: number(availableParallelism()) };
@@ -14,9 +17,11 @@ const { seeds, from, jobs } = Object.fromEntries(
 );
 
 if (process.send) {
+  process.on('disconnect', () => process.exit());
   process.on('message', async (seed) => {
     const counts = {};
-    const error = await simulate(seed, counts).catch((failure) => failure.stack);
+    const hang = setTimeout(HANG_MS, 'It hangs', { ref: false });
+    const error = await Promise.race([simulate(seed, counts).catch((failure) => failure.stack), hang]);
     process.send({ counts, error });
   });
 } else {

@@ -27,6 +27,7 @@ const FAULTS = {
 export class Network {
   /** The share of requests that meet a fault. */
   badness = 0;
+  carriesAudio = true;
   strays = [];
   /** Called while a request is on its way and while its answer is, for other things to happen meanwhile. */
   meanwhile = async () => {};
@@ -39,6 +40,7 @@ export class Network {
 
   async carry(handset, request) {
     const { dice, host, count } = this.world;
+    if (!this.carriesAudio && request.url.includes('/media/')) return reset();
     const deliver = (delivered) => host.answer(delivered);
     const fault = dice.chance(this.badness) && dice.pick(Object.keys(FAULTS));
     if (fault) count(fault);

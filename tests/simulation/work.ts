@@ -1,4 +1,4 @@
-import { can, canReview, ROLES, stepToReview } from '@obt/rules';
+import { can, canReview, ROLES, scopeOf, stepToReview, TEAM_SCOPE } from '@obt/rules';
 import { KEEP_OFFLINE_KEY, readHeldOps, readPassage, readTeam, ServerError, writePreference } from '@obt/sync';
 
 /** One piece of real work by one member, on what their phone shows. Each gives up if it doesn't apply. */
@@ -90,7 +90,12 @@ const WORK = {
     3,
     async ({ phone, seat, run }) => {
       const [held] = await readHeldOps(phone.db, seat);
-      if (held) await run('restoreHeld', { passageId: held.op.args.passageId, opId: held.id });
+      if (held)
+        await run('restoreHeld', {
+          passageId: undefined,
+          scopeId: scopeOf(held.op) === TEAM_SCOPE ? undefined : scopeOf(held.op),
+          opId: held.id,
+        });
     },
   ],
   listen: [
@@ -107,7 +112,7 @@ const WORK = {
       phone.transfers.reconsider('all');
     },
   ],
-  freeUpSpace: [1, ({ phone }) => phone.freeUpSpace()],
+  freeUpSpace: [3, ({ phone }) => phone.freeUpSpace()],
 };
 
 export function unlessOfTheServer(error) {
@@ -156,7 +161,8 @@ const someoneElse = async ({ phone, seat, dice }) =>
 const NEXT_WORK = { record: 'submit', recordBackTranslation: 'submit', finalApproval: 'decide', done: 'decide' };
 const WEIGHTS = Object.fromEntries(Object.entries(WORK).map(([name, [weight]]) => [name, weight]));
 
-export async function doWork(world, handset) {
+/** Work done inside one of the phone's own requests can't listen, since it might wait for that very request. */
+export async function doWork(world, handset, mayListen = true) {
   const { dice } = world;
   const { phone } = handset;
   const seat = dice.pick(await handset.memberships());
@@ -171,5 +177,6 @@ export async function doWork(world, handset) {
   const words = () => `${org.marker} ${dice.id(6)}`;
   // Half the time they do the passage's next step, if it is theirs.
   const name = dice.chance(0.5) ? (NEXT_WORK[view.passage.next] ?? 'review') : dice.weighted(WEIGHTS);
+  if (name === 'listen' && !mayListen) return;
   await WORK[name][1]({ world, dice, phone, seat, member: seat.member, view, run, words });
 }

@@ -16,6 +16,8 @@ const STEPS = 110;
 const EVENTS = {
   work: [40, (world, handset) => repeat(world.dice.between(1, 5), () => doWork(world, handset))],
   sync: [42, (_, { phone }) => phone.sync.now()],
+  recordsOnly: [4, recordsOnly],
+  undoneAtOnce: [2, undoneAtOnce],
   join: [2, join],
   signOutAndIn: [1, signOutAndIn],
   wrongClock: [1, async (_, handset) => handset.setClock()],
@@ -43,6 +45,24 @@ async function restore({ host, dice, hasDisasters, count }) {
   if (!backup) return;
   count('restored');
   await host.restore(backup, dice.chance(0.5));
+}
+
+/** The link dies once the records are across, and the person makes room on the phone. */
+async function recordsOnly({ network }, { phone }) {
+  network.carriesAudio = false;
+  await phone.sync.now().finally(() => (network.carriesAudio = true));
+  await phone.freeUpSpace();
+}
+
+/** The narrowest restore: it loses only the audio that one phone has just sent. */
+async function undoneAtOnce(world, { phone }) {
+  const { host, network, hasDisasters } = world;
+  if (!hasDisasters) return;
+  network.carriesAudio = false;
+  await phone.sync.now().finally(() => (network.carriesAudio = true));
+  host.backUp();
+  await phone.transfers.moveAll().catch(unlessOfTheServer);
+  await host.restore(host.backups.at(-1), true);
 }
 
 async function spoilFile({ host, dice, hasDisasters, count }) {
@@ -141,7 +161,7 @@ function letThingsOverlap(world) {
     if (isInside || !dice.chance(0.04)) return;
     isInside = true;
     const other = dice.pick(handsets.filter((each) => each !== handset));
-    const work = () => doWork(world, handset);
+    const work = () => doWork(world, handset, false);
     const sync = () => other.phone.sync.now();
     await unlessStruck(
       dice.pick([work, work, work, sync, sync, async () => host.backUp(), () => restore(world)]),

@@ -26,12 +26,17 @@ function argsFor(command) {
     ...{ tokenHash: HASH, validDays: 1, maxUses: 1, work: 'draft', kind: 'draft', flag: 'lateReturn', step: 'peer' },
     ...{ reference: 'Test', place: { book: null, chapter: null, order: 0 }, sourceText: '', guide: '', terms: [] },
     ...{ backSubmissionId: null, questions: [], answers: {}, outcome: 'approved', meantToCount: false },
+    ...{ scopeId: `${command === 'addGloss' ? 'gloss' : 'study_term'}_${newId()}`, text: '', trashed: true },
     notes: [{ id: newId(), text: 'Test' }],
     audio: { size: 1, sha256: HASH, format: 'm4a', durationMs: 1 },
     inPerson: { heldOn: '2030-01-01', place: 'Test', participants: 1, ledBy: 'Test' },
   };
   const told = { ...opBy({ orgId: newId(), memberId: newId() }, 'recordTake', everything), id: everything.takeId };
-  return commands[command].args.parse({ ...everything, op: told });
+  return commands[command].args.parse({
+    ...everything,
+    op: told,
+    ...(command === 'rescueTake' && { scopeId: everything.passageId }),
+  });
 }
 
 const opBy = ({ orgId, memberId }, command, args = argsFor(command)) => ({

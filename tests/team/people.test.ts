@@ -65,7 +65,7 @@ test("a removed translator's unsent takes are held for the admin, then wiped, an
   expect(await storedAudio(sharer, unsentNote.takeId)).toEqual(VOICE.bytes);
   expect((await sharer.view(underReview)).takes).toHaveLength(2);
 
-  await admin.run('restoreHeld', { passageId, opId: held[0].id });
+  await admin.run('restoreHeld', { scopeId: passageId, opId: held[0].id });
   await admin.sync();
   expect((await admin.view(passageId)).takes).toMatchObject([{ authorId: translator.seat.memberId, uploaded: true }]);
 });
@@ -76,8 +76,8 @@ test('an admin can dismiss held work, but never held audio', async () => {
   await admin.run('removeMember', { memberId: translator.seat.memberId });
   for (const actor of [admin, translator, admin]) await actor.sync();
   const [take, keep] = await readHeldOps(admin.phone.db, admin.seat);
-  await expect(admin.run('dismissHeld', { passageId, opId: take.id })).rejects.toThrow('forbidden');
-  await admin.run('dismissHeld', { passageId, opId: keep.id });
+  await expect(admin.run('dismissHeld', { scopeId: passageId, opId: take.id })).rejects.toThrow('forbidden');
+  await admin.run('dismissHeld', { scopeId: passageId, opId: keep.id });
   await admin.sync();
   expect(await readHeldOps(admin.phone.db, admin.seat)).toEqual([take]);
 });

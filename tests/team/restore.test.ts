@@ -13,7 +13,6 @@ import {
   SERVER_URL,
   setNetwork,
   statusOf,
-  storedAudio,
   teamOnDisk,
 } from './harness';
 
@@ -201,25 +200,26 @@ test("when an author's phone is gone, a teammate's gives the take back, and what
     'decideCheck neverArrived',
     'recordTake rescued',
   ]);
-  await admin.run('restoreHeld', { passageId, opId: held.find(({ why }) => why === 'rescued').id });
+  await admin.run('restoreHeld', { scopeId: passageId, opId: held.find(({ why }) => why === 'rescued').id });
   await admin.sync();
   const [take] = (await admin.view(passageId)).takes;
   expect(take.authorId).toBe(translator.seat.memberId);
   expect(await hear(admin, passageId, take)).toEqual(VOICE.bytes);
 });
 
-test('signing out keeps what the server refused, words and audio', async () => {
-  const { admin, reviewer, passageId, disaster } = await backedUp();
+test('a take made under a role that a restore forgot is held for an admin, and its refusal outlives signing out', async () => {
+  const { host, admin, reviewer, passageId, pathOf, disaster } = await backedUp();
   await admin.run('setRoles', { memberId: reviewer.seat.memberId, roles: ['translator'] });
   await syncInTurn(1, admin, reviewer);
   const takeId = await reviewer.record(passageId, VOICE);
   await disaster();
-  await syncInTurn(2, reviewer);
+  await syncInTurn(4, reviewer);
   expect(
     (await readTeam(reviewer.phone.db, reviewer.seat)).members.find(({ id }) => id === reviewer.seat.memberId).roles,
   ).toEqual(['reviewer']);
   expect(await reviewer.phone.accounts.signOut(reviewer.seat.userId)).toBe(true);
-  expect(await storedAudio(reviewer, takeId)).toEqual(VOICE.bytes);
+  expect(readFileSync(pathOf(takeId))).toEqual(AUDIO);
+  expect(await rowsOn(host.db, 'heldOp')).toMatchObject([{ id: takeId }]);
   expect(await listNotices(reviewer.phone.db, reviewer.seat.memberId, 9)).toMatchObject([
     { result: { reason: 'forbidden' } },
   ]);

@@ -84,7 +84,7 @@ async function openRecordTab() {
   await type('Language name', 'Test language');
   await press('Create project');
   offerFile('reference,source text,terms,guide\nJonah 1:1-3,Go to Nineveh.,Nineveh=A large city,Who speaks?');
-  await press('Choose a CSV file');
+  await press('Choose files');
   await press('Import 1 passage');
   await press('Jonah 1:1-3, Next: Record');
   await sees('Who speaks?');

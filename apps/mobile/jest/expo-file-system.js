@@ -1,7 +1,11 @@
 /** Files by address. As on a phone, a missing file or folder is an error. */
-export const disk = { files: new Map(), folders: new Set() };
+export const disk = { files: new Map(), folders: new Set(['file:///cache']) };
 
-export const Paths = { document: { uri: 'file:///documents' }, availableDiskSpace: 1e10 };
+export const Paths = {
+  document: { uri: 'file:///documents' },
+  cache: { uri: 'file:///cache' },
+  availableDiskSpace: 1e10,
+};
 export const FileMode = { ReadOnly: 'r' };
 
 const address = (parts) => parts.map((part) => part.uri ?? part).join('/');

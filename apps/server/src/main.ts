@@ -3,7 +3,7 @@ import { createProgram } from './cli/program';
 import { UsageError } from './errors';
 
 try {
-  await createProgram(process.env, console.log).parseAsync();
+  await createProgram(process.env, console.log, console.error).parseAsync();
 } catch (error) {
   if (!(error instanceof UsageError || error instanceof DatabaseTooNew)) throw error;
   console.error(error.message);

@@ -108,6 +108,16 @@ export function readLevels(file: Bytes): Bytes {
   return free && textAt(free, 0) === LEVELS_TAG ? free.subarray(4) : new Uint8Array();
 }
 
+/** Of any program's .m4a. Undefined unless the file is whole. */
+export function m4aDurationMs(file: Bytes): number | undefined {
+  const header = contentOf(file, ['moov', 'mvhd']);
+  if (!header || header.length < 32 || !contentOf(file, ['mdat'])) return undefined;
+  const view = viewOf(header);
+  const [ticksPerSecond, ticks] =
+    header[0] === 1 ? [view.getUint32(20), view.getUint32(28)] : [view.getUint32(12), view.getUint32(16)];
+  return ticksPerSecond > 0 && ticks > 0 ? (1000 * ticks) / ticksPerSecond : undefined;
+}
+
 /** Reads what `writeM4a` wrote. Undefined unless the file is whole. */
 export function readM4a(file: Bytes): Sound | undefined {
   const table = ['moov', 'trak', 'mdia', 'minf', 'stbl'];

@@ -27,8 +27,35 @@ export const languageCode = text(35).trim();
 export const noteText = text(10_000).trim();
 
 export const reference = text(200).trim().min(1);
+export const title = text(300).trim();
 export const longText = text(100_000);
-export const keyTerms = z.array(z.object({ term: text(200).min(1), gloss: text(5_000) })).max(200);
+/** The notes on one long chapter run to 150,000. */
+export const guide = text(400_000);
+export const credits = text(20_000);
+export const gloss = text(30_000);
+export const MAX_TERMS = 200;
+const term = text(200).min(1);
+export const keyTerms = z
+  .array(z.object({ term, gloss, headword: term.optional(), glossId: id.optional() }))
+  .max(MAX_TERMS);
+
+export const questionText = text(2_000).trim().min(1);
+export const questions = (most: number) =>
+  z
+    .array(
+      z.object({
+        id,
+        text: questionText,
+        type: z.enum(['yesno', 'text']),
+        expected: text(2_000).optional(),
+        verse: z
+          .string()
+          .regex(/^\d{1,3}:\d{1,3}$/)
+          .optional(),
+      }),
+    )
+    .max(most);
+export const passageQuestions = questions(200);
 
 export const participants = z.int().min(1).max(10_000);
 export const calendarDate = z.iso.date();

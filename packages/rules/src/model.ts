@@ -79,18 +79,25 @@ export interface Project {
   name: string;
   steps: Step[];
   archived: boolean;
+  /** Who made its source text and helps, and under what licence. */
+  credits: string;
+  /** Its own id, or that of the project it was copied from, whose study audio it shares. */
+  studyId: string;
 }
 
 export interface Passage {
   id: string;
   projectId: string;
   reference: string;
+  title: string;
   /** A USFM book code, or null for a reference that names no book. */
   book: string | null;
   chapter: number | null;
   /** Sorts passages in Bible order. */
   order: number;
   archived: boolean;
+  /** Archived because it was split or merged. A take that arrives late brings it back. */
+  replaced?: boolean;
   /** `status`, `next` and `returned` are the workflow's result, stored so that lists need only this row. */
   status: Status;
   next: NextStep;
@@ -112,6 +119,16 @@ export interface Passage {
 export interface KeyTerm {
   term: string;
   gloss: string;
+  /** The word that this is a form of. */
+  headword?: string;
+  /** In place of `gloss`, for a long one. */
+  glossId?: string;
+}
+
+/** A long gloss is stored once, in a scope of its own named by its hash, however many passages have its term. */
+export interface Gloss {
+  id: string;
+  text: string;
 }
 
 /** What a passage gives to study. It has the passage's id. */
@@ -120,6 +137,8 @@ export interface PassageText {
   sourceText: string;
   guide: string;
   terms: KeyTerm[];
+  /** Asked in its community and consultant checks. */
+  questions: Question[];
   /** The op that last changed anything here, and the one that last changed the source text. */
   editId: string;
   sourceEditId: string;
@@ -134,7 +153,7 @@ export interface Entry {
 }
 
 export type TranslationKind = 'draft' | 'backTranslation';
-export type TakeKind = TranslationKind | 'note';
+export type TakeKind = TranslationKind | 'note' | 'study';
 
 export const SOUND_FAULTS = ['silent', 'quiet', 'distorted', 'cutOff', 'unplayable'] as const;
 export type SoundFault = (typeof SOUND_FAULTS)[number];
@@ -142,8 +161,8 @@ export type SoundFault = (typeof SOUND_FAULTS)[number];
 export interface Audio {
   size: number;
   sha256: string;
-  /** `aac` is a recording that could not be parsed, kept whole. */
-  format: 'm4a' | 'aac';
+  /** `aac` is a recording that could not be parsed, kept whole. `mp3` is an attached file. */
+  format: 'm4a' | 'aac' | 'mp3';
   durationMs: number;
 }
 
@@ -158,6 +177,8 @@ export interface Take extends Entry {
   audio: Audio;
   /** What it was made from: the source text's `sourceEditId` for a draft, the submission for a back translation. */
   basisId?: string;
+  /** For audio of a source text, guide or chapter, its project's `studyId`. */
+  studyId?: string;
   /** The hands-free sitting that it came from. */
   sittingId?: string;
   /** The ranges that a join, a trim or a mend made it from. */
@@ -191,6 +212,10 @@ export interface Question {
   id: string;
   text: string;
   type: 'yesno' | 'text';
+  /** What a listener who understood would say. */
+  expected?: string;
+  /** The verse that it asks about, such as 1:4. */
+  verse?: string;
 }
 
 export type Answers = Record<string, boolean | string>;
@@ -239,6 +264,7 @@ export interface Tables {
   project: Project;
   passage: Passage;
   text: PassageText;
+  gloss: Gloss;
   take: Take;
   submission: Submission;
   check: Check;

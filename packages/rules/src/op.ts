@@ -21,6 +21,7 @@ export type Op = z.infer<typeof opSchema>;
 
 export const REASONS = [
   'alreadyDecided',
+  'alreadyRecorded',
   'alreadySubmitted',
   'approved',
   'authorUnknown',
@@ -53,13 +54,13 @@ export const opResultSchema = z.union([
 ]);
 export type OpResult = z.infer<typeof opResultSchema>;
 
-/** An op writes to one scope only: its passage, or else the team's records. */
+/** An op writes to one scope only: its passage, a topic of study, or else the team's records. */
 export function scopeOf({ args }: Pick<Op, 'args'>): string {
-  return id.safeParse(args.passageId).data ?? TEAM_SCOPE;
+  return id.safeParse(args.passageId ?? args.scopeId).data ?? TEAM_SCOPE;
 }
 
 /** What an op is about. The order of two ops matters only when this is the same. */
 export function subjectOf(op: Pick<Op, 'args'>): string {
-  const { passageId, memberId, projectId, languageId, inviteId } = op.args;
-  return id.safeParse(passageId ?? memberId ?? projectId ?? languageId ?? inviteId).data ?? TEAM_SCOPE;
+  const { passageId, scopeId, memberId, projectId, languageId, inviteId } = op.args;
+  return id.safeParse(passageId ?? scopeId ?? memberId ?? projectId ?? languageId ?? inviteId).data ?? TEAM_SCOPE;
 }

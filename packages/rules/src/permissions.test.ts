@@ -10,6 +10,11 @@ const ALLOWED = {
   deleteNote: EVERYONE,
   restoreTake: EVERYONE,
   rescueTake: EVERYONE,
+  trashStudy: EVERYONE,
+  recordTerm: ['translator'],
+  recordStudy: ['coordinator', 'admin'],
+  addGloss: ['admin'],
+  replacePassage: ['admin'],
   recordTake: ['translator'],
   keepTake: ['translator'],
   deleteTake: ['translator'],
@@ -57,6 +62,7 @@ const ARGS = {
     at: 0,
     args: {},
   },
+  ...{ text: '', trashed: true },
   ...{ tokenHash: AUDIO.sha256, validDays: 1, maxUses: 1 },
 };
 
@@ -65,7 +71,8 @@ test('the table below covers every command', () => {
 });
 
 test.each(Object.entries(ALLOWED))('%s is for %j', (command, roles) => {
-  const mayRun = (role) => team().people[role].run(command, ARGS).reason !== 'forbidden';
+  const scopeId = command === 'addGloss' ? 'gloss_test' : 'study_term_test';
+  const mayRun = (role) => team().people[role].run(command, { ...ARGS, scopeId }).reason !== 'forbidden';
   expect(ROLES.filter(mayRun)).toEqual(roles);
 });
 

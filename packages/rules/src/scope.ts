@@ -3,6 +3,9 @@ import type { Table, Tables } from './model';
 /** Holds the organization, members, invites, languages and projects. Too short to be anyone's id. */
 export const TEAM_SCOPE = 'team';
 
+/** How the ids of other scopes than passages begin. Each study topic holds the audio of one text or term. */
+export const SCOPE_PREFIX = { gloss: 'gloss_', study: 'study_', term: 'study_term_' };
+
 /** A row without data is a tombstone. */
 export type Row = { [T in Table]: { table: T; id: string; data: Tables[T] | null } }[Table];
 export type ScopedRow = Row & { scope: string };

@@ -68,33 +68,17 @@ const TABLE: [code: string, name: string, chapters: number, otherNames: string][
   ['REV', 'Revelation', 22, 'ap Apocalypse Apocalipsis Apocalipse'],
 ];
 
-const fold = (name: string) =>
-  name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/^i{1,3}(?=\s)/, (roman) => String(roman.length))
-    .replace(/[\u0300-\u036f\s.]/g, '');
-
-const BOOKS = TABLE.map(([code, name, chapters, otherNames], index) => ({
+export const BOOKS = TABLE.map(([code, name, chapters, otherNames], index) => ({
   code,
   name,
   chapters,
   index,
-  spellings: [code, name, ...otherNames.split(' ')].map(fold),
+  otherNames,
 }));
 
 export type Book = (typeof BOOKS)[number];
-export const BOOK_COUNT = BOOKS.length;
 
-const BY_SPELLING = new Map(BOOKS.flatMap((book) => book.spellings.map((spelling) => [spelling, book] as const)));
+const BY_CODE = new Map(BOOKS.map((book) => [book.code, book]));
 
-export const englishBookName = (code: string) => BY_SPELLING.get(code.toLowerCase())?.name ?? code;
-
-/** By any of its names, or by a beginning of three letters or more that no other book shares. */
-export function findBook(name: string): Book | undefined {
-  const typed = fold(name);
-  const exact = BY_SPELLING.get(typed);
-  if (exact || typed.length < 3) return exact;
-  const fitting = BOOKS.filter(({ spellings }) => spellings.some((spelling) => spelling.startsWith(typed)));
-  return fitting.length === 1 ? fitting[0] : undefined;
-}
+export const bookOf = (code: string | null) => BY_CODE.get(code ?? '');
+export const englishBookName = (code: string) => bookOf(code)?.name ?? code;

@@ -1,5 +1,7 @@
-export { englishBookName } from './books';
-export * from './plan';
-export { parseReference } from './references';
-export * from './sheet';
+export { bookOf, BOOKS, englishBookName } from './books';
+export * from './cells';
+export * from './messages';
+export * from './spans';
 export * from './terms';
+export * from './topics';
+export * from './verses';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatTerms, highlightTerms, parseTerms, textDirection } from './terms';
+import { formatTerms, highlightTerms, parseTerms, textDirection } from './index';
 
 const marked = (text, ...terms) =>
   highlightTerms(
@@ -51,4 +51,9 @@ test('the segments are always the whole text', () => {
 
 test('a text takes the direction of its first letter', () => {
   expect(['1 وقال', '1 And', ''].map(textDirection)).toEqual(['rtl', 'ltr', 'ltr']);
+});
+
+test('Arabic matches with or without its vowel points and joined letters, and Hindi only whole words', () => {
+  expect(marked('إِنْجِيلِ يَسُوعَ ٱبْنِ ٱللهِ', 'الله', 'يسوع', 'انجيل')).toBe('[إِنْجِيلِ] [يَسُوعَ] ٱبْنِ [ٱللهِ]');
+  expect(marked('परमेश्वर के पुत्र, पुत्री', 'पुत्र', 'परमेश')).toBe('परमेश्वर के [पुत्र], पुत्री');
 });

@@ -1,3 +1,4 @@
 export * from './migrate';
 export * from './records';
 export * from './run-ops';
+export * from './content';

@@ -9,7 +9,7 @@ export { failedWith, ServerError } from './remote/api';
 export type { Connection } from './remote/syncer';
 export * from './views/passages';
 export { readPresence, type Current, type Membership, type Person, type Presence } from './views/people';
-export { readHeldOps, readPassage, readTeam, type PassageView, type Team } from './views/scopes';
+export { readHeldOps, readPassage, readStudyAudio, readTeam, type PassageView, type Team } from './views/scopes';
 export { listNotices, readAudioPlace, type AudioPlace, type Notice, type SyncStatus } from './views/status';
 export { tryMicrophone, type MicrophoneReport } from './recording/check';
 export { readWaveform, spliceTakes, whole, type Part } from './recording/editing';
@@ -20,7 +20,6 @@ export { Watched } from './watched';
 export { SILENT_METER } from './recording/run';
 export {
   amountOf,
-  KEEP_OFFLINE_KEY,
   listTransfers,
   readLackingAmount,
   readSpareAmount,
@@ -29,3 +28,4 @@ export {
 } from './views/transfers';
 export { PHONE_MIGRATIONS } from './local/tables';
 export { sendOverHttp } from './remote/http';
+export { KEEP_OFFLINE_KEY } from './views/wanted';

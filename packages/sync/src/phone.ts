@@ -26,10 +26,22 @@ import { Transfers } from './remote/transfers';
 import { markRead, readSyncStatus, type SyncStatus } from './views/status';
 import { spareAudio, type Transfer } from './views/transfers';
 
+type Recorded = 'recordTake' | 'recordNote' | 'recordStudy' | 'recordTerm';
+
 /** A recording command without the size and hash, which come from the bytes. */
-export type Recording = {
-  [Name in 'recordTake' | 'recordNote']: { command: Name; args: Omit<ArgsOf<Name>, 'audio'> };
-}['recordTake' | 'recordNote'] & { bytes: Uint8Array } & Pick<Audio, 'format' | 'durationMs'>;
+export type Recording = { [Name in Recorded]: { command: Name; args: Omit<ArgsOf<Name>, 'audio'> } }[Recorded] & {
+  bytes: Uint8Array;
+} & Pick<Audio, 'format' | 'durationMs'>;
+
+/** A long list of commands runs in pieces, between which the screen can draw. */
+const CALLS_AT_ONCE = 100;
+
+/** Rolls back the pieces before. */
+class TurnedDown extends Error {
+  constructor(readonly result: OpResult) {
+    super(result.status);
+  }
+}
 
 /** A phone without its screens. The functions in `views/` read from its `db`. */
 export class Phone {
@@ -70,8 +82,18 @@ export class Phone {
   }
 
   /** All or none. Gives the first result that was not `accepted`, if there is one. */
-  runAll(seat: Seat, calls: readonly CommandCall[]): Promise<OpResult> {
-    return this.commit(seat, (trx) => this.enqueue(trx, seat, calls));
+  runAll(seat: Seat, calls: readonly CommandCall[], onProgress?: (share: number) => unknown): Promise<OpResult> {
+    if (calls.length <= CALLS_AT_ONCE) return this.commit(seat, (trx) => this.enqueue(trx, seat, calls));
+    return this.commit(seat, async (trx) => {
+      const ops: Op[] = [];
+      for (let done = 0; done < calls.length; done += CALLS_AT_ONCE) {
+        const some = await this.enqueue(trx, seat, calls.slice(done, done + CALLS_AT_ONCE));
+        if (some.result.status !== 'accepted') throw new TurnedDown(some.result);
+        ops.push(...some.ops);
+        await onProgress?.(ops.length / calls.length);
+      }
+      return { result: { status: 'accepted' }, ops };
+    }).catch((error: unknown) => (error instanceof TurnedDown ? error.result : Promise.reject(error)));
   }
 
   /** Stores audio and the op that tells of it. `alongside` runs in the same transaction. */
@@ -88,7 +110,7 @@ export class Phone {
       const enqueued = await this.enqueue(trx, seat, [{ command, args: { ...args, audio } } as CommandCall]);
       const [op] = enqueued.ops;
       if (!op) throw new Error(`The recording ${args.takeId} has arguments that its command does not take`);
-      const file = { org_id: seat.orgId, take_id: args.takeId, passage_id: args.passageId, size };
+      const file = { org_id: seat.orgId, take_id: args.takeId, passage_id: scopeOf(op), size };
       await trx
         .insertInto('audio')
         .values({ ...file, op_id: op.id, origin: JSON.stringify(op), on_server: 0, unusable: 0 })

@@ -11,8 +11,8 @@ export function useCommands() {
   const me = useMe();
   const toast = useToast();
 
-  async function runAll(calls: CommandCall[]): Promise<boolean> {
-    const result = await phone.runAll(me, calls);
+  async function runAll(calls: CommandCall[], onProgress?: (share: number) => unknown): Promise<boolean> {
+    const result = await phone.runAll(me, calls, onProgress);
     await queries.refetchQueries({ queryKey: ['rows'], type: 'active', stale: true }, { cancelRefetch: false });
     if (result.status !== 'accepted') toast({ text: t(`reason.${result.reason}`), icon: 'warning' });
     return result.status === 'accepted' || result.reason === 'lateDecision';

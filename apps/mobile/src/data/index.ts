@@ -2,7 +2,7 @@ export { useArrivedShare, usePlayback, useRecorder, useThresholdDb, useWatched, 
 export { useCommands } from './commands';
 export { usePreference } from './preferences';
 export { MembershipContext, useCan, useMe, usePresence } from './presence';
-export { useList, useNameOf, usePassage, useTeam } from './rows';
+export { useList, useNameOf, usePassage, useStudyAudio, useTeam } from './rows';
 export {
   keepInSync,
   openServices,

@@ -1,5 +1,5 @@
 import { TEAM_SCOPE } from '@obt/rules';
-import { readPassage, readTeam, type PhoneDb, type Seat } from '@obt/sync';
+import { readPassage, readStudyAudio, readTeam, type PhoneDb, type Seat } from '@obt/sync';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useMe } from './presence';
@@ -28,6 +28,10 @@ export const useTeam = () => useRows(TEAM_SCOPE, [], readTeam);
 
 /** Null when this phone doesn't have it. */
 export const usePassage = (passageId: string) => useRows(passageId, [], (db, seat) => readPassage(db, seat, passageId));
+
+/** The takes of one topic of study. */
+export const useStudyAudio = (scopeId: string) =>
+  useRows(scopeId, ['study'], async (db, seat) => (await readStudyAudio(db, seat, [scopeId]))[scopeId] ?? []);
 
 export function useNameOf(): (memberId: string | null) => string {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import { TEAM_SCOPE } from '@obt/rules';
+import { SCOPE_PREFIX, TEAM_SCOPE } from '@obt/rules';
 import { Phone, Recorder, type Change } from '@obt/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
@@ -57,11 +57,18 @@ export async function openServices(onWaiting: () => void): Promise<Services> {
 /** Stands in a query key for "any passage". */
 export const ALL_PASSAGES = 'passages';
 
+/** A gloss can arrive after the passages that have its term. */
+const hasGlosses = (scopes: Iterable<string>) => [...scopes].some((id) => id.startsWith(SCOPE_PREFIX.gloss));
+
 function isHit([type, orgId, scope]: readonly unknown[], change: Change): boolean {
   if (change.type !== 'rows') return type === change.type;
   const touches = (id: unknown) => change.scopes === 'all' || change.scopes.has(String(id));
   if (type === 'people') return touches(TEAM_SCOPE);
-  return type === 'rows' && orgId === change.orgId && (scope === ALL_PASSAGES || touches(scope) || touches(TEAM_SCOPE));
+  return (
+    type === 'rows' &&
+    orgId === change.orgId &&
+    (scope === ALL_PASSAGES || touches(scope) || touches(TEAM_SCOPE) || hasGlosses(change.scopes))
+  );
 }
 
 /** Syncs while the app is in front, and when the system allows it otherwise. Returns the function that ends it. */

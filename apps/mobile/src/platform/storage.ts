@@ -1,3 +1,4 @@
+import { isMp3 } from '@obt/audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import { openDatabase } from './database';
@@ -5,7 +6,8 @@ import type { Storage } from './types';
 
 // The document folder, since the system empties the cache. iOS players go by a file's extension.
 const takesFolder = () => new Directory(Paths.document, 'takes');
-const takeFile = (fileId: string) => new File(takesFolder(), `${fileId}.m4a`);
+const fileOf = (fileId: string, extension: string) => new File(takesFolder(), `${fileId}.${extension}`);
+const takeFile = (fileId: string) => fileOf(fileId, fileOf(fileId, 'mp3').exists ? 'mp3' : 'm4a');
 
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -14,10 +16,10 @@ export const storage: Storage = {
   files: {
     async write(fileId, bytes) {
       takesFolder().create({ idempotent: true, intermediates: true });
-      const partial = new File(takesFolder(), `${fileId}.part`);
+      const partial = fileOf(fileId, 'part');
       partial.create({ overwrite: true });
       partial.write(bytes);
-      await partial.move(takeFile(fileId), { overwrite: true });
+      await partial.move(fileOf(fileId, isMp3(bytes) ? 'mp3' : 'm4a'), { overwrite: true });
     },
     async read(fileId) {
       const file = takeFile(fileId);

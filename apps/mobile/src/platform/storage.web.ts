@@ -1,3 +1,4 @@
+import { isMp3 } from '@obt/audio';
 import { openDB } from 'idb';
 import { openDatabase } from './database';
 import type { Storage } from './types';
@@ -70,7 +71,7 @@ export const storage: Storage = {
   secrets: store<string>('secrets'),
   async playableUrl(fileId) {
     const bytes = (await takes.get(fileId)) ?? new Uint8Array();
-    const url = URL.createObjectURL(new Blob([bytes as BlobPart], { type: 'audio/mp4' }));
+    const url = URL.createObjectURL(new Blob([bytes as BlobPart], { type: isMp3(bytes) ? 'audio/mpeg' : 'audio/mp4' }));
     return { url, release: () => URL.revokeObjectURL(url) };
   },
   async freeBytes() {

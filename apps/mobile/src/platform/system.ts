@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
 import type { System } from './types';
 
@@ -14,13 +15,23 @@ export const system: System = {
     await Share.share({ message });
     return 'shared';
   },
-  async pickFile() {
-    // Any type: Android gives CSV files half a dozen, and hides those that a filter misses.
-    const [picked] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-    if (!picked) return undefined;
-    const file = new File(picked.uri);
-    return { name: picked.name, size: file.size, bytes: () => file.bytes() };
+  async pickFiles(kind) {
+    // Android gives CSV files half a dozen types and USFM none, and hides the files that a filter misses.
+    const type = kind === 'audio' ? 'audio/*' : '*/*';
+    const { assets } = await getDocumentAsync({ type, multiple: true, copyToCacheDirectory: true });
+    return (assets ?? []).map(({ name, uri }) => ({
+      name,
+      size: new File(uri).size,
+      bytes: () => new File(uri).bytes(),
+    }));
   },
+  async saveFile(name, content, mimeType) {
+    const file = new File(Paths.cache, name);
+    file.create({ overwrite: true });
+    file.write(content);
+    await shareAsync(file.uri, { mimeType });
+  },
+  readWorkbook: undefined,
   prepareScanner: async () => {},
   install() {},
 };

@@ -1,3 +1,4 @@
+import type { InputFile, Readers } from '@obt/scripture/import';
 import type { Device } from '@obt/sync';
 import type { Kysely } from 'kysely';
 
@@ -20,7 +21,11 @@ export interface System {
   /** A browser can't tell Wi-Fi from mobile data. */
   knowsNetworkType: boolean;
   shareText(text: string): Promise<'shared' | 'copied'>;
-  pickFile(): Promise<{ name: string; size: number; bytes(): Promise<Uint8Array> } | undefined>;
+  /** Empty if the person chose none. */
+  pickFiles(kind: 'content' | 'audio'): Promise<InputFile[]>;
+  /** A download in the browser, and the share sheet on a phone. */
+  saveFile(name: string, content: string | Uint8Array, mimeType: string): Promise<void>;
+  readWorkbook: Readers['readWorkbook'];
   /** Readies the QR reader. */
   prepareScanner(): Promise<void>;
   /** Keeps the app itself for use offline. */

@@ -26,7 +26,7 @@ export function OpSummary({ op }: { op: Op }) {
     <>
       <Text variant="label">{reference ? `${what} · ${reference}` : what}</Text>
       {recording && (
-        <Player label={what} passageId={recording.passageId} take={{ id: recording.takeId, audio: recording.audio }} />
+        <Player label={what} passageId={recording.scopeId} take={{ id: recording.takeId, audio: recording.audio }} />
       )}
       {texts.map(
         (text, index) =>

@@ -4,8 +4,8 @@ import { useNameOf } from '@/data';
 import { formatWhen } from '@/i18n/format';
 import { Column, Row, Text } from '@/ui';
 import { Player } from './audio/Player';
+import { directionOf } from './direction';
 import { MemberAvatar } from './MemberAvatar';
-import { directionOf } from './SourceText';
 
 export function Byline({ authorId, createdAt }: { authorId: string; createdAt: number }) {
   const { t } = useTranslation();

@@ -1,46 +1,39 @@
-import type { KeyTerm, PassageText } from '@obt/rules';
-import { highlightTerms, textDirection } from '@obt/scripture';
+import type { KeyTerm } from '@obt/rules';
+import { highlightTerms, withVerseNumbers } from '@obt/scripture';
+import type { PassageView } from '@obt/sync';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as Span } from 'react-native';
-import { Sheet, Stone, Text, usePalette } from '@/ui';
+import { Stone, Text, type, usePalette } from '@/ui';
+import { directionOf } from './direction';
+import { Gloss } from './Gloss';
 
-/** Users' text runs in the direction of its own language, whatever the app's. */
-export const directionOf = (text: string) =>
-  textDirection(text) === 'rtl' ? ({ writingDirection: 'rtl', textAlign: 'right' } as const) : undefined;
-
-export function SourceText({ text: { sourceText, terms } }: { text: PassageText }) {
-  const { soft, strong } = usePalette().tones.caution;
+export function SourceText({ view: { text, project } }: { view: PassageView }) {
+  const { tones, quietInk } = usePalette();
   const [shown, setShown] = useState<KeyTerm>();
-  const segments = useMemo(() => highlightTerms(sourceText, terms), [sourceText, terms]);
-  const highlight = { backgroundColor: soft, color: strong, textDecorationLine: 'underline' } as const;
+  const segments = useMemo(() => (text ? highlightTerms(text.sourceText, text.terms) : []), [text]);
+  if (!text?.sourceText) return null;
+  const highlight = {
+    backgroundColor: tones.caution.soft,
+    color: tones.caution.strong,
+    textDecorationLine: 'underline',
+  } as const;
+  const number = { fontFamily: type.tag.fontFamily, fontSize: type.tag.fontSize, color: quietInk };
   return (
     <Stone>
-      <Text variant="scripture" style={directionOf(sourceText)}>
-        {segments.map(({ text, termIndex }, index) =>
+      <Text variant="scripture" style={directionOf(text.sourceText)}>
+        {segments.map(({ text: words, termIndex }, index) =>
           termIndex === undefined ? (
-            text
+            withVerseNumbers(words).map((part, at) =>
+              part.isNumber ? <Span key={`${index} ${at}`} style={number}>{`${part.text}\u00a0`}</Span> : part.text,
+            )
           ) : (
-            <Span key={index} role="link" style={highlight} onPress={() => setShown(terms[termIndex])}>
-              {text}
+            <Span key={index} role="link" style={highlight} onPress={() => setShown(text.terms[termIndex])}>
+              {words}
             </Span>
           ),
         )}
       </Text>
-      {shown && <Gloss term={shown} onClose={() => setShown(undefined)} />}
+      {shown && <Gloss term={shown} languageId={project.languageId} onClose={() => setShown(undefined)} />}
     </Stone>
-  );
-}
-
-export function Gloss({ term: { term, gloss }, onClose }: { term: KeyTerm; onClose(): void }) {
-  const { t } = useTranslation();
-  return (
-    <Sheet title={term} onClose={onClose}>
-      <Stone>
-        <Text variant="scripture" quiet={!gloss} style={directionOf(gloss)}>
-          {gloss || t('passage.noGloss')}
-        </Text>
-      </Stone>
-    </Sheet>
   );
 }

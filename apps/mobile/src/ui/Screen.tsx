@@ -77,7 +77,7 @@ export function Screen({
         preserveAspectRatio="none"
         width="100%"
         height={SHORE_HEIGHT}
-        style={{ marginTop: -1, marginBottom: -SHORE_HEIGHT, zIndex: 1 }}
+        style={{ marginTop: -1, marginBottom: -SHORE_HEIGHT, zIndex: 1, flexShrink: 0 }}
       >
         <Path d="M0 0H400V5C350 15 300 13 250 7C190 0 150 14 90 12C55 11 25 5 0 8Z" fill={palette.water} />
       </Svg>

@@ -8,6 +8,7 @@ import { ArrowRightIcon } from 'phosphor-react-native/src/icons/ArrowRight';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { ArrowsClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowsClockwise';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
+import { ArrowsMergeIcon } from 'phosphor-react-native/src/icons/ArrowsMerge';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
@@ -25,9 +26,10 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { CompassIcon } from 'phosphor-react-native/src/icons/Compass';
 import { CopyIcon } from 'phosphor-react-native/src/icons/Copy';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
+import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EarIcon } from 'phosphor-react-native/src/icons/Ear';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
-import { FileCsvIcon } from 'phosphor-react-native/src/icons/FileCsv';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
@@ -42,11 +44,13 @@ import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
+import { PaperclipIcon } from 'phosphor-react-native/src/icons/Paperclip';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { ScissorsIcon } from 'phosphor-react-native/src/icons/Scissors';
 import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
@@ -76,6 +80,7 @@ export const ICONS = {
   admin: ShieldStarIcon,
   approve: ThumbsUpIcon,
   archive: ArchiveIcon,
+  attach: PaperclipIcon,
   back: ArrowLeftIcon,
   backTranslation: ArrowsLeftRightIcon,
   book: BookOpenTextIcon,
@@ -93,7 +98,7 @@ export const ICONS = {
   download: CloudArrowDownIcon,
   edit: PencilSimpleIcon,
   email: EnvelopeSimpleIcon,
-  file: FileCsvIcon,
+  file: FileTextIcon,
   final: SealCheckIcon,
   flag: FlagIcon,
   forward: CaretRightIcon,
@@ -108,6 +113,7 @@ export const ICONS = {
   loud: SpeakerHighIcon,
   markEnd: ArrowLineRightIcon,
   markStart: ArrowLineLeftIcon,
+  merge: ArrowsMergeIcon,
   microphoneOff: MicrophoneSlashIcon,
   next: ArrowRightIcon,
   no: ThumbsDownIcon,
@@ -121,11 +127,13 @@ export const ICONS = {
   play: PlayIcon,
   progress: ChartBarIcon,
   qr: QrCodeIcon,
+  question: QuestionIcon,
   quiet: SpeakerLowIcon,
   record: MicrophoneIcon,
   reply: ChatCircleDotsIcon,
   returned: ArrowUUpLeftIcon,
   rewind: ArrowCounterClockwiseIcon,
+  save: DownloadSimpleIcon,
   send: PaperPlaneRightIcon,
   settings: GearSixIcon,
   share: ShareNetworkIcon,
@@ -149,6 +157,9 @@ export type IconName = keyof typeof ICONS;
 
 /** Strokes, whose solid form is a box around them. */
 export const STROKE_ICONS: IconName[] = [
+  'attach',
+  'merge',
+  'save',
   'add',
   'back',
   'backTranslation',

@@ -1,6 +1,7 @@
 export { Avatar } from './Avatar';
 export { Button, IconButton } from './Button';
 export { Chip, Choices, type Choice } from './Choices';
+export { Fold } from './Fold';
 export { Icon } from './Icon';
 export type { IconName } from './icons';
 export { Column, Row, Section, Stone, useStoneStyle } from './layout';
@@ -23,7 +24,7 @@ export { FormField, TextField } from './TextField';
 export { usePalette } from './theme';
 export { useTypeface } from './typeface';
 export { ToastHost, useToast } from './Toast';
-export { radius, size, space, type ToneName } from './tokens';
+export { radius, size, space, type, type ToneName } from './tokens';
 export { LevelMeter } from './LevelMeter';
 export { RoundButton } from './RoundButton';
 export { Waveform } from './Waveform';

@@ -1,24 +1,16 @@
-import { can, fields, joinLink, type Scope } from '@obt/rules';
+import { can, fields, joinLink } from '@obt/rules';
 import { Command } from 'commander';
 import { openData } from '../data-folder';
-import { loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
 import { UsageError } from '../errors';
 import { createFirstStartLink, createOrganizationLink, createSignInLink } from '../invites/links';
 import { addDataCommands } from './data-commands';
+import { addImportCommand } from './import';
 import { serve } from './serve';
 import { publicUrlOf, readSettings } from './settings';
+import { listProjects, listTeams, theOne } from './teams';
 
-async function listTeams(db: Db) {
-  const teams: { id: string; name: string; team: Scope }[] = [];
-  for (const { id } of await db.selectFrom('orgs').select('id').execute()) {
-    const team = await loadTeam(db, id);
-    teams.push({ id, name: team.get('organization', id)?.name ?? '', team });
-  }
-  return teams;
-}
-
-export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => void): Command {
+export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => void, warn = print): Command {
   async function withData(work: (db: Db, link: (token: string) => string) => Promise<void>): Promise<void> {
     const settings = readSettings(env);
     const db = await openData(settings.OBT_DATA_DIR);
@@ -65,12 +57,7 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
     .description('print a sign-in link, good once within a day, for each admin of an organization (by id or name)')
     .action((wanted: string | undefined) =>
       withData(async (db, link) => {
-        const [found, ...others] = (await listTeams(db)).filter(
-          ({ id, name }) => !wanted || wanted === id || wanted === name,
-        );
-        if (!found) throw new UsageError('There is no such organization. "obt org list" shows them.');
-        if (others.length > 0)
-          throw new UsageError('More than one organization fits. Give its id, from "obt org list".');
+        const found = theOne(await listTeams(db), wanted, 'organization');
         for (const admin of found.team.all('member').filter((member) => can(member, 'manage'))) {
           const { token } = await createSignInLink(db, Date.now(), found.id, admin.id);
           print(`${link(token)}  ${JSON.stringify(admin.displayName)}`);
@@ -78,6 +65,24 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
       }),
     );
 
+  program
+    .command('project')
+    .description('list projects')
+    .command('list')
+    .description("print each project's id, name, language and organization")
+    .action(() =>
+      withData(async (db) => {
+        for (const { id, name, team, languageId, orgName } of await listProjects(db)) {
+          print(
+            [id, ...[name, team.get('language', languageId)?.name, orgName].map((text) => JSON.stringify(text))].join(
+              '  ',
+            ),
+          );
+        }
+      }),
+    );
+
+  addImportCommand(program, () => readSettings(env).OBT_DATA_DIR, print, warn);
   addDataCommands(program, () => readSettings(env).OBT_DATA_DIR, print);
   return program;
 }

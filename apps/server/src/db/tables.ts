@@ -1,3 +1,4 @@
+import type { Audio } from '@obt/rules';
 import { RECORDS_TABLE, type Migration, type StoreTables } from '@obt/store';
 import type { Kysely } from 'kysely';
 
@@ -21,7 +22,7 @@ export interface ServerTables extends StoreTables {
     passage_id: string;
     size: number;
     sha256: string;
-    format: string;
+    format: Audio['format'];
     stored: Bit;
   };
   users: { id: string; email: string | null };

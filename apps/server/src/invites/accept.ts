@@ -29,6 +29,15 @@ export function acceptLink(context: Context, token: string, body: Body, caller: 
       }
       // The same for each try, since a first try that was held up on the way can arrive after the second.
       const refreshToken = mac(context.key, `refresh ${token} ${body.attempt}`);
+      const isTaken =
+        !earlierId &&
+        (await trx
+          .selectFrom('sessions')
+          .select('id')
+          .where('token_hash', '=', hashOf(refreshToken))
+          .executeTakeFirst());
+      // A restore has forgotten the try, and the phone that made it is already back in.
+      if (isTaken) throw new Refusal('linkInvalid');
       const { sessionId, reply } = await issueSession(context, trx, userId, body.deviceId, {
         sessionId: earlierId,
         refreshToken,

@@ -12,6 +12,8 @@ import { Refusal } from '../errors';
 import { announce, findMedia, keyOf } from './library';
 import { Uploads } from './upload';
 
+const TYPES = { m4a: 'audio/mp4', aac: 'audio/aac', mp3: 'audio/mpeg' };
+
 const params = z.object({ takeId: fields.id });
 const inOrg = z.object({ org: fields.id.optional() });
 
@@ -59,7 +61,7 @@ export function mediaRoutes(app: App, context: Context): void {
       if (ranges[0]) reply.code(206).header('content-range', `bytes ${start}-${end}/${media.size}`);
       return reply
         .headers({ 'accept-ranges': 'bytes', 'content-length': end - start + 1 })
-        .type(media.format === 'm4a' ? 'audio/mp4' : 'audio/aac')
+        .type(TYPES[media.format])
         .send(context.media.read(keyOf(media), { start, end }));
     },
   );

@@ -29,7 +29,7 @@ async function expectAudio(trx: Db, ops: Op[]): Promise<void> {
     const recording = recordingOf(op);
     if (!recording) return [];
     const { size, sha256, format } = recording.audio;
-    const place = { org_id: op.orgId, take_id: recording.takeId, passage_id: recording.passageId };
+    const place = { org_id: op.orgId, take_id: recording.takeId, passage_id: recording.scopeId };
     return { ...place, size, sha256, format, stored: 0 as const };
   });
   if (expected.length === 0) return;

@@ -10,7 +10,7 @@ import {
   type Outcome,
   type PassageContext,
 } from '../command';
-import { calendarDate, id, name, noteText, participants, text } from '../fields';
+import { calendarDate, id, name, noteText, participants, questions } from '../fields';
 import { STEPS, type Check, type Entry } from '../model';
 import { isAwaited, isOwnWork } from '../workflow';
 import { revive } from './takes';
@@ -24,7 +24,7 @@ const decision = z.object({ passageId: id, checkId: id, submissionId: id, notes 
 const questionnaire = {
   step: z.enum(STEPS),
   backSubmissionId: id.nullable(),
-  questions: z.array(z.object({ id, text: text(2_000), type: z.enum(['yesno', 'text']) })).max(100),
+  questions: questions(300),
   answers: z.record(id, z.union([z.boolean(), noteText])),
 };
 

@@ -12,9 +12,21 @@ import {
   type Context,
   type Outcome,
 } from '../command';
-import { id, keyTerms, languageCode, longText, name, reference } from '../fields';
+import {
+  credits,
+  gloss,
+  guide,
+  id,
+  keyTerms,
+  languageCode,
+  longText,
+  name,
+  passageQuestions,
+  reference,
+  title,
+} from '../fields';
 import { STEPS, type Passage } from '../model';
-import { row } from '../scope';
+import { row, SCOPE_PREFIX } from '../scope';
 
 export const saveLanguage = teamCommand({
   args: z.object({ languageId: id, name, code: languageCode }),
@@ -28,22 +40,35 @@ export const createProject = teamCommand({
     languageId: id,
     name,
     steps: z.array(z.enum(STEPS)).refine((steps) => new Set(steps).size === steps.length),
+    studyId: id.optional(),
   }),
   needs: 'manage',
-  run: ({ team }, { projectId, ...fields }) =>
+  run: ({ team }, { projectId, studyId = projectId, ...fields }) =>
     team.get('language', fields.languageId)
-      ? accept(create('project', { id: projectId, ...fields, archived: false }))
+      ? accept(create('project', { id: projectId, ...fields, archived: false, credits: '', studyId }))
       : wait(),
 });
 
 export const editProject = teamCommand({
-  args: z.object({ projectId: id, name: name.optional(), archived: z.boolean().optional() }),
+  args: z.object({ projectId: id, ...z.object({ name, archived: z.boolean(), credits }).partial().shape }),
   needs: 'manage',
-  run({ team }, { projectId, name, archived }) {
+  run({ team }, { projectId, ...changes }) {
     const project = team.get('project', projectId);
-    if (!project) return wait();
-    return accept(row('project', { ...project, name: name ?? project.name, archived: archived ?? project.archived }));
+    return project ? accept(row('project', { ...project, ...given(changes) })) : wait();
   },
+});
+
+/** A field that an op leaves out stays as it is. */
+const given = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as {
+    [Field in keyof Fields]?: Exclude<Fields[Field], undefined>;
+  };
+
+export const addGloss = command({
+  args: z.object({ scopeId: id.startsWith(SCOPE_PREFIX.gloss), text: gloss }),
+  needs: 'manage',
+  run: ({ scope }, { scopeId, text }) =>
+    scope.get('gloss', scopeId) ? accept() : accept(create('gloss', { id: scopeId, text })),
 });
 
 const content = z.object({
@@ -57,27 +82,31 @@ const content = z.object({
     chapter: z.int().min(0).nullable(),
     order: z.int().min(0),
   }),
-  sourceText: longText,
-  guide: longText,
-  terms: keyTerms,
+  ...z.object({ title, sourceText: longText, guide, terms: keyTerms, questions: passageQuestions }).partial().shape,
 });
 
 /** Changes what is studied, and never recordings or status. */
 function writeContent({ op, scope }: Context, passage: Passage, args: z.output<typeof content>): Outcome {
-  const { passageId, reference, place, sourceText, guide, terms } = args;
+  const { passageId, reference, place, title = passage.title, sourceText, guide, terms, questions } = args;
   const before = scope.get('text', passageId);
-  const sourceEditId = before?.sourceText === sourceText ? before.sourceEditId : op.id;
+  const blank = { id: passageId, sourceText: '', guide: '', terms: [], questions: [] };
+  const text = { ...blank, ...before, ...given({ sourceText, guide, terms, questions }) };
+  const sourceEditId = before?.sourceText === text.sourceText ? before.sourceEditId : op.id;
   const outdatesTakes = sourceEditId === op.id && passage.recordedBy.length > 0;
   const flags = outdatesTakes ? including(passage.flags, 'sourceChanged') : passage.flags;
   return accept(
-    row('passage', { ...passage, reference, ...place, flags }),
-    row('text', { id: passageId, sourceText, guide, terms, editId: op.id, sourceEditId }),
+    row('passage', { ...passage, reference, title, ...place, flags }),
+    row('text', { ...text, editId: op.id, sourceEditId }),
   );
 }
 
 /** Adds a passage or updates it. Its id comes from its reference, so two imports make no twins. */
 export const importPassage = command({
-  args: content.extend({ projectId: id }),
+  args: content.extend({
+    projectId: id,
+    /** It comes of a split or a merge, so it is wanted even if it was once archived. */
+    isDivision: z.boolean().optional(),
+  }),
   needs: 'manage',
   run(context, args) {
     if (!context.team.get('project', args.projectId)) return wait();
@@ -87,6 +116,7 @@ export const importPassage = command({
       id: args.passageId,
       projectId: args.projectId,
       reference: args.reference,
+      title: '',
       ...args.place,
       archived: false,
       status: 'notStarted',
@@ -104,7 +134,7 @@ export const importPassage = command({
       changes: 0,
       updatedAt: context.now,
     };
-    return writeContent(context, passage, args);
+    return writeContent(context, args.isDivision ? { ...passage, archived: false, replaced: false } : passage, args);
   },
 });
 
@@ -121,5 +151,13 @@ export const editPassage = passageCommand({
 export const archivePassage = passageCommand({
   args: z.object({ passageId: id, archived: z.boolean() }),
   needs: 'manage',
-  run: ({ change }, { archived }) => accept(change({ archived })),
+  run: ({ change }, { archived }) => accept(change({ archived, replaced: false })),
+});
+
+/** Archives a passage that was split, or merged into another. */
+export const replacePassage = passageCommand({
+  args: z.object({ passageId: id }),
+  needs: 'manage',
+  run: ({ passage, change }) =>
+    passage.recordedBy.length > 0 ? conflict('alreadyRecorded') : accept(change({ archived: true, replaced: true })),
 });

@@ -1,6 +1,15 @@
 import type { z } from 'zod';
 import { decideCheck, decideFinal, logInPersonCheck, replyToCheck } from './checks';
-import { archivePassage, createProject, editPassage, editProject, importPassage, saveLanguage } from './content';
+import {
+  addGloss,
+  archivePassage,
+  createProject,
+  editPassage,
+  editProject,
+  importPassage,
+  replacePassage,
+  saveLanguage,
+} from './content';
 import { assignPassage, countLateReturn, countLateSubmission, dismissFlag } from './coordination';
 import {
   createInvite,
@@ -12,11 +21,13 @@ import {
   revokePhone,
   setRoles,
 } from './people';
+import { recordStudy, recordTerm, trashStudy } from './study';
 import { openReview, submitBackTranslation, submitDraft, withdrawSubmission } from './submissions';
 import { deleteNote, deleteTake, keepTake, recordNote, recordTake, rescueTake, restoreTake } from './takes';
 
 /** These names and their arguments are stored in waiting ops, so they are part of the op format. */
 export const commands = {
+  addGloss,
   archivePassage,
   assignPassage,
   countLateReturn,
@@ -36,9 +47,12 @@ export const commands = {
   logInPersonCheck,
   openReview,
   recordNote,
+  recordStudy,
   recordTake,
+  recordTerm,
   removeMember,
   renameMember,
+  replacePassage,
   replyToCheck,
   rescueTake,
   restoreHeld,
@@ -49,6 +63,7 @@ export const commands = {
   setRoles,
   submitBackTranslation,
   submitDraft,
+  trashStudy,
   withdrawSubmission,
 };
 

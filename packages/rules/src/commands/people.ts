@@ -76,9 +76,9 @@ export const revokePhone = teamCommand({
   run: (_, { sessionId }) => accept(row('revocation', { id: sessionId })),
 });
 
-/** Lets held work in, under its author's name. `passageId` is the held op's, where it has one. */
+/** Lets held work in, under its author's name. `scopeId` is the held op's, unless that is the team's. */
 export const restoreHeld = command({
-  args: z.object({ passageId: id.optional(), opId: id }),
+  args: z.object({ scopeId: id.optional(), opId: id }),
   needs: 'manage',
   run({ scope, runAsAuthor }, { opId }) {
     const held = scope.get('heldOp', opId);

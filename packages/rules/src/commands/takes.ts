@@ -15,26 +15,26 @@ import {
 import { id, sha256, timeMs } from '../fields';
 import { MAX_AUDIO_BYTES } from '../limits';
 import { SOUND_FAULTS, type Take } from '../model';
-import { opSchema } from '../op';
-import { row, tombstone, type Scope } from '../scope';
+import { opSchema, scopeOf, type Op } from '../op';
+import { row, TEAM_SCOPE, tombstone, type Scope } from '../scope';
 
-const recording = z.object({
-  passageId: id,
+export const sound = z.object({
   takeId: id,
   audio: z.object({
     size: z.int().min(1).max(MAX_AUDIO_BYTES),
     sha256,
-    format: z.enum(['m4a', 'aac']),
+    format: z.enum(['m4a', 'aac', 'mp3']),
     durationMs: timeMs,
   }),
   fault: z.enum(SOUND_FAULTS).optional(),
 });
 
+const recording = sound.extend({ passageId: id });
 const takeArgs = z.object({ passageId: id, takeId: id });
 const unsent = { shared: false, uploaded: false, deletedAt: null };
 
 /** The author's own word replaces a teammate's rescued copy. */
-const inPlaceOfRescued = (scope: Scope, takeId: string) =>
+export const inPlaceOfRescued = (scope: Scope, takeId: string) =>
   scope.get('heldOp', takeId) ? [tombstone('heldOp', takeId)] : [];
 
 export const recordTake = passageCommand({
@@ -55,8 +55,9 @@ export const recordTake = passageCommand({
       return accept(...take, change({ backTranslatedBy: including(passage.backTranslatedBy, actor.id) }));
     }
     const fromOlderText = fields.basisId && fields.basisId !== scope.get('text', passageId)?.sourceEditId;
-    const flags = fromOlderText ? including(passage.flags, 'sourceChanged') : passage.flags;
-    return accept(...take, change({ recordedBy: including(passage.recordedBy, actor.id), flags }));
+    const flags = fromOlderText || passage.replaced ? including(passage.flags, 'sourceChanged') : passage.flags;
+    const shown = passage.replaced && { archived: false, replaced: false };
+    return accept(...take, change({ recordedBy: including(passage.recordedBy, actor.id), flags, ...shown }));
   },
 });
 
@@ -73,11 +74,11 @@ export const recordNote = passageCommand({
 
 /** Gives a restored server a teammate's take that it has forgotten. Nothing proves who made it, so it is held. */
 export const rescueTake = command({
-  args: recording.extend({ op: opSchema }),
+  args: sound.extend({ scopeId: id, op: opSchema }),
   needs: 'reply',
-  run({ scope, now }, { passageId, takeId, audio, op }) {
+  run({ scope, now }, { takeId, audio, op }) {
     const told = recordingOf(op);
-    if (op.id !== takeId || told?.takeId !== takeId || told.passageId !== passageId) return refuse('badArguments');
+    if (op.id !== takeId || told?.takeId !== takeId || told.scopeId !== scope.id) return refuse('badArguments');
     if (told.audio.sha256 !== audio.sha256 || op.command === 'rescueTake') return refuse('badArguments');
     if (scope.get('take', takeId) ?? heldRecording(scope, takeId)) return accept();
     return accept(create('heldOp', { id: takeId, op, heldAt: now, why: 'rescued' }));
@@ -154,8 +155,11 @@ export const restoreTake = passageCommand({
     withOwnTake(context, takeId, ['draft', 'backTranslation', 'note'], (take) => accept(revive(take))),
 });
 
+const BRING_AUDIO = ['recordTake', 'recordNote', 'recordStudy', 'recordTerm', 'rescueTake'];
+
 /** The audio that an op brings, if it is a well-formed recording. */
-export function recordingOf(op: { command: string; args: unknown }) {
-  const brings = ['recordTake', 'recordNote', 'rescueTake'].includes(op.command);
-  return brings ? recording.safeParse(op.args).data : undefined;
+export function recordingOf(op: Pick<Op, 'command' | 'args'>) {
+  const told = BRING_AUDIO.includes(op.command) ? sound.safeParse(op.args).data : undefined;
+  const scopeId = told && scopeOf(op);
+  return told && scopeId && scopeId !== TEAM_SCOPE ? { ...told, scopeId } : undefined;
 }

@@ -1,4 +1,4 @@
-import { heldRecording, OP_FORMAT, type Op, type Scope } from '@obt/rules';
+import { heldRecording, OP_FORMAT, SCOPE_PREFIX, type Op, type Scope } from '@obt/rules';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Device } from '../device';
 import type { PhoneDb } from './tables';
@@ -52,7 +52,9 @@ export function originOf(orgId: string, scope: Scope, takeId: string): Op | unde
     return held?.command === 'rescueTake' ? (held.args.op as Op) : held;
   }
   const { id, authorId, position, createdAt, shared, uploaded, deletedAt, purged, ...told } = take;
-  const command = take.kind === 'note' ? 'recordNote' : 'recordTake';
+  const study = scope.id.startsWith(SCOPE_PREFIX.term) ? 'recordTerm' : 'recordStudy';
+  const command = { draft: 'recordTake', backTranslation: 'recordTake', note: 'recordNote', study }[take.kind];
+  const place = take.kind === 'study' ? { scopeId: scope.id } : { passageId: scope.id };
   const sender = { orgId, memberId: authorId, deviceId: authorId, seq: position + 1 };
-  return { id, ...sender, command, format: OP_FORMAT, at: createdAt, args: { ...told, passageId: scope.id, takeId } };
+  return { id, ...sender, command, format: OP_FORMAT, at: createdAt, args: { ...told, ...place, takeId } };
 }

@@ -10,6 +10,7 @@ import {
   type PushedOp,
   type PushResult,
 } from '@obt/rules';
+import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
 import type { Device, Seat } from '../device';
 import { cover, runOnPhone } from './overlay';
@@ -73,6 +74,11 @@ export async function recordAnswers(trx: PhoneDb, answers: readonly Answer[]): P
       receipt = coalesce(answer.value ->> 3, receipt)
     from json_each(${JSON.stringify(values)}) as answer where seq = answer.value ->> 0
   `.execute(trx);
+  // Without its op, the audio of someone who lacks the role goes up as a rescued take, for an admin to hear.
+  const forbidden = answers.filter(({ result }) => result.status === 'refused' && result.reason === 'forbidden');
+  if (forbidden.length === 0) return;
+  const opIds = anyOf(forbidden.flatMap(({ op }) => (op.command === 'rescueTake' ? [] : op.id)));
+  await trx.updateTable('audio').set({ op_id: null }).where('on_server', '=', 0).where('op_id', 'in', opIds).execute();
 }
 
 /** What a member was refused for want of a role is offered again when their roles change. */

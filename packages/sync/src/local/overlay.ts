@@ -37,8 +37,26 @@ export async function rebuild(
   touched: ReadonlySet<string> | 'all',
   changeConfirmed: () => Promise<void>,
 ): Promise<ReadonlySet<string> | 'all'> {
-  // Every command reads the team's rows, so a change there reaches every op.
-  const scopes = touched === 'all' || touched.has(TEAM_SCOPE) ? 'all' : touched;
+  const readsTeam = touched !== 'all' && touched.has(TEAM_SCOPE);
+  const before = readsTeam && (await whatCommandsRead(trx, orgId));
+  await replay(trx, orgId, touched, changeConfirmed);
+  // Every command reads the members and projects, so a change to those reaches every op.
+  if (!readsTeam || before === (await whatCommandsRead(trx, orgId))) return touched;
+  await replay(trx, orgId, 'all', async () => {});
+  return 'all';
+}
+
+async function whatCommandsRead(trx: PhoneDb, orgId: string): Promise<string> {
+  const team = trx.selectFrom('records').select('data').where('org_id', '=', orgId).where('scope', '=', TEAM_SCOPE);
+  return JSON.stringify(await team.where('kind', 'in', ['member', 'project']).orderBy('id').execute());
+}
+
+async function replay(
+  trx: PhoneDb,
+  orgId: string,
+  scopes: ReadonlySet<string> | 'all',
+  changeConfirmed: () => Promise<void>,
+) {
   const inScopes = sql<boolean>`org_id = ${orgId} ${scopes === 'all' ? sql`` : sql`and scope in ${anyOf(scopes)}`}`;
 
   await sql`
@@ -60,5 +78,4 @@ export async function rebuild(
     const ops = unconfirmed.map(({ op }) => JSON.parse(op) as Op);
     await cover(trx, orgId, (await runOnPhone(trx, orgId, ops)).rows);
   }
-  return scopes;
 }

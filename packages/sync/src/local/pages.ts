@@ -45,9 +45,8 @@ export async function applyPage(
       const rightsChanged = org.removed
         ? !known?.removed
         : rows.some(({ table, data }) => table === 'member' && data.id === memberId);
-      if (rightsChanged) touched.add(TEAM_SCOPE);
-      if (touched.size === 0) continue;
-      const scopes = await rebuild(trx, orgId, touched, async () => {
+      if (touched.size === 0 && !rightsChanged) continue;
+      const scopes = await rebuild(trx, orgId, rightsChanged ? 'all' : touched, async () => {
         mayDropAudio = (await confirmRows(trx, orgId, rows)) || mayDropAudio;
         await recordAnswers(trx, answered);
         if (rightsChanged) await offerForbiddenAgain(trx, memberId);

@@ -22,7 +22,8 @@ export async function spliceTakes(phone: Phone, seat: Seat, passageId: string, p
   }
   const [first, ...rest] = sounds;
   const { kind, basisId } = parts[0]?.take ?? {};
-  if (!first || !kind || kind === 'note') throw new Error('Only drafts and back translations can be spliced');
+  if (!first || (kind !== 'draft' && kind !== 'backTranslation'))
+    throw new Error('Only drafts and back translations can be spliced');
 
   const sound = join([first, ...rest]);
   const ranges = parts

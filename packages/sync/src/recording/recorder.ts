@@ -97,7 +97,7 @@ export class Recorder {
       await this.rescuing?.catch(() => {});
       if (this.unsavedRun) await this.rescue();
       const takes = (await readPassage(phone.db, seat, passageId))?.takes ?? [];
-      const left = kind === 'note' ? Infinity : takesLeft(takes, kind, basisId);
+      const left = kind !== 'draft' && kind !== 'backTranslation' ? Infinity : takesLeft(takes, kind, basisId);
       if (left === 0) return { takeIds: [], cause: 'takeLimit' as const };
 
       const sitting = { id: phone.newId(), request };

@@ -23,8 +23,12 @@ import type { Microphone } from './microphone';
 
 export interface RecordingRequest {
   seat: Seat;
+  /** For study audio, its topic's scope. */
   passageId: string;
-  kind: TakeKind;
+  kind: TakeKind | 'term';
+  studyId?: string;
+  /** The words to be read aloud, to show while recording. */
+  script?: string;
   basisId?: string;
   handsFree?: boolean;
   thresholdDb?: number;
@@ -142,20 +146,23 @@ export class Sittings {
   }
 
   private async save(
-    { id, request: { seat, passageId, kind, basisId, handsFree } }: Sitting,
+    { id, request: { seat, passageId, kind, basisId, handsFree, studyId } }: Sitting,
     audio: Pick<Recording, 'bytes' | 'format' | 'durationMs'>,
     { fault, faint }: Pick<Extract<Recording, { command: 'recordTake' }>['args'], 'fault' | 'faint'>,
     alongside: Alongside,
   ): Promise<string> {
     const { phone } = this;
-    const args = { passageId, takeId: phone.newId(), fault };
+    const args = { takeId: phone.newId(), fault };
+    const sittingId = handsFree ? id : undefined;
     const call =
-      kind === 'note'
-        ? ({ command: 'recordNote', args } as const)
-        : ({
-            command: 'recordTake',
-            args: { ...args, kind, basisId, faint, sittingId: handsFree ? id : undefined },
-          } as const);
+      kind === 'study' || kind === 'term'
+        ? ({
+            command: kind === 'term' ? 'recordTerm' : 'recordStudy',
+            args: { ...args, scopeId: passageId, studyId },
+          } as const)
+        : kind === 'note'
+          ? ({ command: 'recordNote', args: { ...args, passageId } } as const)
+          : ({ command: 'recordTake', args: { ...args, passageId, kind, basisId, faint, sittingId } } as const);
     await phone.saveRecording(seat, { ...call, ...audio }, async (trx) => {
       // The sitting's copy goes only once the take's file reads back whole.
       const written = await phone.device.files.read(audioFileId(seat.orgId, args.takeId));

@@ -68,7 +68,9 @@ async function exchange(parts: Parts, { user_id, server_url }: Person, ops: Push
     // The next page comes while this one is written.
     const coming = page.left > 0 ? persist(() => pull(parts, next)) : undefined;
     coming?.catch(() => {});
+    const startedAt = device.clock.now();
     changes.emit(...(await applyPage(device, from, page, (!coming && pushed?.answers) || [])), { type: 'sync' });
+    if (coming ?? pushed) parts.link[coming ? 'pages' : 'batches'].stored(device.clock.now() - startedAt);
     onPage(page.left);
     if (!coming) return page.restored ? 'restored' : 'done';
     [from, page] = [next, await coming];

@@ -2,9 +2,14 @@ import { PAGE_SIZE } from '@obt/rules';
 import type { Device } from '../device';
 import { failedWith } from './api';
 
+/** The screens read through the same connection to the database, so this is how long a tap may have to wait. */
+const STORE_MS = 150;
+
 /** Sizes one kind of request so that it takes about `targetMs`: little is lost to a reset, and little to round trips. */
 class Pace {
   private fitting: number;
+  /** As much as this phone stores without keeping its screens waiting. */
+  private storable = Infinity;
 
   constructor(
     private readonly link: Link,
@@ -14,7 +19,7 @@ class Pace {
   }
 
   get size(): number {
-    return this.link.isRecording ? this.sizes.least : this.fitting;
+    return this.link.isRecording ? this.sizes.least : Math.min(this.fitting, this.storable);
   }
 
   /** `wasFull` says whether the request used its whole size, since a small one tells nothing of the link. */
@@ -30,6 +35,13 @@ class Pace {
       if (failedWith(error, 'unreachable')) this.shrink();
       throw error;
     }
+  }
+
+  /** Storing the answer to a request of about the present size took this long. */
+  stored(tookMs: number): void {
+    const { least, most } = this.sizes;
+    const fitting = (this.size * STORE_MS) / Math.max(1, tookMs);
+    this.storable = Math.round(Math.min(Math.max(least, Math.min(fitting, 4 * this.size)), most));
   }
 
   shrink(): void {

@@ -1,5 +1,5 @@
-import { can, stepsOwnedBy, TEAM_SCOPE, type Member, type Passage, type PassageText, type Status } from '@obt/rules';
-import { anyOf } from '@obt/store';
+import { can, stepsOwnedBy, TEAM_SCOPE, type Member, type Passage, type Status } from '@obt/rules';
+import { anyOf, readContent } from '@obt/store';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Seat } from '../device';
 import type { PhoneDb, PhoneTables } from '../local/tables';
@@ -55,20 +55,7 @@ export function listBooks(db: PhoneDb, seat: Seat, filter: PassageFilter) {
     .execute();
 }
 
-/** Every passage of a project with its texts, archived ones too, for an import to compare with. */
-export async function listContent(db: PhoneDb, seat: Seat, projectId: string) {
-  const { rows } = await sql<{ reference: string; sort_order: number; text: string }>`
-    select passage.data ->> 'reference' as reference, sort_order, text.data as text from passage_list as list
-    cross join records as passage on (passage.org_id, passage.scope, passage.kind) = (list.org_id, list.id, 'passage')
-    cross join records as text on (text.org_id, text.scope, text.kind) = (list.org_id, list.id, 'text')
-    where list.org_id = ${seat.orgId} and project_id = ${projectId} and text.data is not null order by sort_order
-  `.execute(db);
-  return rows.map(({ reference, sort_order, text }) => ({
-    ...(JSON.parse(text) as PassageText),
-    reference,
-    order: sort_order,
-  }));
-}
+export const listContent = (db: PhoneDb, { orgId }: Seat, projectId: string) => readContent(db, orgId, projectId);
 
 export interface Tally {
   projectId: string;

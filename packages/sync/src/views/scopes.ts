@@ -18,7 +18,7 @@ import {
   type Submission,
   type Take,
 } from '@obt/rules';
-import { anyOf, loadScopes } from '@obt/store';
+import { anyOf, loadScopes, withGlosses } from '@obt/store';
 import { sql } from 'kysely';
 import type { Seat } from '../device';
 import type { PhoneDb } from '../local/tables';
@@ -82,17 +82,32 @@ export interface PassageView {
   scope: Scope;
 }
 
+const inOrder = (a: Entry, b: Entry) => a.position - b.position;
+
+/** The audio of each of these topics of study that has any. */
+export async function readStudyAudio(db: PhoneDb, seat: Seat, scopeIds: string[]): Promise<Record<string, Take[]>> {
+  const scopeNamed = await loadScopes(db, seat.orgId, scopeIds, await audiencesAt(db, seat));
+  const audioOf = (scopeId: string) =>
+    scopeNamed(scopeId)
+      .all('take')
+      .filter(({ deletedAt }) => deletedAt === null)
+      .sort(inOrder);
+  return Object.fromEntries(
+    scopeIds.map((scopeId) => [scopeId, audioOf(scopeId)] as const).filter(([, takes]) => takes.length > 0),
+  );
+}
+
 export async function readPassage(db: PhoneDb, seat: Seat, passageId: string): Promise<PassageView | null> {
   const scopeNamed = await loadScopes(db, seat.orgId, [TEAM_SCOPE, passageId], await audiencesAt(db, seat));
   const scope = scopeNamed(passageId);
   const passage = scope.get('passage', passageId);
   const project = scopeNamed(TEAM_SCOPE).get('project', passage?.projectId);
   if (!passage || !project) return null;
-  const inOrder = (a: Entry, b: Entry) => a.position - b.position;
+  const [text = null] = await withGlosses(db, seat.orgId, scope.all('text'));
   return {
     passage,
     project,
-    text: scope.get('text', passageId) ?? null,
+    text,
     standing: standingOf(project.steps, passage, scope),
     takes: scope.all('take').sort(inOrder),
     submissions: scope.all('submission').sort(inOrder),

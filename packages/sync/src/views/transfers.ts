@@ -1,18 +1,23 @@
-import { audiencesOf, type Audio } from '@obt/rules';
+import type { Audio } from '@obt/rules';
 import { anyOf } from '@obt/store';
-import { sql, type Expression } from 'kysely';
+import { sql } from 'kysely';
 import type { Seat } from '../device';
 import { ofItsTake, unsentAudio } from '../local/audio';
-import { readPreference } from '../local/preferences';
 import type { PhoneDb } from '../local/tables';
-import { awaiting } from './passages';
 import { listLiveSeats } from './people';
-import { memberAt } from './scopes';
+import {
+  inProjects,
+  IS_STUDY,
+  keptBy,
+  listLacking,
+  listLackingStudy,
+  passagesToHear,
+  studyOf,
+  topicsAhead,
+} from './wanted';
 
 /** A preference of the phone's. */
 export const WIFI_ONLY_KEY = 'wifiOnly';
-/** A member's preference: the ids of the projects whose audio they keep on this phone. */
-export const KEEP_OFFLINE_KEY = 'keepOffline';
 
 export interface Transfer extends Pick<Audio, 'size' | 'sha256'> {
   way: 'up' | 'down';
@@ -31,8 +36,9 @@ export async function listTransfers(db: PhoneDb, passageIds: ReadonlySet<string>
   for (const seat of passageIds === 'all' || passageIds.size > 0 ? seats : []) {
     for (const [urgent, passages] of await passagesToHear(db, seat)) {
       const among = passageIds === 'all' ? passages : passages.where('id', 'in', anyOf(passageIds));
-      downs.push(...(await listLacking(db, seat, among)).map((take) => ({ ...take, urgent })));
+      downs.push(...(await listLacking(db, seat, sql`scope in ${among}`)).map((take) => ({ ...take, urgent })));
     }
+    downs.push(...(await listLackingStudy(db, seat)));
   }
   const inOrder = [true, false].flatMap((urgent) =>
     [...ups, ...downs].filter((transfer) => transfer.urgent === urgent),
@@ -56,48 +62,6 @@ async function listUploads(db: PhoneDb, seats: Seat[]): Promise<Transfer[]> {
   });
 }
 
-const inProjects = (db: PhoneDb, { orgId }: Seat, projectIds: string[]) =>
-  db
-    .selectFrom('passage_list')
-    .select('id')
-    .where('org_id', '=', orgId)
-    .where('project_id', 'in', anyOf(projectIds))
-    .where('archived', '=', 0);
-
-/** The passages that wait for a member, which are urgent, and those that they keep offline. */
-async function passagesToHear(db: PhoneDb, seat: Seat): Promise<[urgent: boolean, ReturnType<typeof inProjects>][]> {
-  const member = await memberAt(db, seat);
-  if (!member?.active) return [];
-  const kept = (await readPreference<string[]>(db, seat.memberId, KEEP_OFFLINE_KEY)) ?? [];
-  const waiting = awaiting(db, seat, member).where('status', '!=', 'notStarted').select('id');
-  return [
-    [true, waiting],
-    [false, inProjects(db, seat, kept)],
-  ];
-}
-
-/** What was submitted or sent in these passages, and the member's own takes, that the server has and this phone lacks. */
-async function listLacking(db: PhoneDb, seat: Seat, passages: Expression<{ id: string }>) {
-  const member = await memberAt(db, seat);
-  const takes = await db
-    .selectFrom('records')
-    .select(['scope as passageId', 'id as takeId'])
-    .select([sql<number>`data ->> '$.audio.size'`.as('size'), sql<string>`data ->> '$.audio.sha256'`.as('sha256')])
-    .where('org_id', '=', seat.orgId)
-    .where(sql<boolean>`scope in ${passages}`)
-    .where('kind', '=', 'take')
-    .where('audience', 'in', anyOf(member ? audiencesOf(member) : []))
-    .where(
-      sql<boolean>`not exists (select 1 from audio where audio.org_id = records.org_id and take_id = records.id and not unusable)`,
-    )
-    .where(sql<boolean>`data ->> 'uploaded' and data ->> 'deletedAt' is null`)
-    .where(sql<boolean>`(data ->> 'shared' or data ->> 'authorId' = ${seat.memberId})`)
-    .orderBy(sql`data ->> 'shared'`, 'desc')
-    .orderBy('version', 'desc')
-    .execute();
-  return takes.map((take) => ({ ...take, way: 'down' as const, seat }));
-}
-
 export interface Amount {
   takes: number;
   bytes: number;
@@ -110,7 +74,11 @@ export const amountOf = (takes: { size: number }[]): Amount => ({
 
 /** What "Keep offline" would have to fetch. */
 export async function readLackingAmount(db: PhoneDb, seat: Seat, projectId: string): Promise<Amount> {
-  return amountOf(await listLacking(db, seat, inProjects(db, seat, [projectId])));
+  const takes = await listLacking(db, seat, sql`scope in ${inProjects(db, seat, [projectId])}`);
+  return amountOf([
+    ...takes,
+    ...(await listLacking(db, seat, sql`${IS_STUDY} and ${await studyOf(db, seat, [projectId])}`)),
+  ]);
 }
 
 /** The audio that the server has confirmed, outside the passages that someone here is working on or keeps offline. */
@@ -121,6 +89,13 @@ export async function spareAudio(db: PhoneDb) {
   ];
   for (const seat of await listLiveSeats(db, { expiredToo: true })) {
     for (const [, passages] of await passagesToHear(db, seat)) conditions.push(sql`passage_id not in ${passages}`);
+    const kept = db
+      .selectFrom('records')
+      .select('scope')
+      .where('org_id', '=', seat.orgId)
+      .where(IS_STUDY)
+      .where(await studyOf(db, seat, await keptBy(db, seat)));
+    conditions.push(sql`passage_id not in ${kept} and passage_id not in ${anyOf(await topicsAhead(db, seat))}`);
   }
   return sql<boolean>`(${sql.join(conditions, sql` and `)})`;
 }

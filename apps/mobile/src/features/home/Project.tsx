@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCan, useList, useTeam } from '@/data';
+import { directionOf } from '@/shared/direction';
 import { MemberAvatar } from '@/shared/MemberAvatar';
 import { passageHref } from '@/shared/nextStep';
 import { NotHere } from '@/shared/NotHere';
@@ -129,6 +130,11 @@ function PassageRow({ passage }: { passage: Passage }) {
         end={assigneeId ? <MemberAvatar memberId={assigneeId} size={36} /> : undefined}
         onPress={() => router.push(passageHref(passage.id))}
       >
+        {passage.title ? (
+          <Text variant="detail" numberOfLines={1} style={directionOf(passage.title)}>
+            {passage.title}
+          </Text>
+        ) : null}
         <Row gap="xs" wrap>
           <Tag label={t(`status.${passage.status}`)} {...STATUS_LOOK[passage.status]} />
           {passage.returned && <Tag icon="returned" tone="danger" label={t('home.returned')} />}

@@ -17,7 +17,7 @@ const SHORTEST_PART_MS = 100;
 export function EditTake({ view }: { view: PassageView }) {
   const { memberId } = useMe();
   const take = view.scope.get('take', useLocalSearchParams<{ takeId?: string }>().takeId);
-  if (!take || take.kind === 'note' || !canSplice(take, memberId)) return <NotHere />;
+  if (!take || take.kind === 'note' || take.kind === 'study' || !canSplice(take, memberId)) return <NotHere />;
   return <Editor view={view} take={take} kind={take.kind} />;
 }
 

@@ -1,13 +1,12 @@
 import { canWithdraw, type Take } from '@obt/rules';
 import { whole, type PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe, useNameOf } from '@/data';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { passageHref } from '@/shared/nextStep';
 import { Responses } from '@/shared/Responses';
-import { Banner, Button, EmptyState, type IconName } from '@/ui';
+import { Banner, Button, EmptyState, Fold, type IconName } from '@/ui';
 import { TakeCard } from './TakeCard';
 import { canSplice, useSplice, type Work } from './work';
 
@@ -101,19 +100,13 @@ function JoinSitting({ work, joinable }: { work: Work; joinable: Take[] }) {
 /** Takes that are put away, one tap from being shown. */
 function Shelf({ work, name, icon }: { work: Work; name: 'folded' | 'faint' | 'trash'; icon: IconName }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const takes: Take[] = work.on(name);
   if (takes.length === 0) return null;
   return (
-    <>
-      <Button
-        kind="bare"
-        icon={isOpen ? 'up' : icon}
-        label={t(`record.${name}`, { count: takes.length })}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && takes.map((take) => <TakeCard key={take.id} take={take} work={work} />)}
-    </>
+    <Fold icon={icon} label={t(`record.${name}`, { count: takes.length })}>
+      {takes.map((take) => (
+        <TakeCard key={take.id} take={take} work={work} />
+      ))}
+    </Fold>
   );
 }

@@ -1,12 +1,12 @@
 import { isIndependent, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Player } from '@/shared/audio/Player';
+import { SourceAudio } from '@/shared/audio/SourceAudio';
 import { passageHref } from '@/shared/nextStep';
 import { SourceText } from '@/shared/SourceText';
-import { Button, EmptyState, Screen, Stone, Tag, Text } from '@/ui';
+import { Button, EmptyState, Fold, Screen, Stone, Tag, Text } from '@/ui';
 
 export function SubmissionPlayer({
   view,
@@ -45,21 +45,13 @@ export function Heard({ view, submissions }: { view: PassageView; submissions: (
   );
 }
 
-export function SourceOnRequest({ view: { text } }: { view: PassageView }) {
+export function SourceOnRequest({ view }: { view: PassageView }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  if (!text?.sourceText) return null;
   return (
-    <>
-      <Button
-        kind="bare"
-        icon={isOpen ? 'up' : 'book'}
-        label={t('checks.showSource')}
-        aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && <SourceText text={text} />}
-    </>
+    <Fold icon="book" label={t('checks.showSource')}>
+      <SourceAudio view={view} canRecord={false} />
+      <SourceText view={view} />
+    </Fold>
   );
 }
 

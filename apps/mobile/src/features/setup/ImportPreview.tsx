@@ -1,57 +1,44 @@
+import { isSkip, type Problem } from '@obt/scripture';
+import type { Plan, Planned } from '@obt/scripture/import';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommands } from '@/data';
-import { Banner, Button, ListRow, Row, Screen, Tag, Text, useToast } from '@/ui';
-import type { Plan } from './preview';
+import { directionOf } from '@/shared/direction';
+import { useProgress } from '@/shared/useProgress';
+import { Banner, Button, Fold, ListRow, Row, Screen, Tag, Text, useToast } from '@/ui';
 
-const ROWS_SHOWN = 30;
+const placeOf = (t: TFunction, { file, row }: Pick<Problem, 'file' | 'row'>) =>
+  [file, row && t('setup.row', { row })].filter(Boolean).join(' · ');
 
-interface Props {
-  projectId: string;
-  fileName: string;
-  plan: Plan;
-  onBack(): void;
-}
-
-export function ImportPreview({
-  projectId,
-  fileName,
-  plan: { planned, skipped, warnings, ignoredColumns },
-  onBack,
-}: Props) {
+export function ImportPreview({ projectId, plan, onBack }: { projectId: string; plan: Plan; onBack(): void }) {
   const { t } = useTranslation();
   const { runAll } = useCommands();
+  const { track, bar } = useProgress();
   const toast = useToast();
+  const { planned, problems, calls, credits } = plan;
   const changes = planned.filter(({ change }) => change !== 'unchanged');
-  const problems = [...skipped, ...warnings].sort((a, b) => a.row - b.row);
+  const skipped = problems.filter(isSkip);
   const count = changes.length;
 
   async function apply() {
-    if (!(await runAll(changes.map(({ passage }) => ({ command: 'importPassage', args: { projectId, ...passage } })))))
-      return;
+    if (!(await track(t('setup.importing'), (report) => runAll(calls, report)))) return;
     toast({ text: t('setup.imported', { count }) });
     router.replace(`/project/${projectId}`);
   }
 
-  const andMore = (total: number) =>
-    total > ROWS_SHOWN && (
-      <Text quiet centered>
-        {t('setup.andMore', { count: total - ROWS_SHOWN })}
-      </Text>
-    );
+  const label =
+    count > 0 ? t('setup.import', { count }) : t(calls.length > 0 ? 'common.save' : 'setup.nothingToImport');
   return (
     <Screen
       title={t('setup.importTitle')}
-      subtitle={fileName}
       onBack={onBack}
       footer={
-        <Button
-          kind="main"
-          icon="check"
-          label={count > 0 ? t('setup.import', { count }) : t('setup.nothingToImport')}
-          disabled={count === 0}
-          onPress={apply}
-        />
+        <>
+          {bar}
+          <Button kind="main" icon="check" label={label} disabled={calls.length === 0} onPress={apply} />
+        </>
       }
     >
       <Row gap="s" wrap>
@@ -71,32 +58,74 @@ export function ImportPreview({
           <Tag icon="warning" tone="danger" label={t('setup.skipped', { count: skipped.length })} />
         )}
       </Row>
-      {ignoredColumns.length > 0 && (
-        <Banner icon="info" tone="plain" text={t('setup.ignoredColumns', { names: ignoredColumns.join(', ') })} />
-      )}
-      {problems.slice(0, ROWS_SHOWN).map(({ row, problem, reference }) => (
-        <Banner
-          key={`${row} ${problem}`}
-          icon="warning"
-          tone="caution"
-          title={t('setup.row', { row })}
-          text={t(`setup.problem.${problem}`, { reference })}
-        />
-      ))}
-      {andMore(problems.length)}
-      {changes.slice(0, ROWS_SHOWN).map(({ row, change, passage }) => (
-        <ListRow
-          key={row}
-          title={passage.reference}
-          detail={`${t('setup.row', { row })} · ${t('setup.termCount', { count: passage.terms.length })}`}
-          end={<Tag tone="good" label={t(change === 'added' ? 'setup.change.added' : 'setup.change.changed')} />}
-        >
-          <Text variant="detail" numberOfLines={2}>
-            {passage.sourceText}
+      <Some items={[...skipped, ...problems.filter((problem) => !isSkip(problem))]} first={5}>
+        {(problem, index) => (
+          <Banner
+            key={index}
+            icon={isSkip(problem) ? 'warning' : 'info'}
+            tone={isSkip(problem) ? 'caution' : 'plain'}
+            title={placeOf(t, problem)}
+            text={t(`setup.problem.${problem.code}`, { value: problem.value ?? '' })}
+          />
+        )}
+      </Some>
+      {credits ? (
+        <Fold icon="info" label={t('study.credits')}>
+          <Text variant="detail" quiet>
+            {credits}
           </Text>
-        </ListRow>
-      ))}
-      {andMore(count)}
+        </Fold>
+      ) : null}
+      <Some items={changes} first={20}>
+        {(passage) => <PlannedRow key={passage.passageId} passage={passage} />}
+      </Some>
     </Screen>
+  );
+}
+
+function Some<Item>({
+  items,
+  first,
+  children,
+}: {
+  items: Item[];
+  first: number;
+  children(item: Item, index: number): ReactNode;
+}) {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(first);
+  return (
+    <>
+      {items.slice(0, limit).map(children)}
+      {items.length > limit && (
+        <Button
+          kind="bare"
+          icon="down"
+          label={t('setup.andMore', { count: items.length - limit })}
+          onPress={() => setLimit(limit + 50)}
+        />
+      )}
+    </>
+  );
+}
+
+function PlannedRow({ passage }: { passage: Planned }) {
+  const { t } = useTranslation();
+  const { change, changed, content } = passage;
+  const counts = { terms: content.terms.length, questions: content.questions.length };
+  const fields = changed.filter((field) => field !== 'reference' || change === 'changed');
+  return (
+    <ListRow
+      title={content.reference}
+      detail={passage.row ? t('setup.row', { row: passage.row }) : undefined}
+      end={<Tag tone="good" label={t(change === 'added' ? 'setup.change.added' : 'setup.change.changed')} />}
+    >
+      <Text variant="detail" numberOfLines={2} style={directionOf(content.title || content.sourceText)}>
+        {content.title || content.sourceText.slice(0, 200)}
+      </Text>
+      <Text variant="detail" quiet>
+        {fields.map((field) => t(`setup.field.${field}`, counts)).join(' · ')}
+      </Text>
+    </ListRow>
   );
 }

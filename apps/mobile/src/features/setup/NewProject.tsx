@@ -1,11 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { DEFAULT_STEPS, fields, type CommandCall, type Language } from '@obt/rules';
-import { router } from 'expo-router';
+import { DEFAULT_STEPS, fields, type CommandCall, type Language, type Project } from '@obt/rules';
+import { listContent } from '@obt/sync';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useCommands, useTeam } from '@/data';
-import { Button, Choices, FormField, Loading, Screen } from '@/ui';
+import { useCommands, useMe, usePhone, useTeam } from '@/data';
+import { useProgress } from '@/shared/useProgress';
+import { Banner, Button, Choices, FormField, Loading, Screen } from '@/ui';
+import { loadImporter } from './importer';
 import { LanguageFields } from './LanguageFields';
 
 /** A null `languageId` stands for a new language. */
@@ -15,17 +18,24 @@ const schema = z
     path: ['languageName'],
   });
 
+/** An empty project or, with `from` in its address, a copy of another's content. */
 export function NewProject() {
+  const { from } = useLocalSearchParams<{ from?: string }>();
   const team = useTeam();
-  return team ? <Form languages={team.languages} /> : <Loading />;
+  if (!team) return <Loading />;
+  const original = team.projects.find(({ id }) => id === from);
+  return <Form languages={team.languages.filter(({ id }) => id !== original?.languageId)} original={original} />;
 }
 
-function Form({ languages }: { languages: Language[] }) {
+function Form({ languages, original }: { languages: Language[]; original?: Project }) {
   const { t } = useTranslation();
+  const phone = usePhone();
+  const me = useMe();
   const { runAll, newId } = useCommands();
+  const { track, bar } = useProgress();
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { name: '', languageId: languages[0]?.id ?? null, languageName: '', code: '' },
+    defaultValues: { name: original?.name ?? '', languageId: languages[0]?.id ?? null, languageName: '', code: '' },
   });
   const chosenId = useWatch({ control, name: 'languageId' });
 
@@ -33,17 +43,36 @@ function Form({ languages }: { languages: Language[] }) {
     const projectId = newId();
     const languageId = existingId ?? newId();
     const calls: CommandCall[] = [
-      { command: 'createProject', args: { projectId, languageId, name, steps: DEFAULT_STEPS } },
+      {
+        command: 'createProject',
+        args: { projectId, languageId, name, steps: original?.steps ?? DEFAULT_STEPS, studyId: original?.studyId },
+      },
     ];
     if (!existingId) calls.unshift({ command: 'saveLanguage', args: { languageId, name: languageName, code } });
-    if (await runAll(calls)) router.replace(`/setup/${projectId}`);
+    if (!original) return (await runAll(calls)) && router.replace(`/setup/${projectId}`);
+    await track(t('setup.importing'), async (report) => {
+      const { callsFor, planPassages } = await loadImporter();
+      const passages = (await listContent(phone.db, me, original.id)).filter(({ archived }) => !archived);
+      calls.push({ command: 'editProject', args: { projectId, credits: original.credits } });
+      const copies = callsFor(
+        projectId,
+        planPassages(projectId, [], passages, () => {}),
+      );
+      if (await runAll([...calls, ...copies], report)) router.dismissTo(`/project/${projectId}`);
+    });
   });
 
   return (
     <Screen
-      title={t('setup.newProject')}
-      footer={<Button kind="main" icon="check" label={t('setup.create')} onPress={create} />}
+      title={t(original ? 'setup.copy' : 'setup.newProject')}
+      footer={
+        <>
+          {bar}
+          <Button kind="main" icon="check" label={t('setup.create')} onPress={create} />
+        </>
+      }
     >
+      {original && <Banner icon="copy" text={t('setup.copyText', { name: original.name })} />}
       <FormField
         control={control}
         name="name"

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fields } from '@obt/rules';
-import { formatTerms, parseTerms, planImport } from '@obt/scripture';
+import { formatQuestions, formatTerms, parseQuestions, parseTerms } from '@obt/scripture';
 import { listContent, type PassageView } from '@obt/sync';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -10,12 +10,16 @@ import { z } from 'zod';
 import { useCommands, useMe, usePhone, usePreference } from '@/data';
 import { useDraft } from '@/shared/useDraft';
 import { Button, FormField, goBack, Loading, Screen, useToast } from '@/ui';
+import { Divide } from './Divide';
+import { loadImporter } from './importer';
 
 const schema = z.object({
   reference: fields.reference,
+  title: fields.title,
   sourceText: fields.longText,
   terms: z.string().transform(parseTerms).pipe(fields.keyTerms),
-  guide: fields.longText,
+  guide: fields.guide,
+  questions: z.string().transform(parseQuestions).pipe(fields.passageQuestions),
 });
 type Values = z.input<typeof schema>;
 
@@ -33,6 +37,8 @@ function WithDraft({ projectId, view }: { projectId: string; view?: PassageView 
   if (draft === undefined) return <Loading />;
   const stored = {
     reference: view?.passage.reference ?? '',
+    title: view?.passage.title ?? '',
+    questions: formatQuestions(text?.questions ?? []),
     sourceText: text?.sourceText ?? '',
     terms: formatTerms(text?.terms ?? []),
     guide: text?.guide ?? '',
@@ -54,20 +60,34 @@ function Form({ projectId, view, editedId, defaultValues, onDraft }: Props) {
   const { t } = useTranslation();
   const phone = usePhone();
   const me = useMe();
-  const { run } = useCommands();
+  const { run, runAll } = useCommands();
   const toast = useToast();
   const { control, handleSubmit, setError, subscribe } = useForm({ resolver: zodResolver(schema), defaultValues });
   useDraft(subscribe, onDraft);
   const passage = view?.passage;
 
   const save = handleSubmit(async (content) => {
-    const [planned] = planImport(projectId, await listContent(phone.db, me, projectId), [{ row: 1, ...content }]);
-    if (!planned || (planned.change !== 'added' && planned.passage.passageId !== passage?.id)) {
+    const { callsFor, parseReference, planPassages } = await loadImporter();
+    const { key } = parseReference(content.reference);
+    const existing = await listContent(phone.db, me, projectId);
+    if (existing.some(({ id, reference }) => id !== passage?.id && parseReference(reference).key === key)) {
       return setError('reference', { type: 'told', message: t('setup.referenceTaken') });
     }
-    const saved = await (passage && editedId
-      ? run('editPassage', { ...planned.passage, passageId: passage.id, editedId })
-      : run('importPassage', { ...planned.passage, projectId }));
+    // Planned against another spelling of its new reference, so that it keeps its id and the reference counts as changed.
+    const renamed = existing.map((each) =>
+      each.id === passage?.id ? { ...each, reference: `${content.reference} ` } : each,
+    );
+    const calls = callsFor(
+      projectId,
+      planPassages(projectId, renamed, [content], () => {}),
+    );
+    const saved = await runAll(
+      calls.map((call) =>
+        call.command === 'importPassage' && editedId
+          ? { command: 'editPassage', args: { ...call.args, editedId } }
+          : call,
+      ),
+    );
     if (!saved) return;
     toast({ text: t('common.saved') });
     goBack();
@@ -86,8 +106,10 @@ function Form({ projectId, view, editedId, defaultValues, onDraft }: Props) {
         hint={t('setup.referenceHint')}
         invalid={t('setup.referenceInvalid')}
       />
+      <FormField control={control} name="title" label={t('setup.passageTitle')} invalid={t('setup.textInvalid')} />
       <FormField
         control={control}
+        hint={t('setup.sourceHint')}
         name="sourceText"
         label={t('setup.sourceText')}
         invalid={t('setup.textInvalid')}
@@ -102,7 +124,23 @@ function Form({ projectId, view, editedId, defaultValues, onDraft }: Props) {
         invalid={t('setup.termsInvalid')}
         multiline
       />
-      <FormField control={control} name="guide" label={t('setup.guide')} invalid={t('setup.textInvalid')} multiline />
+      <FormField
+        control={control}
+        name="guide"
+        label={t('setup.guide')}
+        hint={t('setup.guideHint')}
+        invalid={t('setup.textInvalid')}
+        multiline
+      />
+      <FormField
+        control={control}
+        name="questions"
+        label={t('setup.questions')}
+        hint={t('setup.questionsHint')}
+        invalid={t('setup.textInvalid')}
+        multiline
+      />
+      {passage && !passage.archived && passage.recordedBy.length === 0 && <Divide passage={passage} />}
       {passage && (
         <Button
           kind="bare"

@@ -1,98 +1,131 @@
-import { listPassages } from '@obt/sync';
+import type { Project } from '@obt/rules';
+import type { Refusal } from '@obt/scripture';
+import type { Plan } from '@obt/scripture/import';
+import { listContent, listPassages } from '@obt/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useList, useMe, usePhone, useTeam } from '@/data';
 import { system } from '@/platform/system';
+import { fileNameOf } from '@/shared/fileName';
 import { NameSheet } from '@/shared/NameSheet';
 import { NotHere } from '@/shared/NotHere';
-import { Banner, Button, Column, IconButton, ListRow, Loading, Pebble, Screen, Section, Stone, Tag, Text } from '@/ui';
+import { useProgress } from '@/shared/useProgress';
+import {
+  Banner,
+  Button,
+  Column,
+  Fold,
+  IconButton,
+  ListRow,
+  Loading,
+  Pebble,
+  Row,
+  Screen,
+  Section,
+  Stone,
+  Text,
+  type IconName,
+} from '@/ui';
+import { CreditsSheet } from './CreditsSheet';
+import { CSV_TYPE, loadImporter } from './importer';
 import { ImportPreview } from './ImportPreview';
-import { previewImport, type Preview } from './preview';
 
-const COLUMNS = ['reference', 'sourceText', 'terms', 'guide'] as const;
+const KINDS = { usfm: 'book', sheet: 'file', helps: 'guide', terms: 'term' } as const;
 const ARCHIVED_SHOWN = 200;
 
 export function ProjectSetup() {
-  const { t } = useTranslation();
   const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  const team = useTeam();
+  const project = team?.projects.find(({ id }) => id === projectId);
+  if (!team) return <Loading />;
+  return project ? <Setup project={project} /> : <NotHere />;
+}
+
+function Setup({ project }: { project: Project }) {
+  const { t } = useTranslation();
   const phone = usePhone();
   const me = useMe();
   const { run } = useCommands();
-  const team = useTeam();
+  const { track, bar } = useProgress();
+  const projectId = project.id;
   const archived = useList('passages', listPassages, { projectId, archived: true }, ARCHIVED_SHOWN) ?? [];
-  const [chosen, setChosen] = useState<{ fileName: string; preview: Preview }>();
-  const [isRenaming, setIsRenaming] = useState(false);
-  const project = team?.projects.find(({ id }) => id === projectId);
-  if (!team) return <Loading />;
-  if (!project) return <NotHere />;
+  const [read, setRead] = useState<Plan | Refusal>();
+  const [editing, setEditing] = useState<'name' | 'credits'>();
+  if (read && 'planned' in read)
+    return <ImportPreview projectId={projectId} plan={read} onBack={() => setRead(undefined)} />;
 
-  async function chooseFile() {
-    const file = await system.pickFile();
-    if (file) setChosen({ fileName: file.name, preview: await previewImport(phone, me, projectId, file) });
+  async function chooseFiles() {
+    const files = await system.pickFiles('content');
+    if (files.length === 0) return;
+    await track(t('setup.reading'), async (onProgress) => {
+      const { ImportRefused, planImport } = await loadImporter();
+      const readers = { decodeText: phone.device.decodeText, readWorkbook: system.readWorkbook, onProgress };
+      const planning = planImport(files, project, await listContent(phone.db, me, projectId), readers);
+      setRead(
+        await planning.catch((error: unknown) =>
+          error instanceof ImportRefused ? error.refusal : Promise.reject(error),
+        ),
+      );
+    });
   }
 
-  const preview = chosen?.preview;
-  if (chosen && preview && !preview.refused) {
-    return (
-      <ImportPreview
-        projectId={projectId}
-        fileName={chosen.fileName}
-        plan={preview}
-        onBack={() => setChosen(undefined)}
-      />
-    );
+  async function exportSheet() {
+    const passages = (await listContent(phone.db, me, projectId)).filter((passage) => !passage.archived);
+    await system.saveFile(fileNameOf(project.name, 'csv'), (await loadImporter()).writeSheet(passages), CSV_TYPE);
   }
+
+  const saveTemplate = async () =>
+    system.saveFile(fileNameOf(t('setup.templateName'), 'csv'), (await loadImporter()).TEMPLATE, CSV_TYPE);
+  const action = (icon: IconName, title: string, onPress: () => unknown, detail?: string) => (
+    <ListRow start={<Pebble icon={icon} size={44} />} title={title} detail={detail} onPress={onPress} />
+  );
   return (
     <Screen
       title={project.name}
       subtitle={t('setup.title')}
-      end={<IconButton icon="edit" label={t('team.rename')} onPress={() => setIsRenaming(true)} />}
+      end={<IconButton icon="edit" label={t('team.rename')} onPress={() => setEditing('name')} />}
       footer={
-        <Button
-          kind="main"
-          icon="file"
-          label={t(chosen ? 'setup.chooseAnother' : 'setup.chooseFile')}
-          onPress={chooseFile}
-        />
+        <>
+          {bar}
+          <Button kind="main" icon="file" label={t('setup.chooseFiles')} onPress={chooseFiles} />
+        </>
       }
     >
-      {preview?.refused && (
+      {read && (
         <Banner
           icon="warning"
           tone="danger"
-          title={chosen?.fileName}
-          text={t(`setup.refused.${preview.refused}`, { row: preview.row ?? 0 })}
+          title={read.file}
+          text={t(`setup.refused.${read.code}`, { row: read.row ?? 0, value: read.value ?? '' })}
         />
       )}
       <Section title={t('setup.importTitle')}>
-        <Text quiet>{t('setup.importText')}</Text>
         <Stone>
-          {COLUMNS.map((column) => (
-            <Column key={column} gap="xs">
-              <Tag tone="river" label={t(`setup.column.${column}`)} />
-              <Text variant="detail">{t(`setup.example.${column}`)}</Text>
-            </Column>
+          <Text quiet>{t('setup.importText')}</Text>
+          {(Object.keys(KINDS) as (keyof typeof KINDS)[]).map((kind) => (
+            <Row key={kind}>
+              <Pebble icon={KINDS[kind]} tone="plain" size={40} />
+              <Column gap="xs" grow>
+                <Text variant="detail">{t(`setup.kind.${kind}`)}</Text>
+              </Column>
+            </Row>
           ))}
+          <Button kind="bare" icon="save" label={t('setup.template')} onPress={saveTemplate} />
         </Stone>
       </Section>
-      <ListRow
-        start={<Pebble icon="add" />}
-        title={t('setup.addPassage')}
-        onPress={() => router.push(`/setup/passage/new?projectId=${projectId}`)}
-      />
-      <ListRow
-        start={<Pebble icon="book" />}
-        title={t('setup.openProject')}
-        detail={t('setup.openProjectText')}
-        onPress={() => router.push(`/project/${projectId}`)}
-      />
+      {action('book', t('setup.openProject'), () => router.push(`/project/${projectId}`), t('setup.openProjectText'))}
+      {action('add', t('setup.addPassage'), () => router.push(`/setup/passage/new?projectId=${projectId}`))}
+      {action('loud', t('setup.chapterAudio'), () => router.push(`/setup/audio?projectId=${projectId}`))}
+      {action('language', t('setup.copy'), () => router.push(`/setup/new?from=${projectId}`))}
+      {action('save', t('setup.export'), exportSheet)}
+      {action('info', t('study.credits'), () => setEditing('credits'))}
       {archived.length > 0 && (
-        <Section title={t('setup.archivedPassages')}>
+        <Fold icon="archive" label={t('setup.archivedPassages')}>
           {archived.map(({ id, reference }) => (
             <ListRow key={id} title={reference} onPress={() => router.push(`/setup/passage/${id}`)} />
           ))}
-        </Section>
+        </Fold>
       )}
       <Button
         kind="bare"
@@ -100,13 +133,14 @@ export function ProjectSetup() {
         label={t(project.archived ? 'setup.unarchiveProject' : 'setup.archiveProject')}
         onPress={() => run('editProject', { projectId, archived: !project.archived })}
       />
-      {isRenaming && (
+      {editing === 'name' && (
         <NameSheet
           name={project.name}
           onSave={(name) => run('editProject', { projectId, name })}
-          onClose={() => setIsRenaming(false)}
+          onClose={() => setEditing(undefined)}
         />
       )}
+      {editing === 'credits' && <CreditsSheet project={project} onClose={() => setEditing(undefined)} />}
     </Screen>
   );
 }

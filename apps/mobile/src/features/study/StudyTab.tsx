@@ -1,43 +1,55 @@
-import type { KeyTerm } from '@obt/rules';
+import type { PassageText } from '@obt/rules';
+import { topic } from '@obt/scripture';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '@/data';
+import { useCan, useServices, useWatched } from '@/data';
+import { MicrophoneBanner } from '@/shared/audio/RecorderNotice';
+import { SourceAudio } from '@/shared/audio/SourceAudio';
+import { StudyAudio } from '@/shared/audio/StudyAudio';
+import { directionOf } from '@/shared/direction';
+import { Markdown } from '@/shared/Markdown';
 import { PassageScreen } from '@/shared/PassageScreen';
-import { directionOf, Gloss, SourceText } from '@/shared/SourceText';
-import { Banner, Button, Row, Section, Stone, Text } from '@/ui';
+import { SourceText } from '@/shared/SourceText';
+import { Banner, Button, Column, Fold, Section, Stone, Text } from '@/ui';
+import { Terms } from './Terms';
 
 export function StudyTab({ view }: { view: PassageView }) {
   const { t } = useTranslation();
   const isAdmin = useCan('manage');
-  const [shown, setShown] = useState<KeyTerm>();
-  const { text, passage } = view;
+  const recorder = useWatched(useServices().recorder.state);
+  const { text, passage, project } = view;
+  const guideAudio = (
+    <StudyAudio topic={topic.passage(project, passage, 'guide')} label={t('study.guide')} script={text?.guide} />
+  );
   return (
     <PassageScreen view={view}>
-      {text?.sourceText ? <SourceText text={text} /> : <Banner icon="book" tone="plain" text={t('passage.noSource')} />}
-      {text && text.terms.length > 0 && (
-        <Section title={t('passage.terms')}>
-          <Row gap="s" wrap>
-            {text.terms.map((term, index) => (
-              <Button
-                key={index}
-                kind="caution"
-                icon="term"
-                label={term.term}
-                onPress={() => setShown(term)}
-                style={{ maxWidth: '100%' }}
-              />
-            ))}
-          </Row>
-        </Section>
-      )}
+      {recorder.is === 'stopped' && <MicrophoneBanner cause={recorder.cause} />}
+      {passage.title ? (
+        <Text variant="heading" style={directionOf(passage.title)}>
+          {passage.title}
+        </Text>
+      ) : null}
+      <SourceAudio view={view} canRecord />
+      {text?.sourceText ? <SourceText view={view} /> : <Banner icon="book" tone="plain" text={t('passage.noSource')} />}
+      {text && text.terms.length > 0 && <Terms terms={text.terms} languageId={project.languageId} />}
       {text?.guide ? (
         <Section title={t('passage.guide')}>
+          {guideAudio}
           <Stone>
-            <Text style={directionOf(text.guide)}>{text.guide}</Text>
+            <Markdown text={text.guide} />
           </Stone>
         </Section>
+      ) : (
+        guideAudio
+      )}
+      {text && text.questions.length > 0 && <Questions text={text} />}
+      {project.credits ? (
+        <Fold icon="info" label={t('study.credits')}>
+          <Text variant="detail" quiet selectable>
+            {project.credits}
+          </Text>
+        </Fold>
       ) : null}
       {isAdmin && (
         <Button
@@ -47,7 +59,29 @@ export function StudyTab({ view }: { view: PassageView }) {
           onPress={() => router.push(`/setup/passage/${passage.id}`)}
         />
       )}
-      {shown && <Gloss term={shown} onClose={() => setShown(undefined)} />}
     </PassageScreen>
+  );
+}
+
+function Questions({ text: { questions } }: { text: PassageText }) {
+  const { t } = useTranslation();
+  return (
+    <Fold icon="question" label={t('study.questions', { count: questions.length })}>
+      {questions.map(({ id, text, expected }, index) => (
+        <Column key={id} gap="xs">
+          <Stone gap="xs">
+            <Text variant="label" style={directionOf(text)}>
+              {text}
+            </Text>
+            {expected && (
+              <Text quiet style={directionOf(expected)}>
+                {expected}
+              </Text>
+            )}
+          </Stone>
+          <StudyAudio topic={topic.question(text)} label={t('study.question', { number: index + 1 })} script={text} />
+        </Column>
+      ))}
+    </Fold>
   );
 }

@@ -21,7 +21,7 @@ export function HeldWork() {
       )}
       {held.map(({ op, heldAt, why }) => {
         const scope = scopeOf(op);
-        const args = { opId: op.id, passageId: scope === TEAM_SCOPE ? undefined : scope };
+        const args = { opId: op.id, scopeId: scope === TEAM_SCOPE ? undefined : scope };
         return (
           <Stone key={op.id} role="listitem">
             <Byline authorId={op.memberId} createdAt={heldAt} />

@@ -80,6 +80,8 @@ export const step = {
 
 export const reason = {
   alreadyDecided: 'This has already been decided.',
+  alreadyRecorded:
+    'Someone had already recorded this passage, so it stays. Archive whichever passages you no longer need.',
   alreadySubmitted: 'A recording has already been submitted.',
   approved: 'The passage is approved. A coordinator must reopen it first.',
   authorUnknown: "The server doesn't know you in this organization. Ask your admin.",

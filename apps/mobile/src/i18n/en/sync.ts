@@ -47,6 +47,7 @@ export const sync = {
 };
 
 export const command = {
+  addGloss: 'A gloss',
   archivePassage: 'Archiving a passage',
   assignPassage: 'Assigning a passage',
   countLateReturn: 'Counting a late return',
@@ -66,6 +67,10 @@ export const command = {
   logInPersonCheck: 'An in-person check',
   openReview: 'Opening a review',
   recordNote: 'A voice note',
+  recordStudy: 'Study audio',
+  recordTerm: 'A spoken key term',
+  replacePassage: 'Splitting or merging a passage',
+  trashStudy: 'Removing study audio',
   recordTake: 'A take',
   removeMember: 'Removing a member',
   renameMember: 'Renaming a member',

@@ -47,7 +47,7 @@ export const team = {
   heldWhy: {
     rightLost: 'It arrived after its author had lost the right to it.',
     neverArrived: "It rests on someone else's work that never reached the server.",
-    rescued: "The server had lost it, and a teammate's phone gave it back.",
+    rescued: 'After the server was restored, a phone had this and the server had no right record of it.',
   },
   heldEmpty: 'Nothing is held',
   restore: 'Restore',

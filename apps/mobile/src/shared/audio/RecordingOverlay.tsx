@@ -7,8 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePassage, useServices, useWatched } from '@/data';
 import { formatDuration } from '@/i18n/format';
 import { Column, columnStyle, LevelMeter, RoundButton, space, Stone, Text, usePalette } from '@/ui';
+import { Markdown } from '../Markdown';
 import { SourceText } from '../SourceText';
 import { Player } from './Player';
+import { SourceAudio } from './SourceAudio';
 
 /**
  * Covers the screens while the microphone runs, and ends the recording, saved, when the person leaves.
@@ -97,9 +99,15 @@ function Meter({ phase }: { phase: 'opening' | 'live' | 'saving' }) {
 }
 
 /** The source for a draft, but never for a back translation; and hands-free, something to listen to between takes. */
-function WithinReach({ request: { passageId, kind, handsFree, seat } }: { request: RecordingRequest }) {
+function WithinReach({ request: { passageId, kind, handsFree, seat, script } }: { request: RecordingRequest }) {
   const { t } = useTranslation();
   const view = usePassage(passageId);
+  if (script)
+    return (
+      <Stone>
+        <Markdown text={script} />
+      </Stone>
+    );
   if (!view || kind === 'note') return null;
   const latest = view.takes
     .filter((take) => take.kind === kind && take.authorId === seat.memberId && !take.faint && take.deletedAt === null)
@@ -112,7 +120,8 @@ function WithinReach({ request: { passageId, kind, handsFree, seat } }: { reques
           <Player key={toHear.id} label={t('record.translation')} passageId={passageId} take={toHear} />
         </Stone>
       )}
-      {kind === 'draft' && view.text?.sourceText ? <SourceText text={view.text} /> : null}
+      {kind === 'draft' && handsFree && <SourceAudio view={view} canRecord={false} />}
+      {kind === 'draft' && <SourceText view={view} />}
     </>
   );
 }

@@ -2,7 +2,22 @@ import { expect, test } from 'vitest';
 import { parseReference } from './references';
 
 test.each([
-  ['Mark 1:1-8', ['MRK 1:1–8', 'Mc 1,1-8', 'mk. 1.1 - 8', 'Marcos 1:1-1:8', 'Mark ١:١-٨', 'Mark १:१-८']],
+  [
+    'Mark 1:1-8',
+    [
+      'MRK 1:1–8',
+      'Mc 1,1-8',
+      'mk. 1.1 - 8',
+      'Marcos 1:1-1:8',
+      'Mark ١:١-٨',
+      'Mark १:१-८',
+      'मरकुस १:१-८',
+      'مَرْقُس ١:١-٨',
+      '馬可福音1章1-8節',
+      'Marko 1:1-8',
+      'Марка 1:1-8',
+    ],
+  ],
   ['Psalms 23', ['Ps 23', 'Psalm 23', 'PSA23']],
   ['1 Samuel 3', ['1 Sam 3', '1SA 3', 'I Samuel 3']],
   ['Jude 1:3', ['Jude 3']],
@@ -36,8 +51,18 @@ test('different passages have different keys, and sort in Bible order', () => {
 });
 
 test('an impossible range is flagged, and what names no book has no place', () => {
-  for (const reference of ['Mark 1:8-1', 'Mark 17', 'Mark 0:1', 'Mark 1:1-999'])
+  for (const reference of ['Mark 1:8-1', 'Mark 17', 'Mark 0:1', 'Mark 1:1-999', 'Mark 1:1-46', 'Mark 1:1,50'])
     expect(parseReference(reference).impossible, reference).toBe(true);
-  for (const reference of ['Story 3', '1:1-8', 'Jo 1', 'constructor 1'])
+  for (const reference of [
+    'Story 3',
+    '1:1-8',
+    'Jo 1',
+    'constructor 1',
+    'Part 1',
+    'Lesson 2',
+    'Day 1',
+    'Unit 4',
+    'Track 9',
+  ])
     expect(parseReference(reference).place, reference).toBeNull();
 });

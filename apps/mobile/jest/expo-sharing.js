@@ -1,0 +1,3 @@
+export const shared = [];
+
+export const shareAsync = async (uri, { mimeType }) => void shared.push({ uri, mimeType });

@@ -1,0 +1,228 @@
+import { strToU8, zipSync } from 'fflate';
+import { expect, test } from 'vitest';
+import { article, ARTICLES, BAPTIZE, MARK, NOTES, QUESTIONS, USFM } from '../../../../tests/material';
+import { plan, refusalOf } from './import.fixture';
+import { chapterNamedBy, mergePassages, splitPassage, splitPoints } from './index';
+
+const usfm = (text) => plan({ 'a.usfm': text });
+const textsOf = async (text) =>
+  (await usfm(text)).passages.map(({ reference, sourceText }) => `${reference}: ${sourceText}`);
+const termsOf = ({ terms }) => terms.map(({ term }) => term);
+
+test('USFM becomes a passage for each section, with verse numbers and nothing but scripture', async () => {
+  expect((await usfm(USFM)).passages).toMatchObject([
+    {
+      reference: 'Mark 1:1-4',
+      title: 'John prepares the way',
+      sourceText:
+        '[1] The beginning of the Good News of Jesus Christ, the Son of God. [2] As it is written in the prophets,\n“Behold, I send my messenger before your face,\n[3] the voice of one crying in the wilderness.”\n[4] John came baptizing in the wilderness.',
+    },
+    {
+      reference: 'Mark 1:9-2:1',
+      sourceText:
+        '[9] In those days, Jesus was baptized by John in the Jordan. [10-11] He saw the heavens parting, and a voice came: “You are my beloved Son.”\n[2:1] He entered again into Capernaum.',
+    },
+    { reference: 'Mark 2:2', title: 'A man is healed' },
+  ]);
+});
+
+test('without headings it goes by chapter, and alignment and chunk marks leave no trace', async () => {
+  const aligned = String.raw`\id JON
+\h يونان
+\ts\*
+\c 1
+\p
+\v 1 \zaln-s |x-strong="H1" x-content="וַ"\*\w Now|x-occurrence="1"\w*\zaln-e\*,
+\w go|x-occurrence="1"\w*.
+\s5
+\v 2 Two\x - \xo 1:2 \xt Gen 1:1\x* \add more\add*.
+\c 2
+\v 1 One.`;
+  expect(await textsOf(aligned)).toEqual(['يونان 1:1-2: [1] Now, go. [2] Two more.', 'يونان 2:1: [1] One.']);
+});
+
+test("a heading in mid-verse leaves the verse whole, and a Psalm's title is kept", async () => {
+  const text = String.raw`\id PSA \c 3 \s1 A \d Of David. \q1 \v 1 Start, \s1 B \q1 end. \qa BETH \q1 \v 2 Next. \d For strings.`;
+  expect(await textsOf(text)).toEqual([
+    'Psalms 3:1: Of David.\n[1] Start,\nend.',
+    'Psalms 3:2: [2] Next.\nFor strings.',
+  ]);
+});
+
+test('a footnote that is not closed and a verse that is repeated lose no scripture', async () => {
+  const { passages, codes } = await usfm(String.raw`\id RUT \c 1 \v 1 One\f + \ft note \v 2 Two \v 2 again`);
+  expect([passages[0].sourceText, codes]).toEqual(['[1] One [2] Two again', ['repeatedVerse']]);
+});
+
+test('with a sheet, USFM fills in the text that the sheet lacks, and makes no passages of its own', async () => {
+  const { passages, codes } = await plan({
+    'a.usfm': USFM,
+    'a.csv': 'reference,text\n"Mc 1,3-4",\nMark 2,Mine\nMark 3:1,',
+  });
+  expect(passages.map(({ sourceText }) => sourceText)).toEqual([
+    '[3] the voice of one crying in the wilderness.”\n[4] John came baptizing in the wilderness.',
+    'Mine',
+    '',
+  ]);
+  expect(codes).toEqual(['4 missingVerses']);
+});
+
+test("USFM keeps a project's own divisions, and adds only the verses that are in none", async () => {
+  const { stored } = await plan({ 'a.csv': 'reference\nMk 1:2-9' });
+  const { planned } = await plan({ 'a.usfm': USFM }, stored);
+  expect(planned.map(({ change, content }) => `${change} ${content.reference}`)).toEqual([
+    'added Mark 1:1',
+    'changed Mk 1:2-9',
+    'added Mark 1:10-2:1',
+    'added Mark 2:2',
+  ]);
+});
+
+test('notes become the guide, questions the check questions, and articles the terms that the text has', async () => {
+  const {
+    passages: [first, second],
+    credits,
+    calls,
+    problems,
+  } = await plan(MARK);
+  expect(problems).toEqual([]);
+  expect(first.guide).toBe(
+    '### 1:1\n\n**Son of God** is a title.\n\n### 1:3\n\n"Voice" stands for a person. See verse 4. <img src=x onerror=alert(1)>\n\n# About Mark\n\n* It is a short book.\n* It moves fast.',
+  );
+  expect(first.questions).toMatchObject([
+    { text: 'Who would be sent?', expected: 'A messenger.', verse: '1:3' },
+    { verse: '1:4' },
+  ]);
+  expect(first.terms).toEqual([
+    { term: 'prophets', headword: 'prophet', gloss: 'Someone who speaks for God.' },
+    {
+      term: 'John',
+      headword: 'John',
+      gloss: '## John (the Baptist)\n\nHe baptized Jesus.\n\n## John (the apostle)\n\nHe followed Jesus.',
+    },
+    { term: 'baptizing', headword: 'baptize', gloss: BAPTIZE },
+  ]);
+  expect(termsOf(second)).toEqual(['baptized', 'John']);
+  expect(credits).toMatch(/unfoldingword.org\/utn[^]*utq[^]*utw[^]*World English Bible, public domain/);
+  expect(JSON.stringify(calls).split(BAPTIZE)).toHaveLength(2);
+});
+
+test('the same files give the same passages one after another, or zipped, and again change nothing', async () => {
+  const together = await plan(MARK);
+  let stored = [];
+  for (const files of [{ 'MRK.usfm': USFM }, ARTICLES, { 'tq_MRK.tsv': QUESTIONS }, { 'notes.tsv': NOTES }]) {
+    const changed = (await plan(files, stored)).stored;
+    stored = [...changed, ...stored.filter(({ id }) => !changed.some((each) => each.id === id))].sort(
+      (a, b) => a.order - b.order,
+    );
+  }
+  expect(stored).toEqual(together.stored);
+  expect((await plan(MARK, stored)).planned.filter(({ change }) => change !== 'unchanged')).toEqual([]);
+  const zipped = zipSync(
+    Object.fromEntries(
+      Object.entries({ ...MARK, 'logo.png': '' }).map(([name, text]) => [`all/${name}`, strToU8(text)]),
+    ),
+  );
+  expect((await plan({ 'all.zip': zipped })).passages.map(({ terms, ...rest }) => rest)).toEqual(
+    together.passages.map(({ terms, ...rest }) => rest),
+  );
+});
+
+test('the older notes, with nine columns, name their book and quote the text', async () => {
+  const notes =
+    'Book\tChapter\tVerse\tID\tSupportReference\tOrigQuote\tOccurrence\tGLQuote\tOccurrenceNote\nRUT\t1\t2\tx\t\tאִישׁ\t1\ta man\tOne.<br><br>Two.';
+  expect((await plan({ 'notes.tsv': notes })).passages).toMatchObject([
+    { reference: 'Ruth 1', guide: '### 1:2\n\n**a man**: One.\n\nTwo.' },
+  ]);
+});
+
+test('word links choose among articles', async () => {
+  const links =
+    'Reference\tID\tTags\tOrigWords\tOccurrence\tTWLink\n1:4\tx\t\tx\t1\trc://*/tw/dict/bible/names/johnthebaptist';
+  expect((await plan({ ...MARK, 'twl_MRK.tsv': links })).passages[0].terms).toEqual([
+    { term: 'John', headword: 'John', gloss: 'He baptized Jesus.' },
+  ]);
+});
+
+test("FIA's terms take the sense that is tied to the passage, as Markdown and as JSON, and leave out the audio entries", async () => {
+  const entry = (id, body, place) =>
+    `## wilderness/desert (id: ${id})\n\n${body}\n\n* **Associated Passages:** ${place}\n* **Associated Articles:** x\n\n`;
+  const markdown = `# Key Terms\n\n**Test Terms** © 2023 Test\\-Makers\n\n${entry(1, 'A pasture.', 'PSA 23:1–PSA 23:6')}${entry(2, 'A **dry** place.', 'MRK 1:1–MRK 1:13')}${entry(3, '### Audio Content\n\n[mp3 file](https://example.org/a.mp3)', 'MRK 1:1–MRK 1:13')}`;
+  const json = JSON.stringify([
+    { title: 'wilderness', media_type: 'Text', content: '<p>A <strong>dry</strong> <span>place</span>.</p>' },
+  ]);
+  for (const terms of [{ 'terms.md': markdown }, { 'terms.json': json }]) {
+    expect((await plan({ 'a.usfm': USFM, ...terms })).passages[0].terms).toEqual([
+      { term: 'wilderness', headword: 'wilderness', gloss: 'A **dry** place.' },
+    ]);
+  }
+  expect((await plan({ 'a.usfm': USFM, 'terms.md': markdown })).credits).toContain('Test Terms © 2023 Test-Makers');
+});
+
+test('a name needs its capital, and a term that someone typed is not replaced', async () => {
+  const articles = { 'job.md': article('Job', 'A man.'), 'fish.md': article('fish', 'An animal.') };
+  const { passages } = await plan({
+    'a.csv': 'reference,text,terms\nStory 1,A job to fish.,fish=Mine\nStory 2,Job spoke.,',
+    ...articles,
+  });
+  expect(passages.map(({ terms }) => terms.map(({ gloss }) => gloss))).toEqual([['Mine'], ['A man.']]);
+});
+
+test.each([
+  ['noBookId', { 'a.usfm': String.raw`\c 1 \v 1 One` }],
+  ['repeatedBook', { 'a.usfm': USFM, 'b.usfm': USFM }],
+  ['noBook', { 'notes.tsv': NOTES }],
+  ['emptyHelp', { 'tn_MRK.tsv': 'Reference\tOccurrence\n1:1\t1' }],
+  ['emptyHelp', { 'tn_MRK.tsv': 'Reference\tOccurrence\tNote\n1:1\t1\t' }],
+  ['needsPassages', ARTICLES],
+  ['nothingToRead', { 'a.png': '', 'README.md': '# Hello' }],
+])('an import is refused with %s', async (code, files) => {
+  expect(await refusalOf(files)).toBe(code);
+});
+
+/** The passages after these calls, as far as the calls tell. */
+const partsIn = (calls) => calls.filter(({ command }) => command === 'importPassage').map(({ args }) => args);
+
+test('a split shares out text, notes, terms and questions, and merging gives the first passage again', async () => {
+  const { stored } = await plan(MARK);
+  const [whole] = stored;
+  expect(splitPoints(whole).map(({ from }) => from)).toEqual([1_002, 1_003, 1_004]);
+  const calls = splitPassage('test-project', stored, whole, 1_004);
+  expect(calls[0]).toEqual({ command: 'replacePassage', args: { passageId: whole.id } });
+  const [first, second] = partsIn(calls);
+  expect(first).toMatchObject({ reference: 'Mark 1:1-3', guide: whole.guide, questions: [{ verse: '1:3' }] });
+  expect(second).toMatchObject({
+    reference: 'Mark 1:4',
+    sourceText: '[4] John came baptizing in the wilderness.',
+    questions: [{ verse: '1:4' }],
+  });
+  expect([termsOf(first), termsOf(second), second.guide]).toEqual([['prophets'], ['John', 'baptizing'], undefined]);
+
+  const parts = [first, second].map((args) => ({ guide: '', ...args, id: args.passageId, order: args.place.order }));
+  const [merged] = partsIn(mergePassages('test-project', parts, ...parts));
+  expect(merged).toMatchObject({
+    passageId: whole.id,
+    reference: whole.reference,
+    guide: whole.guide,
+    questions: whole.questions,
+  });
+  expect(merged.sourceText.replace(/\s/g, ' ')).toBe(whole.sourceText.replace(/\s/g, ' '));
+  expect(mergePassages('test-project', stored, stored[0], stored[2])).toBeUndefined();
+});
+
+test.each([
+  ['Mark 3.mp3', 'MRK 3'],
+  ['41-MRK-003.mp3', 'MRK 3'],
+  ['B02___03_Mark________ENGWEBN2DA.mp3', 'MRK 3'],
+  ['en_ulb_mrk_c03.m4a', 'MRK 3'],
+  ['1John_02.mp3', '1JN 2'],
+  ['43 John 1.mp3', 'JHN 1'],
+  ['Song of Songs 4.mp3', 'SNG 4'],
+  ['Jude.mp3', 'JUD 1'],
+  ['मरकुस ३.mp3', 'MRK 3'],
+  ['Mark 17.mp3', undefined],
+  ['Track 01.mp3', undefined],
+])('the audio file %s is of %s', (name, expected) => {
+  const named = chapterNamedBy(name);
+  expect(named && `${named.book} ${named.chapter}`).toBe(expected);
+});
