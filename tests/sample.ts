@@ -1,6 +1,6 @@
 import { Actor, advance } from '../demo/actor';
 import { headlessDevice } from '../demo/headless-device';
-import { speak, toTake } from '../demo/speech';
+import { speak, toTake, withSizes } from '../demo/speech';
 
 export const CSV = `reference,source text,terms,guide
 Jonah 1:1-3,"Arise, go to Nineveh, that great city. But Jonah fled to Tarshish.",Nineveh=A large city of Assyria; Tarshish,Who speaks? Where does Jonah go?
@@ -41,3 +41,18 @@ export async function createTeam(serverUrl, token, newDevice = headlessDevice) {
     },
   };
 }
+
+const ESPEAK_BYTES_PER_SECOND = 44_100;
+
+/** A .wav file of sentences, with a clear pause after each. */
+export function withPauses(sentences) {
+  const spoken = sentences.map((sentence) => speak(sentence));
+  const pause = Buffer.alloc(0.6 * ESPEAK_BYTES_PER_SECOND);
+  return withSizes(Buffer.concat([spoken[0].subarray(0, 44), ...spoken.flatMap((wav) => [wav.subarray(44), pause])]));
+}
+
+export const THREE_SENTENCES = [
+  'Arise and go to the great city.',
+  'But he fled from that place.',
+  'He found a ship at Joppa.',
+];

@@ -1,6 +1,6 @@
 import { deepStrictEqual, ok } from 'node:assert';
 import { isDeepStrictEqual } from 'node:util';
-import { audiencesOf, recordingOf, scopeOf } from '@obt/rules';
+import { audiencesOf, recordingOf, Scope, scopeOf, standingOf, TEAM_SCOPE } from '@obt/rules';
 import { audioFileId } from '@obt/sync';
 
 const parsed = (records) => records.map(({ data, ...rest }) => ({ ...rest, data: JSON.parse(data) }));
@@ -52,8 +52,8 @@ async function outboxesAreEmpty({ handsets }) {
 /** A passage counts the ops that changed it, so one that ran twice shows. */
 function noOpRanTwice({ host }) {
   const ops = opsOn(host);
-  const WRITING_CONFLICTS = ['lateDecision', 'lateSubmission', 'keptTakeChanged'];
-  const MAY_CHANGE_NOTHING = ['openReview', 'rescueTake'];
+  const WRITING_CONFLICTS = ['lateDecision', 'lateSubmission', 'keptTakeChanged', 'alreadySubmitted'];
+  const MAY_CHANGE_NOTHING = ['openReview', 'rescueTake', 'keepTake', 'restoreHeld'];
   for (const { id, data } of recordsOn(host, `kind = 'passage'`)) {
     const wrote = ops.filter(
       (op) => scopeOf(op) === id && (op.result.status === 'accepted' || WRITING_CONFLICTS.includes(op.result.reason)),
@@ -64,6 +64,21 @@ function noOpRanTwice({ host }) {
       host.restores > 0 || data.changes >= surely.length,
       `${surely.length} ops changed a passage ${data.changes} times`,
     );
+  }
+}
+
+function statusesAreTrue({ host, orgs }) {
+  for (const { orgId, passageIds } of orgs) {
+    const load = (id) =>
+      new Scope(
+        id,
+        recordsOn(host, 'org_id = ? and scope = ?', orgId, id).map(({ kind, ...row }) => ({ table: kind, ...row })),
+      );
+    for (const scope of passageIds.map(load)) {
+      const passage = scope.get('passage', scope.id);
+      const { steps } = load(TEAM_SCOPE).get('project', passage.projectId);
+      deepStrictEqual(passage.next, standingOf(steps, passage, scope).next);
+    }
   }
 }
 
@@ -114,6 +129,7 @@ export async function checkWorld(world, calmDown) {
   phonesAgreeWithServer(world);
   noOpRanTwice(world);
   noOpIsLost(world);
+  statusesAreTrue(world);
   nothingCrossed(world);
 
   const saved = [...takes.values()].filter(({ isSaved }) => isSaved).map(({ takeId }) => takeId);

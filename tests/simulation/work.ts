@@ -71,6 +71,13 @@ const WORK = {
       }),
   ],
   assign: [1, async (at) => at.run('assignPassage', { work: 'draft', memberId: (await someoneElse(at))?.id ?? null })],
+  changeSteps: [
+    2,
+    ({ view, dice, run }) => {
+      const steps = dice.pick([['peer'], ['community', 'peer'], ['backTranslation', 'consultant'], []]);
+      return run('setSteps', { passageId: undefined, projectId: view.project.id, steps });
+    },
+  ],
   changeRoles: [
     4,
     async (at) => {

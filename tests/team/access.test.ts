@@ -11,7 +11,9 @@ const HASH = 'a'.repeat(64);
 /** Well-formed arguments for every command. They name nothing real, so an allowed op changes nobody's rights. */
 function argsFor(command) {
   const ids =
-    'passageId takeId checkId submissionId memberId inviteId languageId projectId opId editedId sessionId'.split(' ');
+    'passageId takeId checkId submissionId memberId inviteId languageId projectId opId editedId sessionId responseId'.split(
+      ' ',
+    );
   const everything = {
     ...Object.fromEntries(ids.map((name) => [name, newId()])),
     ...{
@@ -26,7 +28,12 @@ function argsFor(command) {
     ...{ tokenHash: HASH, validDays: 1, maxUses: 1, work: 'draft', kind: 'draft', flag: 'lateReturn', step: 'peer' },
     ...{ reference: 'Test', place: { book: null, chapter: null, order: 0 }, sourceText: '', guide: '', terms: [] },
     ...{ backSubmissionId: null, questions: [], answers: {}, outcome: 'approved', meantToCount: false },
-    ...{ scopeId: `${command === 'addGloss' ? 'gloss' : 'study_term'}_${newId()}`, text: '', trashed: true },
+    ...{
+      scopeId: `${command === 'addGloss' ? 'gloss' : 'study_term'}_${newId()}`,
+      text: '',
+      trashed: true,
+      done: true,
+    },
     notes: [{ id: newId(), text: 'Test' }],
     audio: { size: 1, sha256: HASH, format: 'm4a', durationMs: 1 },
     inPerson: { heldOn: '2030-01-01', place: 'Test', participants: 1, ledBy: 'Test' },
@@ -35,6 +42,7 @@ function argsFor(command) {
   return commands[command].args.parse({
     ...everything,
     op: told,
+    ...(command === 'createProject' && { questions: {} }),
     ...(command === 'rescueTake' && { scopeId: everything.passageId }),
   });
 }

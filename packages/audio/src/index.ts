@@ -5,3 +5,4 @@ export { readLevels, readM4a, writeM4a } from './m4a';
 export { concatBytes, cut, durationMsOf, FormatsDiffer, join, type Format, type Sound } from './sound';
 export { checkSound, type Fault } from './sound-check';
 export * from './files';
+export * from './pauses';

@@ -55,13 +55,20 @@ function overwrites({ writes }: Outcome, scope: Scope): boolean {
   return distinct.size < created.length || created.some(({ table, id }) => scope.get(table, id));
 }
 
-/** No command sets a status: after each one, the workflow works it out again. */
-function restate({ team, scope, now }: Place): Row[] {
+/**
+ * No command sets a status: after each one, the workflow works it out again. With `changes` of 0 it is for a project's
+ * steps having changed, and gives a row only if the passage now stands elsewhere.
+ */
+export function restate({ team, scope, now }: Place, changes = 1): Row[] {
   const passage = scope.get('passage', scope.id);
   const project = team.get('project', passage?.projectId);
   if (!passage || !project) return [];
-  const { status, next, returned } = standingOf(project.steps, passage, scope);
-  const rows = [row('passage', { ...passage, status, next, returned, changes: passage.changes + 1, updatedAt: now })];
+  const { status, next, returned, draft } = standingOf(project.steps, passage, scope);
+  if (changes === 0 && status === passage.status && next === passage.next) return [];
+  const since = next === passage.next && passage.status !== 'notStarted' ? passage.since : now;
+  const durationMs = scope.get('take', draft?.takeId)?.audio.durationMs ?? 0;
+  const standing = { status, next, returned, since, durationMs };
+  const rows = [row('passage', { ...passage, ...standing, changes: passage.changes + changes, updatedAt: now })];
   scope.write(rows);
   return rows;
 }

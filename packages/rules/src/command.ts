@@ -97,3 +97,9 @@ export function passageCommand<Schema extends z.ZodType<{ passageId: string }>>(
 
 export const including = <T>(list: readonly T[], item: T): T[] => (list.includes(item) ? [...list] : [...list, item]);
 export const without = <T>(list: readonly T[], item: T): T[] => list.filter((other) => other !== item);
+
+/** A field that an op leaves out stays as it is. */
+export const given = <Fields extends object>(fields: Fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as {
+    [Field in keyof Fields]?: Exclude<Fields[Field], undefined>;
+  };

@@ -59,3 +59,15 @@ export const passageQuestions = questions(200);
 
 export const participants = z.int().min(1).max(10_000);
 export const calendarDate = z.iso.date();
+
+export const range = z.object({ fromMs: timeMs, toMs: timeMs });
+const count = z.int().min(0).max(1_000);
+export const about = z
+  .object({
+    pin: z.object({ takeId: id, atMs: timeMs }),
+    questionId: id,
+    listener: count,
+    transcriptOf: count,
+    replyTo: id,
+  })
+  .partial();

@@ -1,7 +1,7 @@
-export { applyOp, type Terms } from './apply';
+export { applyOp, restate, type Terms } from './apply';
 export * from './columns';
 export { commands, type ArgsOf, type CommandCall, type CommandName } from './commands';
-export type { Note } from './commands/checks';
+export { isRemark, type Note } from './commands/checks';
 export { isLastAdmin } from './commands/people';
 export { canWithdraw } from './commands/submissions';
 export { heldRecording, recordingOf } from './commands/takes';
@@ -9,6 +9,7 @@ export * as fields from './fields';
 export { ID_LENGTH, LINK_TOKEN_LENGTH } from './fields';
 export * from './joining';
 export * from './limits';
+export * from './lineage';
 export * from './model';
 export * from './op';
 export * from './permissions';

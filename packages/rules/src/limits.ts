@@ -22,7 +22,7 @@ export function takesOfKind(takes: readonly Take[], kind: TranslationKind, basis
 export function takesLeft(takes: readonly Take[], kind: TranslationKind, basisId?: string): number {
   const folded = foldedTakeIds(takes);
   const counted = takesOfKind(takes, kind, basisId).filter(
-    (t) => t.deletedAt === null && !t.faint && !folded.has(t.id),
+    (t) => t.deletedAt === null && !t.faint && !t.covers && !folded.has(t.id),
   );
   return Math.max(0, MAX_TAKES - counted.length);
 }

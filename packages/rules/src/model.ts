@@ -78,6 +78,8 @@ export interface Project {
   languageId: string;
   name: string;
   steps: Step[];
+  /** Its templates. A step that has none asks the app's default questions. */
+  questions: Partial<Record<Step, Question[]>>;
   archived: boolean;
   /** Who made its source text and helps, and under what licence. */
   credits: string;
@@ -102,9 +104,14 @@ export interface Passage {
   status: Status;
   next: NextStep;
   returned: boolean;
+  /** When the server learnt that this step had become the next, or that the passage was approved. */
+  since: number;
+  /** Of the submitted draft, or zero. */
+  durationMs: number;
   flags: Flag[];
   assigneeId: string | null;
   backTranslatorId: string | null;
+  reviewerId: string | null;
   keptTakeId: string | null;
   keptBackTakeId: string | null;
   submissionId: string | null;
@@ -166,10 +173,26 @@ export interface Audio {
   durationMs: number;
 }
 
-export interface TakePart {
-  takeId: string;
+export interface Range {
   fromMs: number;
   toMs: number;
+}
+
+export interface TakePart extends Range {
+  takeId: string;
+}
+
+/** What a note is about, if not the passage as a whole. */
+export interface About {
+  /** A moment in a submitted take. */
+  pin?: { takeId: string; atMs: number };
+  /** It answers this question, for the nth listener of a community check. */
+  questionId?: string;
+  listener?: number;
+  /** It is the words of the nth part of a back translation. */
+  transcriptOf?: number;
+  /** The check, or the pinned note, that it replies to. */
+  replyTo?: string;
 }
 
 export interface Take extends Entry {
@@ -183,6 +206,12 @@ export interface Take extends Entry {
   sittingId?: string;
   /** The ranges that a join, a trim or a mend made it from. */
   parts?: TakePart[];
+  /** For one part of a back translation, the range of the draft that it says back. */
+  covers?: Range;
+  /** For a back translation joined from such parts, where each lies in the draft and in this take. */
+  alignment?: { draft: Range; back: Range }[];
+  /** For a voice note, kept here from the moment it is spoken until a response takes it over. */
+  about?: About;
   fault?: SoundFault;
   /** Far quieter than the speaker's voice, so probably not speech: kept, but put away. */
   faint?: boolean;
@@ -198,6 +227,8 @@ export interface Take extends Entry {
 export interface Submission extends Entry {
   kind: TranslationKind;
   takeId: string;
+  /** The take's original ranges, for those who may not see the takes that it was made from. */
+  sources: TakePart[];
   recordedBy: string[];
   /** For a back translation, the draft submission that it translates. */
   draftId: string | null;
@@ -230,6 +261,8 @@ export interface Check extends Entry {
   effect: 'counts' | 'late' | 'noted';
   questions: Question[];
   answers: Answers;
+  /** Those of the second listener and on, when the phone was handed around. */
+  moreAnswers?: Answers[];
   inPerson: { heldOn: string; place: string; participants: number; ledBy: string } | null;
 }
 
@@ -239,6 +272,9 @@ export interface Response extends Entry {
   index: number;
   text: string | null;
   audioTakeId: string | null;
+  about?: About;
+  /** A translator has ticked it off. */
+  done?: boolean;
 }
 
 /** An op that can't simply be let in, waiting for an admin. It has the op's id. */

@@ -36,6 +36,7 @@ export const REASONS = [
   'needsEarlierWork',
   'neverArrived',
   'noteNeeded',
+  'notAReviewer',
   'notArrived',
   'notATranslator',
   'notYours',

@@ -13,6 +13,9 @@ const ALLOWED = {
   trashStudy: EVERYONE,
   recordTerm: ['translator'],
   recordStudy: ['coordinator', 'admin'],
+  setSteps: ['admin'],
+  setQuestions: ['admin'],
+  tickNote: ['translator'],
   addGloss: ['admin'],
   replacePassage: ['admin'],
   recordTake: ['translator'],
@@ -46,7 +49,7 @@ const ALLOWED = {
 };
 
 /** Well formed for every command, since arguments are checked before roles. */
-const IDS = 'take submission check member invite op language project edited session'.split(' ');
+const IDS = 'take submission check member invite op language project edited session response'.split(' ');
 const ARGS = {
   ...Object.fromEntries(IDS.map((name) => [`${name}Id`, 'any-test-id'])),
   ...CONTENT,
@@ -62,7 +65,7 @@ const ARGS = {
     at: 0,
     args: {},
   },
-  ...{ text: '', trashed: true },
+  ...{ text: '', trashed: true, done: true },
   ...{ tokenHash: AUDIO.sha256, validDays: 1, maxUses: 1 },
 };
 
@@ -72,7 +75,9 @@ test('the table below covers every command', () => {
 
 test.each(Object.entries(ALLOWED))('%s is for %j', (command, roles) => {
   const scopeId = command === 'addGloss' ? 'gloss_test' : 'study_term_test';
-  const mayRun = (role) => team().people[role].run(command, { ...ARGS, scopeId }).reason !== 'forbidden';
+  const mayRun = (role) =>
+    team().people[role].run(command, { ...ARGS, scopeId, ...(command === 'createProject' && { questions: {} }) })
+      .reason !== 'forbidden';
   expect(ROLES.filter(mayRun)).toEqual(roles);
 });
 

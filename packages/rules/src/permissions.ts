@@ -1,4 +1,4 @@
-import type { Member, NextStep, Role } from './model';
+import type { Member, NextStep, Passage, Role } from './model';
 
 /** The one table that both hides a button and refuses a request. */
 export const PERMISSIONS = {
@@ -36,4 +36,22 @@ export function stepsOwnedBy(member: Member): NextStep[] {
   return (Object.keys(STEP_OWNERS) as NextStep[]).filter((next) =>
     STEP_OWNERS[next].some((permission) => can(member, permission)),
   );
+}
+
+export const ASSIGNMENTS = {
+  draft: { field: 'assigneeId', needs: 'record', steps: ['record'] },
+  backTranslation: { field: 'backTranslatorId', needs: 'record', steps: ['recordBackTranslation'] },
+  review: {
+    field: 'reviewerId',
+    needs: 'review',
+    steps: ['peerReview', 'checkBackTranslation', 'communityCheck', 'consultantCheck'],
+  },
+} as const satisfies Record<string, { field: keyof Passage; needs: Permission; steps: NextStep[] }>;
+
+export type Assignment = keyof typeof ASSIGNMENTS;
+
+/** Who is assigned the passage's next step, if anyone. */
+export function assigneeOf(passage: Passage): string | null {
+  const assignment = Object.values(ASSIGNMENTS).find(({ steps }) => steps.some((step) => step === passage.next));
+  return assignment ? passage[assignment.field] : null;
 }

@@ -4,7 +4,7 @@ import type { Table, Tables } from './model';
 export const TEAM_SCOPE = 'team';
 
 /** How the ids of other scopes than passages begin. Each study topic holds the audio of one text or term. */
-export const SCOPE_PREFIX = { gloss: 'gloss_', study: 'study_', term: 'study_term_' };
+export const SCOPE_PREFIX = { gloss: 'gloss_', study: 'study_', term: 'study_term_', forAll: 'study_all_' };
 
 /** A row without data is a tombstone. */
 export type Row = { [T in Table]: { table: T; id: string; data: Tables[T] | null } }[Table];

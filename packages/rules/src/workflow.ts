@@ -52,7 +52,8 @@ export function standingOf(steps: readonly Step[], passage: Passage, scope: Scop
       (c) => c.step === step && c.outcome === 'approved' && (!c.backSubmissionId || c.backSubmissionId === back?.id),
     );
 
-  const step = [...steps, 'final' as const].find((candidate) => !passed(candidate)) ?? null;
+  // A step that is added later undoes no final approval.
+  const step = passed('final') ? null : ([...steps, 'final' as const].find((candidate) => !passed(candidate)) ?? null);
   const standing = { returned: false, step, draft, back };
   if (!step) return { ...standing, status: 'approved', next: 'done' };
   if (step === 'peer' && draft.opened) return { ...standing, status: 'inPeerReview', next: 'peerReview' };

@@ -34,6 +34,8 @@ export const topic = {
   gloss: ({ term, headword = term, gloss }: KeyTerm): Topic => ({
     scopeId: SCOPE_PREFIX.study + hashId(foldTerm(headword), gloss),
   }),
+  /** Every phone fetches these, since any passage may ask them. */
+  templateQuestion: (text: string): Topic => ({ scopeId: SCOPE_PREFIX.forAll + hashId(text) }),
   question: (text: string): Topic => ({ scopeId: SCOPE_PREFIX.study + hashId(text) }),
   term: (languageId: string, { term, headword = term }: KeyTerm): Topic => ({
     scopeId: SCOPE_PREFIX.term + hashId(languageId, foldTerm(headword)),

@@ -38,6 +38,7 @@ export async function loadScopes<Tables extends StoreTables>(
   orgId: string,
   scopeIds: Iterable<string>,
   audiences?: string[],
+  tables?: Table[],
 ): Promise<(scopeId: string) => Scope> {
   const records = await narrow(db)
     .selectFrom('records')
@@ -45,6 +46,7 @@ export async function loadScopes<Tables extends StoreTables>(
     .where('org_id', '=', orgId)
     .where('scope', 'in', anyOf(new Set(scopeIds)))
     .$if(audiences !== undefined, (query) => query.where('audience', 'in', anyOf(audiences ?? [])))
+    .$if(tables !== undefined, (query) => query.where('kind', 'in', anyOf(tables ?? [])))
     .execute();
 
   const scopes = new Map<string, Scope>();

@@ -12,7 +12,7 @@ export { readPresence, type Current, type Membership, type Person, type Presence
 export { readHeldOps, readPassage, readStudyAudio, readTeam, type PassageView, type Team } from './views/scopes';
 export { listNotices, readAudioPlace, type AudioPlace, type Notice, type SyncStatus } from './views/status';
 export { tryMicrophone, type MicrophoneReport } from './recording/check';
-export { readWaveform, spliceTakes, whole, type Part } from './recording/editing';
+export { readTakeLevels, spliceTakes, whole, type Part } from './recording/editing';
 export * from './recording/microphone';
 export { Recorder, type RecorderState, type StopCause } from './recording/recorder';
 export type { RecordingRequest } from './recording/sittings';
@@ -29,3 +29,5 @@ export {
 export { PHONE_MIGRATIONS } from './local/tables';
 export { sendOverHttp } from './remote/http';
 export { KEEP_OFFLINE_KEY } from './views/wanted';
+export { backParts, rangeToMend, type BackPart } from './recording/parts';
+export * from './views/progress';

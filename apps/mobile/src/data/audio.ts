@@ -1,6 +1,7 @@
-import { audioFileId, readWaveform, THIS_PHONE, type RecordingRequest, type Watched } from '@obt/sync';
+import { barsOf, READING_MS } from '@obt/audio';
+import { audioFileId, readTakeLevels, THIS_PHONE, type RecordingRequest, type Watched } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { usePreference } from './preferences';
 import { useMe } from './presence';
 import { useServices } from './services';
@@ -22,18 +23,23 @@ export function useArrivedShare(takeId: string): number | undefined {
   return useSyncExternalStore(shares.subscribe, () => shares.get()[fileId]);
 }
 
-/** Flat until the audio is on this phone. */
-export function useWaveform(takeId: string, bars: number): number[] {
+/** A take's meter readings. Undefined until its audio is on this phone. */
+export function useLevels(takeId: string): Uint8Array | undefined {
   const { phone } = useServices();
   const fileId = audioFileId(useMe().orgId, takeId);
   const place = useAudioPlace(takeId);
   const enabled = place !== undefined && place !== 'elsewhere';
-  const { data } = useQuery({
-    queryKey: ['waveform', fileId, bars],
-    queryFn: () => readWaveform(phone, fileId, bars),
-    enabled,
-  });
-  return data ?? Array<number>(bars).fill(0);
+  return useQuery({ queryKey: ['levels', fileId], queryFn: () => readTakeLevels(phone, fileId), enabled }).data;
+}
+
+/** Flat until the audio is on this phone. */
+export function useWaveform(takeId: string, bars: number, { fromMs = 0, toMs = Infinity } = {}): number[] {
+  const levels = useLevels(takeId);
+  return useMemo(
+    () =>
+      levels ? barsOf(levels.subarray(fromMs / READING_MS, toMs / READING_MS), bars) : Array<number>(bars).fill(0),
+    [levels, bars, fromMs, toMs],
+  );
 }
 
 /** Null follows the room and the voice. */
@@ -45,7 +51,8 @@ export function useRecorder() {
   const { userId, orgId, memberId } = useMe();
   const [thresholdDb] = useThresholdDb();
   return (request: Omit<RecordingRequest, 'seat' | 'thresholdDb'>) => {
-    player.stop();
+    // Paused, so that someone who stops to say a note can listen on from there.
+    player.pause();
     return recorder.record({ ...request, seat: { userId, orgId, memberId }, thresholdDb: thresholdDb ?? undefined });
   };
 }

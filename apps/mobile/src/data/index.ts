@@ -1,4 +1,4 @@
-export { useArrivedShare, usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
+export { useArrivedShare, useLevels, usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
 export { useCommands } from './commands';
 export { usePreference } from './preferences';
 export { MembershipContext, useCan, useMe, usePresence } from './presence';

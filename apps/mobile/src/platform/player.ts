@@ -11,13 +11,15 @@ export class Player {
   readonly isSlow = new Watched(false);
   private loaded: { fileId: string; track: Promise<Track>; release(): void } | undefined;
   private untilMs = Infinity;
+  private onEnd: (() => void) | undefined;
 
-  /** Goes on from where it paused, unless given a place to start. */
-  async play(fileId: string, fromMs?: number, untilMs = Infinity): Promise<void> {
+  /** Goes on from where it paused, unless given a place to start. `onEnd` is called only if it plays to the file's end. */
+  async play(fileId: string, fromMs?: number, untilMs = Infinity, onEnd?: () => void): Promise<void> {
     if (this.loaded?.fileId !== fileId || this.playback.get()?.failed) this.load(fileId);
     const { loaded } = this;
     this.untilMs = untilMs;
-    this.update({ playing: true, ...(fromMs !== undefined && { positionMs: fromMs }) });
+    this.onEnd = onEnd;
+    this.update({ playing: true, untilMs, ...(fromMs !== undefined && { positionMs: fromMs }) });
     const track = await loaded?.track;
     if (this.loaded !== loaded) return;
     if (fromMs !== undefined) await track?.seek(fromMs);
@@ -54,13 +56,13 @@ export class Player {
         onProgress: whileCurrent((positionMs, playing) =>
           positionMs >= this.untilMs ? this.stop() : this.update({ positionMs, playing }),
         ),
-        onEnd: whileCurrent(() => this.stop()),
+        onEnd: whileCurrent(() => (this.stop(), this.onEnd?.())),
         onError: whileCurrent(() => this.update({ playing: false, failed: true })),
       }),
     );
     const release = () => void Promise.all([track, source]).then((both) => both.forEach((each) => each.release()));
     this.loaded = { fileId, track, release };
-    this.playback.set({ fileId, playing: false, positionMs: 0, failed: false });
+    this.playback.set({ fileId, playing: false, positionMs: 0, untilMs: Infinity, failed: false });
   }
 
   private withTrack(use: (track: Track) => void): void {

@@ -42,6 +42,8 @@ export interface Playback {
   fileId: string;
   playing: boolean;
   positionMs: number;
+  /** Where it will stop. It tells apart the players of several parts of one file. */
+  untilMs: number;
   failed: boolean;
 }
 

@@ -14,6 +14,7 @@ export function sumTallies(tallies: Tally[], projectIds: string[]) {
     approved,
     // Rounded down, so that 100% means finished.
     percent: total && Math.floor((100 * approved) / total),
+    approvedMs: chosen.reduce((sum, { status, durationMs }) => sum + (status === 'approved' ? durationMs : 0), 0),
     updatedAt: Math.max(0, ...chosen.map(({ updatedAt }) => updatedAt)),
   };
 }

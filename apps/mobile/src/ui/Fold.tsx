@@ -2,9 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { Button } from './Button';
 import type { IconName } from './icons';
 
+interface Props {
+  icon: IconName;
+  label: string;
+  startsOpen?: boolean;
+  children: ReactNode;
+}
+
 /** Something put away, one tap from being shown. */
-export function Fold({ icon, label, children }: { icon: IconName; label: string; children: ReactNode }) {
-  const [isOpen, setIsOpen] = useState(false);
+export function Fold({ icon, label, startsOpen = false, children }: Props) {
+  const [isOpen, setIsOpen] = useState(startsOpen);
   return (
     <>
       <Button

@@ -33,9 +33,12 @@ import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
+import { HandArrowUpIcon } from 'phosphor-react-native/src/icons/HandArrowUp';
 import { HardDriveIcon } from 'phosphor-react-native/src/icons/HardDrive';
+import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
+import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
@@ -45,10 +48,12 @@ import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
 import { PaperclipIcon } from 'phosphor-react-native/src/icons/Paperclip';
+import { PathIcon } from 'phosphor-react-native/src/icons/Path';
 import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
 import { ScissorsIcon } from 'phosphor-react-native/src/icons/Scissors';
@@ -56,6 +61,7 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldStarIcon } from 'phosphor-react-native/src/icons/ShieldStar';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { SkipForwardIcon } from 'phosphor-react-native/src/icons/SkipForward';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { SpeakerLowIcon } from 'phosphor-react-native/src/icons/SpeakerLow';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
@@ -103,12 +109,14 @@ export const ICONS = {
   flag: FlagIcon,
   forward: CaretRightIcon,
   guide: LightbulbIcon,
+  handOver: HandArrowUpIcon,
   handsFree: UserSoundIcon,
   info: InfoIcon,
   invite: UserPlusIcon,
   join: LinkSimpleIcon,
   keep: StarIcon,
   language: TranslateIcon,
+  listen: HeadphonesIcon,
   lock: LockSimpleIcon,
   loud: SpeakerHighIcon,
   markEnd: ArrowLineRightIcon,
@@ -123,6 +131,7 @@ export const ICONS = {
   pending: CloudArrowUpIcon,
   person: UserIcon,
   phone: DeviceMobileIcon,
+  pin: PushPinIcon,
   place: MapPinIcon,
   play: PlayIcon,
   progress: ChartBarIcon,
@@ -139,6 +148,8 @@ export const ICONS = {
   share: ShareNetworkIcon,
   signOut: SignOutIcon,
   silent: SpeakerSlashIcon,
+  skip: SkipForwardIcon,
+  steps: PathIcon,
   stop: StopIcon,
   storage: HardDriveIcon,
   switch: UserSwitchIcon,
@@ -147,6 +158,7 @@ export const ICONS = {
   term: KeyIcon,
   time: ClockIcon,
   trash: TrashIcon,
+  type: KeyboardIcon,
   up: CaretUpIcon,
   warning: WarningIcon,
   waveform: WaveformIcon,
@@ -157,6 +169,7 @@ export type IconName = keyof typeof ICONS;
 
 /** Strokes, whose solid form is a box around them. */
 export const STROKE_ICONS: IconName[] = [
+  'steps',
   'attach',
   'merge',
   'save',

@@ -4,65 +4,17 @@ import {
   command,
   conflict,
   create,
+  given,
   including,
   passageCommand,
   refuse,
-  teamCommand,
   wait,
   type Context,
   type Outcome,
 } from '../command';
-import {
-  credits,
-  gloss,
-  guide,
-  id,
-  keyTerms,
-  languageCode,
-  longText,
-  name,
-  passageQuestions,
-  reference,
-  title,
-} from '../fields';
-import { STEPS, type Passage } from '../model';
+import { gloss, guide, id, keyTerms, longText, passageQuestions, reference, title } from '../fields';
+import type { Passage } from '../model';
 import { row, SCOPE_PREFIX } from '../scope';
-
-export const saveLanguage = teamCommand({
-  args: z.object({ languageId: id, name, code: languageCode }),
-  needs: 'manage',
-  run: (_, { languageId, ...fields }) => accept(row('language', { id: languageId, ...fields })),
-});
-
-export const createProject = teamCommand({
-  args: z.object({
-    projectId: id,
-    languageId: id,
-    name,
-    steps: z.array(z.enum(STEPS)).refine((steps) => new Set(steps).size === steps.length),
-    studyId: id.optional(),
-  }),
-  needs: 'manage',
-  run: ({ team }, { projectId, studyId = projectId, ...fields }) =>
-    team.get('language', fields.languageId)
-      ? accept(create('project', { id: projectId, ...fields, archived: false, credits: '', studyId }))
-      : wait(),
-});
-
-export const editProject = teamCommand({
-  args: z.object({ projectId: id, ...z.object({ name, archived: z.boolean(), credits }).partial().shape }),
-  needs: 'manage',
-  run({ team }, { projectId, ...changes }) {
-    const project = team.get('project', projectId);
-    return project ? accept(row('project', { ...project, ...given(changes) })) : wait();
-  },
-});
-
-/** A field that an op leaves out stays as it is. */
-const given = <Fields extends object>(fields: Fields) =>
-  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined)) as {
-    [Field in keyof Fields]?: Exclude<Fields[Field], undefined>;
-  };
 
 export const addGloss = command({
   args: z.object({ scopeId: id.startsWith(SCOPE_PREFIX.gloss), text: gloss }),
@@ -122,9 +74,12 @@ export const importPassage = command({
       status: 'notStarted',
       next: 'record',
       returned: false,
+      since: context.now,
+      durationMs: 0,
       flags: [],
       assigneeId: null,
       backTranslatorId: null,
+      reviewerId: null,
       keptTakeId: null,
       keptBackTakeId: null,
       submissionId: null,

@@ -2,20 +2,21 @@ import { z } from 'zod';
 import { accept, conflict, passageCommand, refuse, wait, without, type PassageContext } from '../command';
 import { id } from '../fields';
 import type { Check, Submission } from '../model';
-import { can } from '../permissions';
+import { ASSIGNMENTS, can } from '../permissions';
 import { row, Scope } from '../scope';
 import { isAwaited, isSentBack, standingOf } from '../workflow';
 import { revive } from './takes';
 
 /** An assignment guides and does not lock. */
 export const assignPassage = passageCommand({
-  args: z.object({ passageId: id, work: z.enum(['draft', 'backTranslation']), memberId: id.nullable() }),
+  args: z.object({ passageId: id, work: z.enum(['draft', 'backTranslation', 'review']), memberId: id.nullable() }),
   needs: 'coordinate',
   run({ team, change }, { work, memberId }) {
+    const { field, needs } = ASSIGNMENTS[work];
     const member = team.get('member', memberId);
     if (memberId && !member) return wait();
-    if (member && !can(member, 'record')) return conflict('notATranslator');
-    return accept(change(work === 'draft' ? { assigneeId: memberId } : { backTranslatorId: memberId }));
+    if (member && !can(member, needs)) return conflict(work === 'review' ? 'notAReviewer' : 'notATranslator');
+    return accept(change({ [field]: memberId }));
   },
 });
 
@@ -35,6 +36,7 @@ export const countLateReturn = passageCommand({
     if (check.effect === 'noted' || check.outcome === 'approved') return refuse('badArguments');
     const backRedone = check.outcome === 'redoBackTranslation' && check.backSubmissionId !== standing.back?.id;
     if (check.submissionId !== standing.draft?.id || backRedone) return conflict('olderDraft');
+    if (check.outcome === 'redoBackTranslation' && standing.status === 'approved') return conflict('approved');
     const flags = without(passage.flags, 'lateReturn');
     return accept(row('check', { ...check, effect: 'counts' }), change({ flags }));
   },

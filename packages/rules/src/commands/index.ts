@@ -1,15 +1,6 @@
 import type { z } from 'zod';
-import { decideCheck, decideFinal, logInPersonCheck, replyToCheck } from './checks';
-import {
-  addGloss,
-  archivePassage,
-  createProject,
-  editPassage,
-  editProject,
-  importPassage,
-  replacePassage,
-  saveLanguage,
-} from './content';
+import { decideCheck, decideFinal, logInPersonCheck, replyToCheck, tickNote } from './checks';
+import { addGloss, archivePassage, editPassage, importPassage, replacePassage } from './content';
 import { assignPassage, countLateReturn, countLateSubmission, dismissFlag } from './coordination';
 import {
   createInvite,
@@ -21,6 +12,7 @@ import {
   revokePhone,
   setRoles,
 } from './people';
+import { createProject, editProject, saveLanguage, setQuestions, setSteps } from './projects';
 import { recordStudy, recordTerm, trashStudy } from './study';
 import { openReview, submitBackTranslation, submitDraft, withdrawSubmission } from './submissions';
 import { deleteNote, deleteTake, keepTake, recordNote, recordTake, rescueTake, restoreTake } from './takes';
@@ -60,9 +52,12 @@ export const commands = {
   revokeInvite,
   revokePhone,
   saveLanguage,
+  setQuestions,
   setRoles,
+  setSteps,
   submitBackTranslation,
   submitDraft,
+  tickNote,
   trashStudy,
   withdrawSubmission,
 };

@@ -12,6 +12,7 @@ import {
   type Write,
 } from '../command';
 import { id } from '../fields';
+import { sourcesOf } from '../lineage';
 import type { Submission, Take } from '../model';
 import { row, type Scope } from '../scope';
 import { countingChecks, isOwnWork } from '../workflow';
@@ -21,14 +22,21 @@ const submitArgs = z.object({ passageId: id, takeId: id, submissionId: id });
 const submissionArgs = z.object({ passageId: id, submissionId: id });
 
 function submit(
-  { entry }: PassageContext,
+  { entry, scope }: PassageContext,
   take: Take,
   submissionId: string,
   fields: Pick<Submission, 'kind' | 'recordedBy' | 'draftId' | 'late'>,
 ): Write[] {
   return [
     revive(take, { shared: true }),
-    create('submission', { ...entry(submissionId), ...fields, takeId: take.id, opened: false, withdrawn: false }),
+    create('submission', {
+      ...entry(submissionId),
+      ...fields,
+      takeId: take.id,
+      sources: sourcesOf(scope, take),
+      opened: false,
+      withdrawn: false,
+    }),
   ];
 }
 
@@ -42,10 +50,10 @@ export const submitDraft = passageCommand({
     withOwnTake(context, takeId, ['draft'], (take) => {
       const { passage, scope, standing, change } = context;
       if (take.fault === 'unplayable') return refuse('unplayable');
-      if (standing.draft?.takeId === takeId) return conflict('alreadySubmitted');
       const late = standing.draft !== null || passage.keptTakeId !== takeId;
       const { recordedBy } = passage;
       const writes = submit(context, take, submissionId, { kind: 'draft', recordedBy, draftId: null, late });
+      if (standing.draft?.takeId === takeId) return conflict('alreadySubmitted', ...writes);
       if (late) return conflict(standing.draft ? 'lateSubmission' : 'keptTakeChanged', ...writes, flagLate(context));
 
       const fromCurrentText = take.basisId === scope.get('text', passageId)?.sourceEditId;
@@ -64,11 +72,11 @@ export const submitBackTranslation = passageCommand({
       const draft = scope.get('submission', take.basisId);
       if (!draft) return wait();
       if (take.fault === 'unplayable') return refuse('unplayable');
-      if (standing.back?.takeId === takeId) return conflict('alreadySubmitted');
       const crossed = standing.back !== null || standing.draft?.id !== draft.id;
       const late = crossed || passage.keptBackTakeId !== takeId;
       const fields = { recordedBy: passage.backTranslatedBy, draftId: draft.id, late };
       const writes = submit(context, take, submissionId, { kind: 'backTranslation', ...fields });
+      if (standing.back?.takeId === takeId) return conflict('alreadySubmitted', ...writes);
       if (late) return conflict(crossed ? 'lateSubmission' : 'keptTakeChanged', ...writes, flagLate(context));
       return accept(...writes, change({ backSubmissionId: submissionId }));
     }),

@@ -12,7 +12,7 @@ import {
   type PassageContext,
   type Write,
 } from '../command';
-import { id, sha256, timeMs } from '../fields';
+import { about, id, range, sha256, timeMs } from '../fields';
 import { MAX_AUDIO_BYTES } from '../limits';
 import { SOUND_FAULTS, type Take } from '../model';
 import { opSchema, scopeOf, type Op } from '../op';
@@ -43,7 +43,12 @@ export const recordTake = passageCommand({
     basisId: id.optional(),
     sittingId: id.optional(),
     parts: z
-      .array(z.object({ takeId: id, fromMs: timeMs, toMs: timeMs }))
+      .array(range.extend({ takeId: id }))
+      .max(1_000)
+      .optional(),
+    covers: range.optional(),
+    alignment: z
+      .array(z.object({ draft: range, back: range }))
       .max(1_000)
       .optional(),
     faint: z.boolean().optional(),
@@ -63,11 +68,11 @@ export const recordTake = passageCommand({
 
 /** A voice note is its author's alone until a response sends it. */
 export const recordNote = passageCommand({
-  args: recording,
+  args: recording.extend({ about: about.optional() }),
   needs: 'reply',
-  run: ({ scope, entry }, { takeId, audio, fault }) =>
+  run: ({ scope, entry }, { passageId, takeId, ...fields }) =>
     accept(
-      create('take', { ...entry(takeId), kind: 'note', audio, ...(fault && { fault }), ...unsent }),
+      create('take', { ...entry(takeId), kind: 'note', ...fields, ...unsent }),
       ...inPlaceOfRescued(scope, takeId),
     ),
 });

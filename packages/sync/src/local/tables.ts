@@ -86,6 +86,9 @@ export interface PhoneTables extends StoreTables {
     flagged: Bit;
     assignee_id: string | null;
     back_translator_id: string | null;
+    reviewer_id: string | null;
+    since: number;
+    duration_ms: number;
     recorded_by: string;
     back_translated_by: string;
     updated_at: number;
@@ -100,6 +103,7 @@ const LIST = `
   select new.org_id, new.id, new.data ->> 'projectId', new.data ->> 'book', new.data ->> 'order',
     new.data ->> 'status', new.data ->> 'next', new.data ->> 'archived', new.data ->> 'returned',
     json_array_length(new.data, '$.flags') > 0, new.data ->> 'assigneeId', new.data ->> 'backTranslatorId',
+    new.data ->> 'reviewerId', new.data ->> 'since', new.data ->> 'durationMs',
     new.data ->> 'recordedBy', new.data ->> 'backTranslatedBy', new.data ->> 'updatedAt'
   where new.data is not null;`;
 
@@ -137,7 +141,8 @@ export const PHONE_MIGRATIONS: Migration[] = [
     `create table passage_list (
       org_id text not null, id text not null, project_id text not null, book text, sort_order integer not null,
       status text not null, next text not null, archived integer not null, returned integer not null,
-      flagged integer not null, assignee_id text, back_translator_id text, recorded_by text not null,
+      flagged integer not null, assignee_id text, back_translator_id text, reviewer_id text,
+      since integer not null, duration_ms integer not null, recorded_by text not null,
       back_translated_by text not null, updated_at integer not null, primary key (org_id, id)) without rowid`,
     `create index passages_in_order on passage_list (org_id, project_id, archived, sort_order, book)`,
     `create index passages_by_status on passage_list (org_id, archived, project_id, status, updated_at)`,

@@ -12,7 +12,7 @@ import {
   writeM4a,
   type Sound,
 } from '@obt/audio';
-import type { TakeKind } from '@obt/rules';
+import type { About, Range, TakeKind } from '@obt/rules';
 import type { Seat } from '../device';
 import { audioFileId } from '../local/audio';
 import type { PhoneDb } from '../local/tables';
@@ -27,6 +27,8 @@ export interface RecordingRequest {
   passageId: string;
   kind: TakeKind | 'term';
   studyId?: string;
+  about?: About;
+  covers?: Range;
   /** The words to be read aloud, to show while recording. */
   script?: string;
   basisId?: string;
@@ -146,7 +148,7 @@ export class Sittings {
   }
 
   private async save(
-    { id, request: { seat, passageId, kind, basisId, handsFree, studyId } }: Sitting,
+    { id, request: { seat, passageId, kind, basisId, handsFree, studyId, about, covers } }: Sitting,
     audio: Pick<Recording, 'bytes' | 'format' | 'durationMs'>,
     { fault, faint }: Pick<Extract<Recording, { command: 'recordTake' }>['args'], 'fault' | 'faint'>,
     alongside: Alongside,
@@ -161,8 +163,8 @@ export class Sittings {
             args: { ...args, scopeId: passageId, studyId },
           } as const)
         : kind === 'note'
-          ? ({ command: 'recordNote', args: { ...args, passageId } } as const)
-          : ({ command: 'recordTake', args: { ...args, passageId, kind, basisId, faint, sittingId } } as const);
+          ? ({ command: 'recordNote', args: { ...args, passageId, about } } as const)
+          : ({ command: 'recordTake', args: { ...args, passageId, kind, basisId, faint, sittingId, covers } } as const);
     await phone.saveRecording(seat, { ...call, ...audio }, async (trx) => {
       // The sitting's copy goes only once the take's file reads back whole.
       const written = await phone.device.files.read(audioFileId(seat.orgId, args.takeId));

@@ -1,16 +1,25 @@
-import { can, stepsOwnedBy, TEAM_SCOPE, type Member, type Passage, type Status } from '@obt/rules';
+import {
+  ASSIGNMENTS,
+  can,
+  stepsOwnedBy,
+  TEAM_SCOPE,
+  type Member,
+  type Passage,
+  type Permission,
+  type Status,
+} from '@obt/rules';
 import { anyOf, readContent } from '@obt/store';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Seat } from '../device';
 import type { PhoneDb, PhoneTables } from '../local/tables';
-import { memberAt } from './scopes';
+import { membersAt } from './scopes';
 
 type List = SelectQueryBuilder<PhoneTables, 'passage_list', object>;
 
 const listOf = (db: PhoneDb, { orgId }: Seat): List => db.selectFrom('passage_list').where('org_id', '=', orgId);
 
 /** Parses only the rows that the list query has let through. */
-async function passagesIn(db: PhoneDb, { orgId }: Seat, list: List): Promise<Passage[]> {
+export async function passagesIn(db: PhoneDb, { orgId }: Seat, list: List): Promise<Passage[]> {
   const ids = (await list.select('id').execute()).map(({ id }) => id);
   const records = await db
     .selectFrom('records')
@@ -27,18 +36,26 @@ export interface PassageFilter {
   projectId: string;
   /** Null is the passages that name no book. */
   book?: string | null;
+  chapter?: number;
   status?: Status;
   assignedToMe?: boolean;
   archived?: boolean;
 }
 
-function filtered(db: PhoneDb, seat: Seat, { projectId, book, status, assignedToMe, archived }: PassageFilter): List {
+function filtered(
+  db: PhoneDb,
+  seat: Seat,
+  { projectId, book, chapter, status, assignedToMe, archived }: PassageFilter,
+): List {
   let list = listOf(db, seat)
     .where('project_id', '=', projectId)
     .where('archived', '=', archived ? 1 : 0);
   if (book !== undefined) list = list.where('book', 'is', book);
+  // The span is in the order's last twelve digits.
+  if (chapter)
+    list = list.where(sql<boolean>`${chapter} between sort_order / 1000000000 % 1000 and sort_order / 1000 % 1000`);
   if (status) list = list.where('status', '=', status);
-  if (assignedToMe) list = list.where(sql<boolean>`${seat.memberId} in (assignee_id, back_translator_id)`);
+  if (assignedToMe) list = list.where(sql<boolean>`${seat.memberId} in (assignee_id, back_translator_id, reviewer_id)`);
   return list;
 }
 
@@ -46,6 +63,9 @@ function filtered(db: PhoneDb, seat: Seat, { projectId, book, status, assignedTo
 export function listPassages(db: PhoneDb, seat: Seat, filter: PassageFilter, limit: number): Promise<Passage[]> {
   return passagesIn(db, seat, filtered(db, seat, filter).orderBy('sort_order').limit(limit));
 }
+
+export const listPassageIds = async (db: PhoneDb, seat: Seat, filter: PassageFilter) =>
+  (await filtered(db, seat, filter).select('id').orderBy('sort_order').execute()).map(({ id }) => id);
 
 export function listBooks(db: PhoneDb, seat: Seat, filter: PassageFilter) {
   return filtered(db, seat, filter)
@@ -61,6 +81,7 @@ export interface Tally {
   projectId: string;
   status: Status;
   passages: number;
+  durationMs: number;
   updatedAt: number;
 }
 
@@ -70,6 +91,7 @@ export function tallyPassages(db: PhoneDb, seat: Seat): Promise<Tally[]> {
       'project_id as projectId',
       'status',
       fn.countAll<number>().as('passages'),
+      fn.sum<number>('duration_ms').as('durationMs'),
       fn.max('updated_at').as('updatedAt'),
     ])
     .where('archived', '=', 0)
@@ -77,9 +99,21 @@ export function tallyPassages(db: PhoneDb, seat: Seat): Promise<Tally[]> {
     .execute();
 }
 
-const assignee = sql`case next when 'record' then assignee_id when 'recordBackTranslation' then back_translator_id end`;
+const VOICES = sql`recorded_by || case next when 'checkBackTranslation' then back_translated_by else '' end`;
 
-function inWork(db: PhoneDb, seat: Seat): List {
+/** Who a passage's next step is assigned to. Someone who can't do it counts as nobody, or it would be on no one's Home. */
+function assignee(members: Member[]) {
+  const able = (permission: Permission) =>
+    anyOf(members.filter((member) => can(member, permission)).map(({ id }) => id));
+  return sql<string | null>`case
+    when next = 'record' and assignee_id in ${able('record')} then assignee_id
+    when next = 'recordBackTranslation' and back_translator_id in ${able('record')} then back_translator_id
+    when next in ${anyOf(ASSIGNMENTS.review.steps)} and reviewer_id in ${able('review')} and not instr(${VOICES}, reviewer_id)
+      then reviewer_id
+  end`;
+}
+
+export function inWork(db: PhoneDb, seat: Seat): List {
   const archivedProjects = sql<string>`(
     select id from records
     where org_id = ${seat.orgId} and scope = ${TEAM_SCOPE} and kind = 'project' and data ->> 'archived')`;
@@ -87,29 +121,30 @@ function inWork(db: PhoneDb, seat: Seat): List {
 }
 
 /** The member's roles own the step, it is not assigned to another, and it is no review of their own voice. */
-export function awaiting(db: PhoneDb, seat: Seat, member: Member): List {
-  const inPersonToo = can(member, 'coordinate') ? ['communityCheck', 'consultantCheck'] : [];
-  const reviews = ['peerReview', 'checkBackTranslation', 'communityCheck', 'consultantCheck'];
-  const voices = sql`recorded_by || case next when 'checkBackTranslation' then back_translated_by else '' end`;
-  const onlyInApp = anyOf(reviews.filter((next) => !inPersonToo.includes(next)));
+export function awaiting(db: PhoneDb, seat: Seat, member: Member, members: Member[]): List {
+  const inPerson = anyOf(can(member, 'coordinate') ? ['communityCheck', 'consultantCheck'] : []);
+  const isOwnReview = sql`next in ${anyOf(ASSIGNMENTS.review.steps)} and instr(${VOICES}, ${JSON.stringify(member.id)})`;
   return inWork(db, seat)
     .where('next', 'in', anyOf(stepsOwnedBy(member)))
-    .where(sql<boolean>`coalesce(${assignee}, ${member.id}) = ${member.id}`)
-    .where(sql<boolean>`not (next in ${onlyInApp} and instr(${voices}, ${JSON.stringify(member.id)}))`);
+    .where(
+      sql<boolean>`(next in ${inPerson} or (coalesce(${assignee(members)}, ${member.id}) = ${member.id} and not (${isOwnReview})))`,
+    );
 }
 
 /** Returned work, then what is assigned to the member, then work under way, then new passages. */
 export async function listNextSteps(db: PhoneDb, seat: Seat, limit: number): Promise<Passage[]> {
-  const member = await memberAt(db, seat);
+  const members = await membersAt(db, seat);
+  const member = members.find(({ id }) => id === seat.memberId);
   if (!member) return [];
-  const list = awaiting(db, seat, member)
+  const list = awaiting(db, seat, member, members)
     .orderBy('returned', 'desc')
-    .orderBy(sql`${assignee} is null`)
+    .orderBy(sql`${assignee(members)} is not ${member.id}`)
     .orderBy(sql`status = 'notStarted'`)
     .orderBy('sort_order');
   return passagesIn(db, seat, list.limit(limit));
 }
 
-export function listFlagged(db: PhoneDb, seat: Seat, limit: number): Promise<Passage[]> {
-  return passagesIn(db, seat, inWork(db, seat).where('flagged', '=', 1).orderBy('sort_order').limit(limit));
+export function listFlagged(db: PhoneDb, seat: Seat, limit: number, projectIds?: string[]): Promise<Passage[]> {
+  const list = inWork(db, seat).$if(!!projectIds, (query) => query.where('project_id', 'in', anyOf(projectIds ?? [])));
+  return passagesIn(db, seat, list.where('flagged', '=', 1).orderBy('sort_order').limit(limit));
 }

@@ -34,7 +34,17 @@ export async function memberAt(db: PhoneDb, { orgId, memberId }: Seat): Promise<
   return found?.data ? (JSON.parse(found.data) as Member) : undefined;
 }
 
-async function audiencesAt(db: PhoneDb, seat: Seat): Promise<string[]> {
+export async function membersAt(db: PhoneDb, { orgId }: Seat): Promise<Member[]> {
+  const key = { org_id: orgId, scope: TEAM_SCOPE, kind: 'member' } as const;
+  const found = await db
+    .selectFrom('records')
+    .select('data')
+    .where((eb) => eb.and(key))
+    .execute();
+  return found.flatMap(({ data }) => (data ? (JSON.parse(data) as Member) : []));
+}
+
+export async function audiencesAt(db: PhoneDb, seat: Seat): Promise<string[]> {
   const member = await memberAt(db, seat);
   return member ? audiencesOf(member) : [];
 }

@@ -1,4 +1,4 @@
-import type { Audio } from '@obt/rules';
+import { SCOPE_PREFIX, type Audio } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
 import type { Seat } from '../device';
@@ -85,7 +85,7 @@ export async function readLackingAmount(db: PhoneDb, seat: Seat, projectId: stri
 export async function spareAudio(db: PhoneDb) {
   const conditions = [
     sql`on_server and not unusable and ${ofItsTake('uploaded')}`,
-    sql`passage_id not in (select scope from ops where not confirmed)`,
+    sql`passage_id not in (select scope from ops where not confirmed) and instr(passage_id, ${SCOPE_PREFIX.forAll}) != 1`,
   ];
   for (const seat of await listLiveSeats(db, { expiredToo: true })) {
     for (const [, passages] of await passagesToHear(db, seat)) conditions.push(sql`passage_id not in ${passages}`);

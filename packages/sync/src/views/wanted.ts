@@ -6,7 +6,7 @@ import type { Seat } from '../device';
 import { readPreference } from '../local/preferences';
 import type { PhoneDb } from '../local/tables';
 import { awaiting, listNextSteps } from './passages';
-import { memberAt, readPassage, readTeam } from './scopes';
+import { memberAt, membersAt, readPassage, readTeam } from './scopes';
 
 /** The audio that a member should have on this phone. */
 
@@ -29,7 +29,9 @@ export async function passagesToHear(
   const member = await memberAt(db, seat);
   if (!member?.active) return [];
   const kept = await keptBy(db, seat);
-  const waiting = awaiting(db, seat, member).where('status', '!=', 'notStarted').select('id');
+  const waiting = awaiting(db, seat, member, await membersAt(db, seat))
+    .where('status', '!=', 'notStarted')
+    .select('id');
   return [
     [true, waiting],
     [false, inProjects(db, seat, kept)],
@@ -88,6 +90,8 @@ export async function listLackingStudy(db: PhoneDb, seat: Seat) {
   if (lacking.length === 0) return [];
   const ahead = new Set(await topicsAhead(db, seat));
   const kept = await listLacking(db, seat, sql`${IS_STUDY} and ${await studyOf(db, seat, await keptBy(db, seat))}`);
-  const urgent = lacking.filter(({ passageId }) => ahead.has(passageId)).sort((a, b) => a.size - b.size);
+  const urgent = lacking
+    .filter(({ passageId }) => ahead.has(passageId) || passageId.startsWith(SCOPE_PREFIX.forAll))
+    .sort((a, b) => a.size - b.size);
   return [...urgent.map((take) => ({ ...take, urgent: true })), ...kept.map((take) => ({ ...take, urgent: false }))];
 }

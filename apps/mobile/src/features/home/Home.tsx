@@ -1,9 +1,10 @@
-import type { Passage } from '@obt/rules';
-import { listFlagged, listNextSteps, tallyPassages, type Team } from '@obt/sync';
+import { assigneeOf, type Passage } from '@obt/rules';
+import { listNextSteps, tallyPassages, type Team } from '@obt/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useList, useMe, useTeam } from '@/data';
+import { Flagged } from '@/shared/Flagged';
 import { nextStepHref, passageHref } from '@/shared/nextStep';
 import { NoticeBanner } from '@/shared/NoticeBanner';
 import { SyncBadge } from '@/shared/SyncBadge';
@@ -95,6 +96,9 @@ export function Home() {
                 onPress={() => open(passage)}
               >
                 {passage.returned && <Tag icon="returned" tone="danger" label={t('home.returned')} />}
+                {assigneeOf(passage) === member.id && (
+                  <Tag icon="person" tone="river" label={t('project.assignedToMe')} />
+                )}
                 <ProjectName team={team} passage={passage} />
               </ListRow>
             ))}
@@ -124,25 +128,6 @@ function ProjectName({ team, passage }: { team: Team; passage: Passage }) {
     <Text variant="detail" quiet>
       {[language?.name, project.name].join(' · ')}
     </Text>
-  );
-}
-
-function Flagged() {
-  const { t } = useTranslation();
-  const flagged = useList('flagged', listFlagged, MORE_SHOWN);
-  if (!useCan('coordinate') || !flagged?.length) return null;
-  return (
-    <Section title={t('home.flagged')}>
-      {flagged.map(({ id, reference, flags }) => (
-        <ListRow
-          key={id}
-          start={<Pebble icon="flag" tone="caution" />}
-          title={reference}
-          detail={flags.map((flag) => t(`flag.${flag}`)).join('. ')}
-          onPress={() => router.push(`${passageHref(id)}?tab=checks`)}
-        />
-      ))}
-    </Section>
   );
 }
 

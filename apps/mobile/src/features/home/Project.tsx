@@ -1,57 +1,32 @@
-import { statusesOf, type Passage, type Project as ProjectRow, type Status } from '@obt/rules';
-import { englishBookName } from '@obt/scripture';
-import { listBooks, listPassages, type PassageFilter } from '@obt/sync';
+import { assigneeOf, type Passage, type Project as ProjectRow } from '@obt/rules';
+import { listPassages, type PassageFilter } from '@obt/sync';
 import { FlashList } from '@shopify/flash-list';
 import { router, useLocalSearchParams } from 'expo-router';
-import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useCan, useList, useTeam } from '@/data';
+import { chapterName } from '@/shared/books';
 import { directionOf } from '@/shared/direction';
 import { MemberAvatar } from '@/shared/MemberAvatar';
 import { passageHref } from '@/shared/nextStep';
-import { NotHere } from '@/shared/NotHere';
+import { filterFrom, listenHref } from '@/shared/places';
 import { SyncBadge } from '@/shared/SyncBadge';
-import {
-  Button,
-  Chip,
-  Choices,
-  Column,
-  EmptyState,
-  ListRow,
-  Loading,
-  Row,
-  Screen,
-  Sheet,
-  space,
-  STATUS_LOOK,
-  Tag,
-  Text,
-} from '@/ui';
-import { KeepOffline } from './KeepOffline';
+import { withProject } from '@/shared/withProject';
+import { Button, Column, EmptyState, IconButton, ListRow, Row, Screen, space, STATUS_LOOK, Tag, Text } from '@/ui';
+import { Filters } from './Filters';
 
 const PAGE = 40;
 
-const bookName = (t: TFunction, book: string | null) => (book ? englishBookName(book) : t('project.otherBook'));
+type Item = Passage | { heading: Passage };
 
-const groupOf = (t: TFunction, { book, chapter }: Passage) =>
-  book && chapter ? t('project.chapter', { book: bookName(t, book), chapter }) : bookName(t, book);
+export const Project = withProject(Passages);
 
-export function Project() {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const team = useTeam();
-  const project = team?.projects.find(({ id }) => id === projectId);
-  if (!team) return <Loading />;
-  if (!project) return <NotHere />;
-  return <Passages project={project} language={team.languages.find(({ id }) => id === project.languageId)?.name} />;
-}
-
-function Passages({ project, language }: { project: ProjectRow; language?: string }) {
+function Passages({ project }: { project: ProjectRow }) {
+  const language = useTeam()?.languages.find(({ id }) => id === project.languageId)?.name;
   const { t } = useTranslation();
   const isAdmin = useCan('manage');
   const [{ filter, limit }, setShown] = useState<{ filter: PassageFilter; limit: number }>({
-    filter: { projectId: project.id },
+    filter: filterFrom(useLocalSearchParams()),
     limit: PAGE,
   });
   const passages = useList('passages', listPassages, filter, limit);
@@ -59,11 +34,11 @@ function Passages({ project, language }: { project: ProjectRow; language?: strin
   const isFiltered = filter.book !== undefined || filter.status !== undefined || filter.assignedToMe;
   const isEmpty = passages?.length === 0 && !isFiltered;
 
-  const items = (passages ?? []).flatMap((passage, index, all) => {
+  const items = (passages ?? []).flatMap((passage, index, all): Item[] => {
     const before = all[index - 1];
     return before?.book === passage.book && before.chapter === passage.chapter
       ? [passage]
-      : [groupOf(t, passage), passage];
+      : [{ heading: passage }, passage];
   });
 
   return (
@@ -97,8 +72,8 @@ function Passages({ project, language }: { project: ProjectRow; language?: strin
         <FlashList
           key={JSON.stringify(filter)}
           data={items}
-          keyExtractor={(item, index) => (typeof item === 'string' ? `group ${index}` : item.id)}
-          getItemType={(item) => typeof item}
+          keyExtractor={(item, index) => ('heading' in item ? `group ${index}` : item.id)}
+          getItemType={(item) => ('heading' in item ? 'heading' : 'passage')}
           contentContainerStyle={{ padding: space.l }}
           onEndReached={() => passages?.length === limit && setShown({ filter, limit: 2 * limit })}
           onEndReachedThreshold={2}
@@ -109,19 +84,30 @@ function Passages({ project, language }: { project: ProjectRow; language?: strin
   );
 }
 
-const renderItem = ({ item }: { item: Passage | string }) =>
-  typeof item === 'string' ? (
-    <Text variant="heading" style={{ margin: space.xs, marginVertical: space.s }}>
-      {item}
-    </Text>
-  ) : (
-    <PassageRow passage={item} />
+const renderItem = ({ item }: { item: Item }) =>
+  'heading' in item ? <Heading first={item.heading} /> : <PassageRow passage={item} />;
+
+function Heading({ first: { projectId, book, chapter } }: { first: Passage }) {
+  const { t } = useTranslation();
+  const name = chapterName(t, book, chapter);
+  return (
+    <Row style={{ paddingStart: space.xs }}>
+      <Text variant="heading" style={{ flex: 1 }}>
+        {name}
+      </Text>
+      <IconButton
+        icon="listen"
+        label={t('listen.to', { name })}
+        onPress={() => router.push(listenHref({ projectId, book, chapter: chapter ?? undefined }))}
+      />
+    </Row>
   );
+}
 
 function PassageRow({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
   const step = t(`nextStep.${passage.next}`);
-  const assigneeId = passage.next === 'recordBackTranslation' ? passage.backTranslatorId : passage.assigneeId;
+  const assigneeId = assigneeOf(passage);
   return (
     <Column style={{ paddingBottom: space.s }}>
       <ListRow
@@ -141,86 +127,5 @@ function PassageRow({ passage }: { passage: Passage }) {
         </Row>
       </ListRow>
     </Column>
-  );
-}
-
-function Filters({
-  project,
-  filter,
-  onChange,
-}: {
-  project: ProjectRow;
-  filter: PassageFilter;
-  onChange(filter: PassageFilter): void;
-}) {
-  const { t } = useTranslation();
-  const [choosing, setChoosing] = useState<'book' | 'status'>();
-  const books = useList('books', listBooks, { projectId: project.id }) ?? [];
-  const { book, status, assignedToMe = false } = filter;
-  function choose(change: Partial<PassageFilter>) {
-    setChoosing(undefined);
-    onChange({ ...filter, ...change });
-  }
-
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: space.s, paddingHorizontal: space.s }}
-    >
-      {books.length > 1 && (
-        <Chip
-          icon="down"
-          label={book === undefined ? t('project.book') : bookName(t, book)}
-          selected={book !== undefined}
-          onPress={() => setChoosing('book')}
-        />
-      )}
-      <Chip
-        icon="down"
-        label={status ? t(`status.${status}`) : t('project.status')}
-        selected={status !== undefined}
-        onPress={() => setChoosing('status')}
-      />
-      <Chip
-        icon="person"
-        label={t('project.assignedToMe')}
-        selected={assignedToMe}
-        onPress={() => choose({ assignedToMe: !assignedToMe })}
-      />
-      <KeepOffline projectId={project.id} />
-      {choosing === 'book' && (
-        <Sheet title={t('project.book')} onClose={() => setChoosing(undefined)}>
-          <Choices<string | null | undefined>
-            label={t('project.book')}
-            hideLabel
-            choices={[
-              { value: undefined, label: t('project.allBooks') },
-              ...books.map((row) => ({ value: row.book, label: bookName(t, row.book) })),
-            ]}
-            value={book}
-            onChange={(value) => choose({ book: value })}
-          />
-        </Sheet>
-      )}
-      {choosing === 'status' && (
-        <Sheet title={t('project.status')} onClose={() => setChoosing(undefined)}>
-          <Choices<Status | undefined>
-            label={t('project.status')}
-            hideLabel
-            choices={[
-              { value: undefined, label: t('project.allStatuses') },
-              ...statusesOf(project.steps).map((value) => ({
-                value,
-                label: t(`status.${value}`),
-                ...STATUS_LOOK[value],
-              })),
-            ]}
-            value={status}
-            onChange={(value) => choose({ status: value })}
-          />
-        </Sheet>
-      )}
-    </ScrollView>
   );
 }

@@ -1,11 +1,13 @@
 import { STATUSES, statusesOf, type Language, type Project } from '@obt/rules';
 import { tallyPassages, type Tally } from '@obt/sync';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useList, useTeam } from '@/data';
 import { formatWhen } from '@/i18n/format';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { sumTallies } from '@/shared/tally';
-import { Column, EmptyState, Loading, Pebble, ProgressBar, Row, Screen, STATUS_LOOK, Stone, Text } from '@/ui';
+import { Button, Column, EmptyState, Loading, Pebble, ProgressBar, Row, Screen, STATUS_LOOK, Stone, Text } from '@/ui';
+import { LastSyncs } from './LastSyncs';
 
 export function Progress() {
   const { t } = useTranslation();
@@ -26,6 +28,7 @@ export function Progress() {
       {languages.map((props) => (
         <LanguageProgress key={props.language.id} {...props} tallies={tallies} />
       ))}
+      <LastSyncs />
     </Screen>
   );
 }
@@ -40,7 +43,7 @@ function LanguageProgress({
   tallies: Tally[];
 }) {
   const { t } = useTranslation();
-  const { count, approved, total, percent, updatedAt } = sumTallies(
+  const { count, approved, total, percent, approvedMs, updatedAt } = sumTallies(
     tallies,
     projects.map(({ id }) => id),
   );
@@ -51,10 +54,19 @@ function LanguageProgress({
         <Column gap="xs" grow>
           <Text variant="title">{language.name}</Text>
           <Text quiet>{t('home.approvedOf', { approved, total })}</Text>
+          <Text quiet>
+            {t('progress.minutes', { amount: (approvedMs / 60_000).toFixed(approvedMs < 600_000 ? 1 : 0) })}
+          </Text>
         </Column>
         <Text variant="display">{t('progress.percent', { percent })}</Text>
       </Row>
       <ProgressBar label={language.name} percent={percent} height={20} />
+      <Button
+        kind="strong"
+        icon="progress"
+        label={t('progress.map')}
+        onPress={() => router.push(`/progress/${language.id}`)}
+      />
       {statuses.map((status) => {
         const passages = count(status);
         const label = t(`status.${status}`);

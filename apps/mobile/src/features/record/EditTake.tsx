@@ -1,15 +1,15 @@
 import type { Take, TranslationKind } from '@obt/rules';
-import { readPassage, whole, type PassageView } from '@obt/sync';
+import type { PassageView } from '@obt/sync';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePlayback, useRecorder, useServices, useWaveform } from '@/data';
+import { useMe, usePlayback, useServices, useWaveform } from '@/data';
 import { formatDuration } from '@/i18n/format';
 import { Player } from '@/shared/audio/Player';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { NotHere } from '@/shared/NotHere';
 import { Button, goBack, Row, Screen, Stone, Text, usePalette, Waveform } from '@/ui';
-import { canSplice, useSplice, workOn } from './work';
+import { canSplice, useMend, useSplice, workOn } from './work';
 
 const BARS = 72;
 const SHORTEST_PART_MS = 100;
@@ -24,28 +24,19 @@ export function EditTake({ view }: { view: PassageView }) {
 /** The person marks one part, then keeps only that part or says it again. */
 function Editor({ view, take, kind }: { view: PassageView; take: Take; kind: TranslationKind }) {
   const { t } = useTranslation();
-  const { phone, player, recorder } = useServices();
+  const { phone, player } = useServices();
   const me = useMe();
   const palette = usePalette();
   const work = workOn(view, kind);
   const { passageId } = work;
   const splice = useSplice(passageId);
-  const record = useRecorder();
+  const mend = useMend(work);
   const bars = useWaveform(take.id, BARS);
   const positionMs = usePlayback(take.id)?.positionMs;
   const { durationMs } = take.audio;
   const [{ fromMs, toMs }, setPart] = useState({ fromMs: 0, toMs: durationMs });
   const isMarked = (fromMs > 0 || toMs < durationMs) && toMs - fromMs >= SHORTEST_PART_MS;
   const label = t('record.take', { number: work.numberOf(take) });
-
-  async function mend() {
-    const [takeId] = await record({ passageId, kind, basisId: take.basisId });
-    const spoken = (await readPassage(phone.db, me, passageId))?.scope.get('take', takeId);
-    // An interrupted recording stays a take of its own, and is not put in the part's place.
-    if (!spoken || recorder.state.get().is !== 'idle') return;
-    if (await splice([{ take, fromMs: 0, toMs: fromMs }, whole(spoken), { take, fromMs: toMs, toMs: durationMs }]))
-      goBack();
-  }
 
   const mark = (end: 'start' | 'end', atMs = 0) =>
     setPart(
@@ -67,7 +58,13 @@ function Editor({ view, take, kind }: { view: PassageView; take: Take; kind: Tra
             disabled={!isMarked}
             onPress={async () => (await splice([{ take, fromMs, toMs }])) && goBack()}
           />
-          <Button kind="main" icon="record" label={t('record.mend')} disabled={!isMarked} onPress={mend} />
+          <Button
+            kind="main"
+            icon="record"
+            label={t('record.mend')}
+            disabled={!isMarked}
+            onPress={async () => (await mend(take, { fromMs, toMs })) && goBack()}
+          />
         </>
       }
     >

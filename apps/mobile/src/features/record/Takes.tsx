@@ -2,11 +2,11 @@ import { canWithdraw, type Take } from '@obt/rules';
 import { whole, type PassageView } from '@obt/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useCan, useCommands, useMe, useNameOf } from '@/data';
+import { useCan, useCommands, useMe } from '@/data';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { passageHref } from '@/shared/nextStep';
-import { Responses } from '@/shared/Responses';
 import { Banner, Button, EmptyState, Fold, type IconName } from '@/ui';
+import { Returned } from './Returned';
 import { TakeCard } from './TakeCard';
 import { canSplice, useSplice, type Work } from './work';
 
@@ -21,7 +21,7 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
   return (
     <>
       {canRecord && !work.submission && <RecorderNotice />}
-      {work.returned && <ReturnNotes view={view} />}
+      {work.returned && <Returned view={view} work={work} />}
       {work.submission && <Submitted view={view} work={work} />}
       {shown.length === 0 && (
         <EmptyState
@@ -46,19 +46,6 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
       <Shelf work={work} name="faint" icon="quiet" />
       <Shelf work={work} name="trash" icon="trash" />
     </>
-  );
-}
-
-function ReturnNotes({ view }: { view: PassageView }) {
-  const { t } = useTranslation();
-  const nameOf = useNameOf();
-  const check = view.checks.filter(({ effect, outcome }) => effect === 'counts' && outcome !== 'approved').at(-1);
-  return (
-    check && (
-      <Banner icon="returned" tone="caution" title={t('record.returnedBy', { name: nameOf(check.authorId) })}>
-        <Responses view={view} checkId={check.id} />
-      </Banner>
-    )
   );
 }
 

@@ -1,8 +1,8 @@
 import { FormatsDiffer } from '@obt/audio';
-import { foldedTakeIds, takesOfKind, type Take, type TranslationKind } from '@obt/rules';
-import { spliceTakes, type Part, type PassageView } from '@obt/sync';
+import { foldedTakeIds, takesOfKind, type Range, type Take, type TranslationKind } from '@obt/rules';
+import { readPassage, spliceTakes, whole, type Part, type PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
-import { serverErrorText, useMe, usePhone } from '@/data';
+import { serverErrorText, useMe, usePhone, useRecorder, useServices } from '@/data';
 import { useToast } from '@/ui';
 
 /** Drafting and back-translating differ only in what is gathered here. */
@@ -15,7 +15,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
   const shelfOf = (take: Take) => {
     if (take.deletedAt !== null) return take.purged ? 'gone' : 'trash';
     if (take.id === keptId) return 'shown';
-    return folded.has(take.id) ? 'folded' : take.faint ? 'faint' : 'shown';
+    return folded.has(take.id) || take.covers ? 'folded' : take.faint ? 'faint' : 'shown';
   };
   return {
     passageId: passage.id,
@@ -34,23 +34,41 @@ export type Work = ReturnType<typeof workOn>;
 
 export const canSplice = (take: Take, memberId: string) => take.authorId === memberId && take.audio.format === 'm4a';
 
-/** Gives the function that makes a new take of parts, and resolves to whether it did. */
+/** Gives the function that makes a new take of parts, and resolves to its id if it did. */
 export function useSplice(passageId: string) {
   const { t } = useTranslation();
   const phone = usePhone();
   const me = useMe();
   const toast = useToast();
-  return async (parts: Part[]): Promise<boolean> => {
+  return async (parts: Part[], covered?: Parameters<typeof spliceTakes>[4]): Promise<string | undefined> => {
     try {
-      await spliceTakes(phone, me, passageId, parts);
-      toast({ text: t('record.madeTake') });
-      return true;
+      const takeId = await spliceTakes(phone, me, passageId, parts, covered);
+      if (!covered) toast({ text: t('record.madeTake') });
+      return takeId;
     } catch (error) {
       toast({
         text: error instanceof FormatsDiffer ? t('record.formatsDiffer') : serverErrorText(t, error),
         icon: 'warning',
       });
-      return false;
     }
+  };
+}
+
+/** Gives the function that records in place of a part of a take, and resolves to the new take's id if it did. */
+export function useMend({ passageId, kind, basisId }: Work) {
+  const { phone, recorder } = useServices();
+  const me = useMe();
+  const record = useRecorder();
+  const splice = useSplice(passageId);
+  return async (take: Take, { fromMs, toMs }: Range): Promise<string | undefined> => {
+    const [takeId] = await record({ passageId, kind, basisId });
+    const spoken = (await readPassage(phone.db, me, passageId))?.scope.get('take', takeId);
+    // An interrupted recording stays a take of its own, and is not put in the part's place.
+    if (!spoken || recorder.state.get().is !== 'idle') return undefined;
+    return splice([
+      { take, fromMs: 0, toMs: fromMs },
+      whole(spoken),
+      { take, fromMs: toMs, toMs: take.audio.durationMs },
+    ]);
   };
 }

@@ -1,13 +1,12 @@
-import { can, canReview, stepToReview } from '@obt/rules';
+import { ASSIGNMENTS, can, canReview, stepToReview } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan, useCommands, useMe, useNameOf, useTeam } from '@/data';
-import { MemberAvatar } from '@/shared/MemberAvatar';
+import { useCan, useCommands, useMe } from '@/data';
+import { AssignmentRow, assignmentsIn } from '@/shared/Assignments';
 import { passageHref } from '@/shared/nextStep';
 import { PassageScreen } from '@/shared/PassageScreen';
-import { Banner, Button, ListRow, Pebble, Section, Sheet } from '@/ui';
+import { Banner, Button, Section } from '@/ui';
 import { Timeline } from './Timeline';
 
 export function ChecksTab({ view }: { view: PassageView }) {
@@ -40,54 +39,16 @@ export function ChecksTab({ view }: { view: PassageView }) {
       )}
       {coordinates && passage.status !== 'approved' && (
         <Section title={t('passage.assign')}>
-          <Assignment passageId={passage.id} work="draft" assigneeId={passage.assigneeId} />
-          {project.steps.includes('backTranslation') && (
-            <Assignment passageId={passage.id} work="backTranslation" assigneeId={passage.backTranslatorId} />
-          )}
+          {assignmentsIn(project).map((work) => (
+            <AssignmentRow
+              key={work}
+              work={work}
+              memberId={passage[ASSIGNMENTS[work].field]}
+              onChoose={(memberId) => run('assignPassage', { passageId: passage.id, work, memberId })}
+            />
+          ))}
         </Section>
       )}
     </PassageScreen>
-  );
-}
-
-function Assignment({
-  passageId,
-  work,
-  assigneeId,
-}: {
-  passageId: string;
-  work: 'draft' | 'backTranslation';
-  assigneeId: string | null;
-}) {
-  const { t } = useTranslation();
-  const { run } = useCommands();
-  const nameOf = useNameOf();
-  const translators = useTeam()?.members.filter((member) => can(member, 'record')) ?? [];
-  const [isChoosing, setIsChoosing] = useState(false);
-  const picture = (memberId: string | null) =>
-    memberId ? <MemberAvatar memberId={memberId} size={52} /> : <Pebble icon="person" tone="plain" />;
-  const name = (memberId: string | null) => (memberId ? nameOf(memberId) : t('passage.anyone'));
-
-  async function assign(memberId: string | null) {
-    await run('assignPassage', { passageId, work, memberId });
-    setIsChoosing(false);
-  }
-
-  return (
-    <>
-      <ListRow
-        start={picture(assigneeId)}
-        title={t(`passage.${work}`)}
-        detail={name(assigneeId)}
-        onPress={() => setIsChoosing(true)}
-      />
-      {isChoosing && (
-        <Sheet title={t(`passage.${work}`)} onClose={() => setIsChoosing(false)}>
-          {[...translators.map(({ id }) => id), null].map((memberId) => (
-            <ListRow key={memberId} start={picture(memberId)} title={name(memberId)} onPress={() => assign(memberId)} />
-          ))}
-        </Sheet>
-      )}
-    </>
   );
 }

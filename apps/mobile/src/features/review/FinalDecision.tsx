@@ -3,10 +3,12 @@ import type { PassageView } from '@obt/sync';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCommands, useMe, usePreference } from '@/data';
+import { useNotes, type Typed } from '@/shared/notes/unsent';
+import { Composer } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { Banner, Button, Loading, Row, Screen, Section, stageLook, Tag } from '@/ui';
-import { Composer, useNotes } from './Composer';
 import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
+import { UnsentPins } from './Pins';
 
 /** Final approval or, for a passage that has it, reopening. */
 export function FinalDecision({ view }: { view: PassageView }) {
@@ -22,16 +24,24 @@ function Decision({ view, draft, isApproved }: { view: PassageView; draft: Submi
   const { t } = useTranslation();
   const { run, newId } = useCommands();
   const gatherNotes = useNotes(view);
-  const [text, setText] = usePreference(useMe().memberId, `final ${draft.id}`, '');
+  const [said, save] = usePreference(useMe().memberId, `final ${draft.id}`, { text: '', typed: [] as Typed[] });
   const place = useAudioPlace(draft.takeId);
   const { passage, project, standing } = view;
-  if (text === undefined || !place) return <Loading />;
+  if (!said || !place) return <Loading />;
+  const { text, typed } = said;
+  const jotter = { typed, onChange: (changed: Typed[]) => void save({ text, typed: changed }) };
 
   const decide = (outcome: ArgsOf<'decideFinal'>['outcome']) => async () => {
-    const args = { passageId: passage.id, checkId: newId(), submissionId: draft.id, outcome, notes: gatherNotes(text) };
+    const args = {
+      passageId: passage.id,
+      checkId: newId(),
+      submissionId: draft.id,
+      outcome,
+      notes: gatherNotes(...typed, { text }),
+    };
     if (!(await run('decideFinal', args))) return;
     showTimeline(passage.id);
-    await setText(undefined);
+    await save(undefined);
   };
 
   const lacksAudio = !isApproved && place === 'elsewhere';
@@ -56,7 +66,8 @@ function Decision({ view, draft, isApproved }: { view: PassageView; draft: Submi
       end={<SyncBadge />}
       footer={footer}
     >
-      <Heard view={view} submissions={[draft, standing.back]} />
+      <Heard view={view} submission={draft} jotter={jotter} />
+      <Heard view={view} submission={standing.back} jotter={jotter} />
       {lacksAudio && <Banner icon="download" tone="caution" text={t('checks.needsAudio')} />}
       {passage.flags.map((flag) => (
         <Banner key={flag} icon="flag" tone="caution" text={t(`flag.${flag}`)} />
@@ -67,7 +78,8 @@ function Decision({ view, draft, isApproved }: { view: PassageView; draft: Submi
         ))}
       </Row>
       <Section title={t('checks.response')}>
-        <Composer view={view} text={text} onText={setText} />
+        <Composer view={view} text={text} onText={(words) => void save({ text: words, typed })} />
+        <UnsentPins view={view} jotter={jotter} />
       </Section>
       <SourceOnRequest view={view} />
     </Screen>

@@ -1,54 +1,60 @@
 import { isIndependent, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { Player } from '@/shared/audio/Player';
 import { SourceAudio } from '@/shared/audio/SourceAudio';
 import { passageHref } from '@/shared/nextStep';
 import { SourceText } from '@/shared/SourceText';
 import { Button, EmptyState, Fold, Screen, Stone, Tag, Text } from '@/ui';
+import { PinningPlayer, type Jotter } from './Pins';
 
-export function SubmissionPlayer({
-  view,
-  submission,
-  eager,
-}: {
-  view: PassageView;
-  submission: Submission;
-  eager?: boolean;
-}) {
+export function Independence({ view, submission }: { view: PassageView; submission: Submission }) {
   const { t } = useTranslation();
-  const take = view.scope.get('take', submission.takeId);
   const draft = view.scope.get('submission', submission.draftId);
-  const label = t(draft ? 'record.backTranslation' : 'record.translation');
+  return (
+    draft && !isIndependent(submission, draft) && <Tag icon="info" tone="caution" label={t('record.notIndependent')} />
+  );
+}
+
+export const labelOf = (t: TFunction, { draftId }: Submission) =>
+  t(draftId ? 'record.backTranslation' : 'record.translation');
+
+export function Title(props: { view: PassageView; submission: Submission }) {
+  const { t } = useTranslation();
   return (
     <>
-      {draft && !isIndependent(submission, draft) && (
-        <Tag icon="info" tone="caution" label={t('record.notIndependent')} />
-      )}
-      {take && <Player label={label} passageId={view.passage.id} take={take} eager={eager} />}
+      <Text variant="label">{labelOf(t, props.submission)}</Text>
+      <Independence {...props} />
     </>
   );
 }
 
-/** The recordings that a decision is about. */
-export function Heard({ view, submissions }: { view: PassageView; submissions: (Submission | null)[] }) {
+/** A recording that a decision is about. */
+export function Heard({
+  view,
+  submission,
+  jotter,
+}: {
+  view: PassageView;
+  submission: Submission | null;
+  jotter: Jotter;
+}) {
   const { t } = useTranslation();
-  return submissions.map(
-    (submission) =>
-      submission && (
-        <Stone key={submission.id} gap="s" tone={submission.draftId ? 'backTranslation' : undefined}>
-          <Text variant="label">{t(submission.draftId ? 'record.backTranslation' : 'record.translation')}</Text>
-          <SubmissionPlayer view={view} submission={submission} eager />
-        </Stone>
-      ),
+  const take = view.scope.get('take', submission?.takeId);
+  if (!submission) return null;
+  return (
+    <Stone gap="s" tone={submission.draftId ? 'backTranslation' : undefined}>
+      <Title view={view} submission={submission} />
+      {take && <PinningPlayer view={view} take={take} label={labelOf(t, submission)} jotter={jotter} />}
+    </Stone>
   );
 }
 
-export function SourceOnRequest({ view }: { view: PassageView }) {
+export function SourceOnRequest({ view, startsOpen }: { view: PassageView; startsOpen?: boolean }) {
   const { t } = useTranslation();
   return (
-    <Fold icon="book" label={t('checks.showSource')}>
+    <Fold icon="book" label={t('checks.showSource')} startsOpen={startsOpen}>
       <SourceAudio view={view} canRecord={false} />
       <SourceText view={view} />
     </Fold>

@@ -7,11 +7,14 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommands, useMe, usePreference } from '@/data';
+import { useNotes, useUnsentNotes, type Typed } from '@/shared/notes/unsent';
+import { Composer } from '@/shared/notes/VoiceNotes';
+import { PartStones } from '@/shared/PartStones';
 import { useDraft } from '@/shared/useDraft';
 import { Banner, Button, Choices, FormField, Loading, Screen, Section, stageLook, useToast } from '@/ui';
-import { Composer, useNotes } from './Composer';
 import { Heard, showTimeline } from './Heard';
-import { answersTo, QuestionField, questionsFor } from './questions';
+import { UnsentPins } from './Pins';
+import { answersTo, QuestionField, questionsFor } from './QuestionField';
 
 const schema = z.object({
   step: z.enum(STEPS),
@@ -21,6 +24,7 @@ const schema = z.object({
   ledBy: fields.name,
   answers: z.custom<Answers>(),
   text: z.string(),
+  typed: z.custom<Typed[]>(),
   outcome: z.enum(['approved', 'returned']),
 });
 type Values = Partial<z.input<typeof schema>>;
@@ -40,6 +44,7 @@ export function InPerson({ view }: { view: PassageView }) {
     ledBy: member.displayName,
     answers: {},
     text: '',
+    typed: [],
   };
   return <Form view={view} defaultValues={{ ...blank, ...saved }} onDraft={save} />;
 }
@@ -57,6 +62,8 @@ function Form({
   const { run, newId } = useCommands();
   const toast = useToast();
   const gatherNotes = useNotes(view);
+  const spoken = useUnsentNotes(view, ({ questionId }) => !!questionId);
+  const [asked, setAsked] = useState(0);
   // The check is about what was in force when the coordinator began.
   const [{ draft, back, step: awaited }] = useState(view.standing);
   const { control, setValue, handleSubmit, subscribe, formState } = useForm<
@@ -67,22 +74,31 @@ function Form({
     resolver: zodResolver(schema),
     defaultValues,
   });
-  const [step, heldOn, answers, text, outcome] = useWatch({
+  const [step, heldOn, answers, text, typed, outcome] = useWatch({
     control,
-    name: ['step', 'heldOn', 'answers', 'text', 'outcome'],
+    name: ['step', 'heldOn', 'answers', 'text', 'typed', 'outcome'],
   });
   useDraft(subscribe, onDraft);
 
   const passageId = view.passage.id;
-  const questions = questionsFor(t, step);
+  const questions = questionsFor(t, view, step);
+  const jotter = { typed, onChange: (changed: Typed[]) => setValue('typed', changed) };
+  const question = questions[Math.min(asked, questions.length - 1)];
+  const isAnswered = (id: string) => (answers[id] ?? '') !== '' || spoken.some(({ about }) => about?.questionId === id);
   const submit = handleSubmit(
-    async ({ step, answers, text, outcome, ...inPerson }) => {
+    async ({ step, answers, text, typed, outcome, ...inPerson }) => {
       const heard = {
         step,
         submissionId: draft?.id ?? null,
         backSubmissionId: (step === 'backTranslation' && back?.id) || null,
       };
-      const said = { questions, answers: answersTo(questions, answers), notes: gatherNotes(text), outcome, inPerson };
+      const said = {
+        questions,
+        answers: answersTo(questions, answers),
+        notes: gatherNotes(...typed, { text }),
+        outcome,
+        inPerson,
+      };
       if (
         !(await run('logInPersonCheck', {
           passageId,
@@ -107,7 +123,8 @@ function Form({
       subtitle={view.passage.reference}
       footer={<Button kind="main" icon="check" label={t('checks.saveCheck')} onPress={submit} />}
     >
-      <Heard view={view} submissions={[draft]} />
+      <Heard view={view} submission={draft} jotter={jotter} />
+      <UnsentPins view={view} jotter={jotter} />
       <Choices
         label={t('checks.type')}
         choices={types.map((value) => ({ value, label: t(`step.${value}`), ...stageLook(value) }))}
@@ -142,17 +159,26 @@ function Form({
       />
       <FormField control={control} name="ledBy" label={t('checks.ledBy')} invalid={t('common.nameNeeded')} />
       <Section title={t('checks.questions')}>
-        {questions.map((question) => (
+        {questions.length > 1 && (
+          <PartStones
+            done={questions.map(({ id }) => isAnswered(id))}
+            at={Math.min(asked, questions.length - 1)}
+            onChange={setAsked}
+            labels="checks.questionStone"
+          />
+        )}
+        {question && (
           <QuestionField
             key={question.id}
+            view={view}
             question={question}
             answers={answers}
             onChange={(given) => setValue('answers', given)}
           />
-        ))}
+        )}
       </Section>
       <Section title={t('checks.summary')}>
-        <Composer view={view} text={text} onText={(typed) => setValue('text', typed)} />
+        <Composer view={view} text={text} onText={(words) => setValue('text', words)} />
       </Section>
       <Choices<'approved' | 'returned'>
         label={t('checks.outcome')}

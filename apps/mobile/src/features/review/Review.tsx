@@ -1,13 +1,17 @@
-import { canReview, stepToReview, type Answers, type ArgsOf, type Step, type Submission } from '@obt/rules';
+import { canReview, isRemark, stepToReview, type Answers, type ArgsOf, type Step, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCommands, useMe, usePhone, usePreference } from '@/data';
+import { useNotes, type Typed } from '@/shared/notes/unsent';
+import { Composer } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { Banner, Button, goBack, Loading, ProgressBar, Screen, Sheet, stageLook, Text, useToast } from '@/ui';
-import { Composer, useNotes, VoiceNotes } from './Composer';
+import { Changes } from './Changes';
 import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
-import { answersTo, QuestionField, questionsFor } from './questions';
+import { UnsentPins } from './Pins';
+import { answersTo, QuestionField, questionsFor } from './QuestionField';
+import { SideBySide } from './SideBySide';
 
 interface Subject {
   step: Step;
@@ -22,7 +26,7 @@ export function Review({ view }: { view: PassageView }) {
   const step = stepToReview(passage);
   // What the reviewer hears is fixed once found, so that their work is kept even if the passage moves on meanwhile.
   const [subject, setSubject] = useState<Subject>();
-  if (!subject && step && standing.draft && canReview(member, passage)) {
+  if (!subject && step && standing.draft && standing.next === passage.next && canReview(member, passage)) {
     setSubject({ step, draft: standing.draft, back: step === 'backTranslation' ? standing.back : null });
   }
   return subject ? (
@@ -32,7 +36,11 @@ export function Review({ view }: { view: PassageView }) {
   );
 }
 
-const UNBEGUN = { page: 0, answers: {} as Answers, text: '' };
+/** `earlier` holds the answers of the listeners before this one, when the phone is handed around. */
+const UNBEGUN = { page: 0, answers: {} as Answers, earlier: [] as Answers[], text: '', typed: [] as Typed[] };
+
+/** With more questions than this, the way to the end is offered. */
+const MANY_QUESTIONS = 4;
 
 function Questions({ view, step, draft, back }: Subject & { view: PassageView }) {
   const { t } = useTranslation();
@@ -52,16 +60,19 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   }, [isUnopened, phone, me, passageId, draft.id]);
 
   if (!progress) return <Loading />;
-  const { page, answers, text } = progress;
+  const { page, answers, earlier, text, typed } = progress;
   const change = (fields: Partial<typeof UNBEGUN>) => void save({ ...progress, ...fields });
-  const questions = questionsFor(t, step);
+  const questions = questionsFor(t, view, step);
+  const jotter = { typed, onChange: (changed: Typed[]) => change({ typed: changed }) };
+  const notes = () => gatherNotes(...typed, { text });
   const question = questions[page];
   const lacksAudio = places.some((place) => place === undefined || place === 'elsewhere');
 
   async function decide(outcome: ArgsOf<'decideCheck'>['outcome']) {
     setAsksWhatIsWrong(false);
     const heard = { step, submissionId: draft.id, backSubmissionId: back?.id ?? null };
-    const said = { questions, answers: answersTo(questions, answers), notes: gatherNotes(text) };
+    const [first = {}, ...more] = [...earlier, answers].map((given) => answersTo(questions, given));
+    const said = { questions, answers: first, moreAnswers: more.length > 0 ? more : undefined, notes: notes() };
     const checkId = newId();
     if (await run('decideCheck', { passageId, checkId, ...heard, ...said, outcome })) {
       showTimeline(passageId);
@@ -70,7 +81,7 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   }
 
   function sendBack() {
-    if (gatherNotes(text).length === 0) return toast({ text: t('reason.noteNeeded'), icon: 'record' });
+    if (!notes().some(isRemark)) return toast({ text: t('reason.noteNeeded'), icon: 'record' });
     return back ? setAsksWhatIsWrong(true) : decide('returned');
   }
 
@@ -97,10 +108,17 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
       onBack={() => (page > 0 ? change({ page: page - 1 }) : goBack())}
       footer={footer}
     >
-      <Heard view={view} submissions={[draft, back]} />
+      {back ? (
+        <SideBySide view={view} draft={draft} back={back} jotter={jotter} />
+      ) : (
+        <Heard view={view} submission={draft} jotter={jotter} />
+      )}
+      {page === 0 && earlier.length === 0 && (
+        <Changes view={view} submission={draft} startsOpen={step === view.project.steps[0]} />
+      )}
       {!question && lacksAudio && <Banner icon="download" tone="caution" text={t('checks.needsAudio')} />}
       <Text variant="detail" quiet>
-        {where}
+        {earlier.length > 0 && question ? `${t('checks.listener', { number: earlier.length + 1 })} · ${where}` : where}
       </Text>
       <ProgressBar
         label={where}
@@ -111,14 +129,32 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
       {question && (
         <QuestionField
           key={question.id}
+          view={view}
           question={question}
+          listener={earlier.length || undefined}
           answers={answers}
           onChange={(given) => change({ answers: given })}
         />
       )}
-      {question?.type === 'text' && <VoiceNotes view={view} />}
-      {!question && <Composer view={view} text={text} onText={(typed) => change({ text: typed })} />}
-      <SourceOnRequest view={view} />
+      {question && questions.length > MANY_QUESTIONS && (
+        <Button
+          kind="bare"
+          icon="skip"
+          label={t('checks.skipRest')}
+          onPress={() => change({ page: questions.length })}
+        />
+      )}
+      {!question && step === 'community' && questions.length > 0 && (
+        <Button
+          kind="community"
+          icon="handOver"
+          label={t('checks.nextListener')}
+          onPress={() => change({ page: 0, answers: {}, earlier: [...earlier, answers] })}
+        />
+      )}
+      {!question && <Composer view={view} text={text} onText={(words) => change({ text: words })} />}
+      <UnsentPins view={view} jotter={jotter} />
+      <SourceOnRequest view={view} startsOpen={back !== null} />
       {asksWhatIsWrong && (
         <Sheet title={t('checks.whatIsWrong')} onClose={() => setAsksWhatIsWrong(false)}>
           <Button

@@ -1,49 +1,26 @@
 import type { Check, Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan, useCommands, useMe, usePreference } from '@/data';
+import { useCan, useCommands } from '@/data';
 import { formatDate } from '@/i18n/format';
-import { Byline, Responses } from '@/shared/Responses';
-import {
-  Button,
-  Column,
-  EmptyState,
-  Icon,
-  Pebble,
-  Row,
-  stageLook,
-  Stone,
-  Tag,
-  Text,
-  usePalette,
-  useToast,
-  type Look,
-} from '@/ui';
-import { Composer, useNotes } from './Composer';
-import { SubmissionPlayer } from './Heard';
+import { Player } from '@/shared/audio/Player';
+import { Byline } from '@/shared/Byline';
+import { Reply } from '@/shared/notes/Reply';
+import { GeneralNotes, PinnedNote, pinsOf } from '@/shared/notes/Responses';
+import { Button, Column, EmptyState, Pebble, Row, stageLook, Stone, Tag, Text, type Look } from '@/ui';
+import { Answers } from './Answers';
+import { Changes } from './Changes';
+import { Independence, labelOf } from './Heard';
 
 /** A passage's submissions and checks, newest first. */
 export function Timeline({ view }: { view: PassageView }) {
   const { t } = useTranslation();
-  const [replyingTo, setReplyingTo] = useState<string>();
   const entries = [...view.submissions, ...view.checks].sort((a, b) => b.position - a.position);
   if (entries.length === 0) return <EmptyState icon="checks" title={t('checks.empty')} text={t('checks.emptyText')} />;
   return entries.map((entry) =>
     'outcome' in entry ? (
-      <CheckCard key={entry.id} view={view} check={entry}>
-        {replyingTo === entry.id ? (
-          <Reply view={view} checkId={entry.id} onSent={() => setReplyingTo(undefined)} />
-        ) : (
-          <Button
-            kind="bare"
-            icon="reply"
-            label={t('checks.reply')}
-            onPress={() => setReplyingTo(entry.id)}
-            style={{ alignSelf: 'flex-start' }}
-          />
-        )}
-      </CheckCard>
+      <CheckCard key={entry.id} view={view} check={entry} />
     ) : (
       <SubmissionCard key={entry.id} view={view} submission={entry} />
     ),
@@ -79,12 +56,19 @@ function SubmissionCard({ view, submission }: { view: PassageView; submission: S
   const { t } = useTranslation();
   const { run } = useCommands();
   const { id: submissionId, kind, late, withdrawn } = submission;
-  const canCount = useCan('coordinate') && late && !withdrawn && view.passage.status !== 'approved';
+  const take = view.scope.get('take', submission.takeId);
+  const marksMs = view.responses.flatMap(({ about }) =>
+    about?.pin?.takeId === submission.takeId ? about.pin.atMs : [],
+  );
+  const isInForce = [view.standing.draft, view.standing.back].some((other) => other?.takeId === submission.takeId);
+  const canCount = useCan('coordinate') && late && !withdrawn && !isInForce && view.passage.status !== 'approved';
   return (
     <Card look={stageLook(kind === 'draft' ? 'record' : kind)} title={t(`checks.${kind}`)} entry={submission}>
       {late && <Tag icon="time" tone="caution" label={t('checks.late')} />}
       {withdrawn && <Tag icon="returned" label={t('checks.withdrawn')} />}
-      <SubmissionPlayer view={view} submission={submission} />
+      <Independence view={view} submission={submission} />
+      {take && <Player label={labelOf(t, submission)} passageId={view.passage.id} take={take} marksMs={marksMs} />}
+      <Changes view={view} submission={submission} />
       {canCount && (
         <Button
           icon="flag"
@@ -96,10 +80,10 @@ function SubmissionCard({ view, submission }: { view: PassageView; submission: S
   );
 }
 
-function CheckCard({ view, check, children }: { view: PassageView; check: Check; children: ReactNode }) {
+function CheckCard({ view, check }: { view: PassageView; check: Check }) {
   const { t } = useTranslation();
   const { run } = useCommands();
-  const { id: checkId, step, outcome, effect, inPerson, questions, answers } = check;
+  const { id: checkId, step, outcome, effect, inPerson, moreAnswers } = check;
   const isReturn = outcome !== 'approved';
   const canCount =
     useCan('coordinate') && effect === 'late' && isReturn && check.submissionId === view.standing.draft?.id;
@@ -112,6 +96,7 @@ function CheckCard({ view, check, children }: { view: PassageView; check: Check;
           label={t(`checks.${outcome}`)}
         />
         {inPerson && <Tag icon="place" label={t('checks.inPerson')} />}
+        {moreAnswers && <Tag icon="community" label={t('checks.listeners', { count: moreAnswers.length + 1 })} />}
         {effect !== 'counts' && <Tag icon="time" tone="caution" label={t(`checks.${effect}`)} />}
       </Row>
       {inPerson && (
@@ -119,10 +104,11 @@ function CheckCard({ view, check, children }: { view: PassageView; check: Check;
           {t('checks.heldDetail', { ...inPerson, date: formatDate(t, inPerson.heldOn), count: inPerson.participants })}
         </Text>
       )}
-      {questions.map(
-        ({ id, text }) => Object.hasOwn(answers, id) && <Answer key={id} question={text} answer={answers[id] ?? ''} />,
-      )}
-      <Responses view={view} checkId={checkId} />
+      <Answers view={view} check={check} />
+      {pinsOf(view, checkId).map((note) => (
+        <PinnedNote key={note.id} view={view} note={note} />
+      ))}
+      <GeneralNotes view={view} checkId={checkId} />
       {canCount && (
         <Button
           icon="flag"
@@ -130,58 +116,7 @@ function CheckCard({ view, check, children }: { view: PassageView; check: Check;
           onPress={() => run('countLateReturn', { passageId: view.passage.id, checkId })}
         />
       )}
-      {children}
+      <Reply view={view} checkId={checkId} />
     </Card>
-  );
-}
-
-function Answer({ question, answer }: { question: string; answer: boolean | string }) {
-  const { t } = useTranslation();
-  const { tones } = usePalette();
-  const asked = (
-    <Text variant="detail" quiet style={{ flexGrow: 1 }}>
-      {question}
-    </Text>
-  );
-  if (typeof answer === 'string') {
-    return (
-      <Column gap="xs">
-        {asked}
-        <Text selectable>{answer}</Text>
-      </Column>
-    );
-  }
-  const color = tones[answer ? 'good' : 'danger'].strong;
-  return (
-    <Row gap="s">
-      {asked}
-      <Icon name={answer ? 'approve' : 'no'} color={color} />
-      <Text variant="tag" color={color} style={{ flexShrink: 0 }}>
-        {t(answer ? 'checks.yes' : 'checks.no')}
-      </Text>
-    </Row>
-  );
-}
-
-function Reply({ view, checkId, onSent }: { view: PassageView; checkId: string; onSent(): void }) {
-  const { t } = useTranslation();
-  const { run } = useCommands();
-  const toast = useToast();
-  const gatherNotes = useNotes(view);
-  const [text = '', setText] = usePreference<string>(useMe().memberId, `reply ${checkId}`, '');
-
-  async function send() {
-    const notes = gatherNotes(text);
-    if (notes.length === 0) return toast({ text: t('checks.replyEmpty'), icon: 'record' });
-    if (!(await run('replyToCheck', { passageId: view.passage.id, checkId, notes }))) return;
-    await setText(undefined);
-    onSent();
-  }
-
-  return (
-    <>
-      <Composer view={view} text={text} onText={setText} />
-      <Button kind="strong" icon="send" label={t('checks.send')} onPress={send} />
-    </>
   );
 }

@@ -1,16 +1,17 @@
-import { englishBookName, topic } from '@obt/scripture';
+import type { Project } from '@obt/rules';
+import { topic } from '@obt/scripture';
 import type { InputFile } from '@obt/scripture/import';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePhone, useTeam } from '@/data';
+import { useMe, usePhone } from '@/data';
+import { loadImporter } from '@/shared/importer';
 import { formatAmount } from '@/i18n/format';
 import { system } from '@/platform/system';
 import { attachAudio, type AttachOutcome } from '@/shared/audio/attach';
-import { NotHere } from '@/shared/NotHere';
+import { chapterName } from '@/shared/books';
 import { useProgress } from '@/shared/useProgress';
-import { Banner, Button, EmptyState, goBack, ListRow, Loading, Pebble, Screen } from '@/ui';
-import { loadImporter } from './importer';
+import { withProject } from '@/shared/withProject';
+import { Banner, Button, EmptyState, goBack, ListRow, Pebble, Screen } from '@/ui';
 
 interface Chosen {
   file: InputFile;
@@ -21,17 +22,14 @@ interface Chosen {
 const SHOWN = 200;
 
 /** Attaches many files at once, each to the chapter that its name gives, after showing which that is. */
-export function ChapterAudio() {
+export const ChapterAudio = withProject(Attach);
+
+function Attach({ project }: { project: Project }) {
   const { t } = useTranslation();
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
   const phone = usePhone();
   const me = useMe();
-  const team = useTeam();
   const { track, bar } = useProgress();
   const [chosen, setChosen] = useState<Chosen[]>([]);
-  const project = team?.projects.find(({ id }) => id === projectId);
-  if (!team) return <Loading />;
-  if (!project) return <NotHere />;
   const ready = chosen.filter(({ outcome }) => !outcome);
 
   async function choose() {
@@ -90,11 +88,7 @@ export function ChapterAudio() {
               tone={!isFine(each) ? 'danger' : each.outcome ? 'good' : 'river'}
             />
           }
-          title={
-            each.named
-              ? t('project.chapter', { ...each.named, book: englishBookName(each.named.book) })
-              : each.file.name
-          }
+          title={each.named ? chapterName(t, each.named.book, each.named.chapter) : each.file.name}
           detail={each.outcome ? t(`study.attach.${each.outcome}`) : each.file.name}
         />
       ))}

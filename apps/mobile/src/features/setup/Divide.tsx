@@ -5,8 +5,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePhone } from '@/data';
+import { loadImporter } from '@/shared/importer';
 import { Button, ListRow, Sheet, useToast } from '@/ui';
-import { loadImporter } from './importer';
 
 interface Choice {
   title: string;

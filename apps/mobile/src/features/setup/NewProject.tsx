@@ -6,9 +6,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommands, useMe, usePhone, useTeam } from '@/data';
+import { loadImporter } from '@/shared/importer';
 import { useProgress } from '@/shared/useProgress';
 import { Banner, Button, Choices, FormField, Loading, Screen } from '@/ui';
-import { loadImporter } from './importer';
 import { LanguageFields } from './LanguageFields';
 
 /** A null `languageId` stands for a new language. */
@@ -45,7 +45,14 @@ function Form({ languages, original }: { languages: Language[]; original?: Proje
     const calls: CommandCall[] = [
       {
         command: 'createProject',
-        args: { projectId, languageId, name, steps: original?.steps ?? DEFAULT_STEPS, studyId: original?.studyId },
+        args: {
+          projectId,
+          languageId,
+          name,
+          steps: original?.steps ?? DEFAULT_STEPS,
+          questions: original?.questions,
+          studyId: original?.studyId,
+        },
       },
     ];
     if (!existingId) calls.unshift({ command: 'saveLanguage', args: { languageId, name: languageName, code } });

@@ -8,10 +8,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommands, useMe, usePhone, usePreference } from '@/data';
+import { loadImporter } from '@/shared/importer';
 import { useDraft } from '@/shared/useDraft';
 import { Button, FormField, goBack, Loading, Screen, useToast } from '@/ui';
 import { Divide } from './Divide';
-import { loadImporter } from './importer';
 
 const schema = z.object({
   reference: fields.reference,

@@ -2,15 +2,16 @@ import type { Project } from '@obt/rules';
 import type { Refusal } from '@obt/scripture';
 import type { Plan } from '@obt/scripture/import';
 import { listContent, listPassages } from '@obt/sync';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCommands, useList, useMe, usePhone, useTeam } from '@/data';
+import { useCommands, useList, useMe, usePhone } from '@/data';
+import { CSV_TYPE, loadImporter } from '@/shared/importer';
 import { system } from '@/platform/system';
 import { fileNameOf } from '@/shared/fileName';
 import { NameSheet } from '@/shared/NameSheet';
-import { NotHere } from '@/shared/NotHere';
 import { useProgress } from '@/shared/useProgress';
+import { withProject } from '@/shared/withProject';
 import {
   Banner,
   Button,
@@ -18,7 +19,6 @@ import {
   Fold,
   IconButton,
   ListRow,
-  Loading,
   Pebble,
   Row,
   Screen,
@@ -28,19 +28,12 @@ import {
   type IconName,
 } from '@/ui';
 import { CreditsSheet } from './CreditsSheet';
-import { CSV_TYPE, loadImporter } from './importer';
 import { ImportPreview } from './ImportPreview';
 
 const KINDS = { usfm: 'book', sheet: 'file', helps: 'guide', terms: 'term' } as const;
 const ARCHIVED_SHOWN = 200;
 
-export function ProjectSetup() {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  const team = useTeam();
-  const project = team?.projects.find(({ id }) => id === projectId);
-  if (!team) return <Loading />;
-  return project ? <Setup project={project} /> : <NotHere />;
-}
+export const ProjectSetup = withProject(Setup);
 
 function Setup({ project }: { project: Project }) {
   const { t } = useTranslation();
@@ -115,6 +108,7 @@ function Setup({ project }: { project: Project }) {
         </Stone>
       </Section>
       {action('book', t('setup.openProject'), () => router.push(`/project/${projectId}`), t('setup.openProjectText'))}
+      {action('steps', t('setup.steps'), () => router.push(`/setup/steps?projectId=${projectId}`))}
       {action('add', t('setup.addPassage'), () => router.push(`/setup/passage/new?projectId=${projectId}`))}
       {action('loud', t('setup.chapterAudio'), () => router.push(`/setup/audio?projectId=${projectId}`))}
       {action('language', t('setup.copy'), () => router.push(`/setup/new?from=${projectId}`))}

@@ -3,7 +3,7 @@ import { readHeldOps } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useList } from '@/data';
 import { OpSummary } from '@/shared/OpSummary';
-import { Byline } from '@/shared/Responses';
+import { Byline } from '@/shared/Byline';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { Button, EmptyState, Loading, Screen, Stone, Text } from '@/ui';
 

@@ -96,6 +96,7 @@ export const reason = {
   needsEarlierWork: 'This rests on earlier work. Restore that first.',
   neverArrived: "This rests on someone else's work that never reached the server, so it is held for an admin.",
   noteNeeded: 'Say or type what should change.',
+  notAReviewer: 'That person is not a reviewer.',
   notArrived: "This is waiting for someone else's work to reach the server.",
   notATranslator: 'That person is not a translator.',
   notYours: 'Only the person who recorded this can change it.',

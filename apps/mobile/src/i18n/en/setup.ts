@@ -44,6 +44,17 @@ export const setup = {
   splitImpossible: 'Only a range of several verses can be split, and its source text must number them.',
   merge: 'Merge with a neighbour',
   mergeImpossible: 'It can be merged only with the verses just before or after it, if nobody has recorded them.',
+  steps: 'Steps and questions',
+  stepsText:
+    'Checks that a passage has passed stay passed. It goes to the first step that it lacks, unless it is already approved.',
+  dropStep: 'Drop {{label}}',
+  addStep: 'Add {{label}}',
+  stepQuestions: 'Questions',
+  question: 'Question',
+  addQuestion: 'Add a question',
+  answer: 'Answer',
+  answerType: { yesno: 'Yes or no', text: 'In words' },
+  defaultQuestions: 'Go back to the default questions',
   importTitle: 'Import passages',
   importText:
     'Choose files together or one after another. You see what will change first, and recordings are never touched.',

@@ -1,6 +1,6 @@
-import type { Take } from '@obt/rules';
+import type { Range, Take } from '@obt/rules';
 import { audioFileId, failedWith } from '@obt/sync';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import {
@@ -19,6 +19,7 @@ import { Chip, Column, IconButton, ProgressBar, Row, size, Text, usePalette, use
 
 const BARS = 36;
 const BACK_MS = 5_000;
+const SEEK_SLACK_MS = 100;
 
 interface Props {
   /** What it is, for those who can't see it. */
@@ -27,33 +28,50 @@ interface Props {
   take: Pick<Take, 'id' | 'audio'> & Partial<Pick<Take, 'uploaded' | 'authorId'>>;
   /** Downloads the audio without being asked. */
   eager?: boolean;
+  /** Plays only this part. */
+  range?: Range;
+  /** Moments to show on the waveform. */
+  marksMs?: number[];
+  /** Under the waveform, given the position once it has begun to play. */
+  children?(positionMs: number | undefined): ReactNode;
 }
 
-export function Player({ label, passageId, take, eager }: Props) {
+export function Player({ label, passageId, take, eager, range, marksMs = [], children }: Props) {
   const { t } = useTranslation();
   const { phone, player } = useServices();
   const me = useMe();
   const toast = useToast();
   const nameOf = useNameOf();
   const palette = usePalette();
-  const playback = usePlayback(take.id);
+  const untilMs = range?.toMs ?? Infinity;
+  const ofFile = usePlayback(take.id);
+  const playback =
+    ofFile?.untilMs === untilMs && ofFile.positionMs >= (range?.fromMs ?? 0) - SEEK_SLACK_MS ? ofFile : null;
   const isElsewhere = useAudioPlace(take.id) === 'elsewhere';
   const arrived = useArrivedShare(take.id);
-  const bars = useWaveform(take.id, BARS);
+  const bars = useWaveform(take.id, BARS, range);
   const width = useRef(1);
   const fileId = audioFileId(me.orgId, take.id);
-  const { durationMs } = take.audio;
+  const startMs = range?.fromMs ?? 0;
+  const durationMs = (range?.toMs ?? take.audio.durationMs) - startMs;
 
-  useEffect(() => () => void (player.playback.get()?.fileId === fileId && player.stop()), [player, fileId]);
+  useEffect(
+    () => () => {
+      const left = player.playback.get();
+      if (left?.fileId === fileId && left.untilMs === untilMs) player.stop();
+    },
+    [player, fileId, untilMs],
+  );
   useEffect(() => {
     // Offline this fails quietly; pressing play then says why.
     if (eager && isElsewhere && take.uploaded) phone.fetchAudio(me, passageId, take).catch(() => {});
   }, [eager, isElsewhere, phone, me, passageId, take]);
 
   const stillWithAuthor = t('player.stillOnPhone', { name: nameOf(take.authorId ?? null) });
-  async function play(fromMs?: number) {
+  async function play(withinMs = playback ? undefined : 0) {
+    const fromMs = withinMs === undefined ? undefined : startMs + withinMs;
     try {
-      await player.play(await phone.fetchAudio(me, passageId, take), fromMs);
+      await player.play(await phone.fetchAudio(me, passageId, take), fromMs, untilMs);
     } catch (error) {
       toast({
         text: failedWith(error, 'audioNotUploaded') ? stillWithAuthor : serverErrorText(t, error),
@@ -68,7 +86,7 @@ export function Player({ label, passageId, take, eager }: Props) {
     void play(Math.max(0, Math.min(1, x / width.current)) * durationMs);
   }
 
-  const positionMs = playback?.positionMs ?? 0;
+  const positionMs = Math.max(0, (playback?.positionMs ?? 0) - startMs);
   return (
     <Column gap="s">
       <Row style={{ direction: 'ltr' }}>
@@ -94,6 +112,7 @@ export function Player({ label, passageId, take, eager }: Props) {
             lit={playback ? [0, positionMs / Math.max(1, durationMs)] : [0, 0]}
             color={palette.ink}
             restColor={palette.waveform}
+            marks={marksMs.map((atMs) => (atMs - startMs) / durationMs).filter((share) => share >= 0 && share <= 1)}
           />
         </Pressable>
         <Text variant="detail" quiet style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
@@ -103,7 +122,8 @@ export function Player({ label, passageId, take, eager }: Props) {
       {isElsewhere && arrived !== undefined && (
         <ProgressBar label={t('player.arriving', { label })} percent={100 * arrived} tone="river" height={6} />
       )}
-      {playback && !playback.failed && <Controls onBack={() => play(Math.max(0, positionMs - BACK_MS))} />}
+      {children?.(playback?.positionMs)}
+      {playback && !playback.failed && !range && <Controls onBack={() => play(Math.max(0, positionMs - BACK_MS))} />}
       {playback?.failed && (
         <Text role="alert" color={palette.tones.danger.strong}>
           {t('player.failed')}

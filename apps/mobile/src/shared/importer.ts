@@ -1,4 +1,4 @@
-/** The readers of sheets and scripture are large, and only an admin needs them. */
+/** The readers of sheets and scripture are large, and few people need them. */
 export const loadImporter = () => import('@obt/scripture/import');
 
 export const CSV_TYPE = 'text/csv';

@@ -1,0 +1,1 @@
+export { Listen as default } from '@/features/listen/Listen';

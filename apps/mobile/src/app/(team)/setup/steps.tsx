@@ -1,0 +1,4 @@
+import { Steps } from '@/features/setup/Steps';
+import { needing } from '@/shared/guards';
+
+export default needing('manage', Steps);

@@ -1,0 +1,77 @@
+import type { Answers, Question, Step } from '@obt/rules';
+import { topic } from '@obt/scripture';
+import type { PassageView } from '@obt/sync';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StudyAudio } from '@/shared/audio/StudyAudio';
+import { directionOf } from '@/shared/direction';
+import { MAX_NOTE_LENGTH } from '@/shared/notes/unsent';
+import { VoiceNotes } from '@/shared/notes/VoiceNotes';
+import { templateOf } from '@/shared/questions';
+import { Choices, Column, Fold, Text, TextField } from '@/ui';
+
+/** The step's template, then, where listeners' understanding is tested, the passage's own. */
+export const questionsFor = (t: TFunction, { project, text }: PassageView, step: Step): Question[] => [
+  ...templateOf(t, project, step),
+  ...((step === 'community' || step === 'consultant') && text ? text.questions : []),
+];
+
+/** Leaves out the answers to other questions, and those left blank. */
+export const answersTo = (questions: Question[], answers: Answers): Answers =>
+  Object.fromEntries(
+    Object.entries(answers).filter(([id, value]) => value !== '' && questions.some((asked) => asked.id === id)),
+  );
+
+interface Props {
+  view: PassageView;
+  question: Question;
+  listener?: number;
+  answers: Answers;
+  onChange(answers: Answers): void;
+}
+
+export function QuestionField({ view, question: { id, text, type, expected }, listener, answers, onChange }: Props) {
+  const { t } = useTranslation();
+  const answer = (value: boolean | string) => onChange({ ...answers, [id]: value });
+  const isOwn = view.text?.questions.some((own) => own.id === id);
+  return (
+    <Column role="group" aria-label={text}>
+      <Text variant="heading" style={directionOf(text)}>
+        {text}
+      </Text>
+      <StudyAudio
+        topic={isOwn ? topic.question(text) : topic.templateQuestion(text)}
+        label={t('checks.questionAloud')}
+        canRecord={false}
+      />
+      {type === 'yesno' && (
+        <Choices<boolean | string>
+          label={text}
+          hideLabel
+          grow
+          choices={[
+            { value: true, label: t('checks.yes'), icon: 'approve', tone: 'good' },
+            { value: false, label: t('checks.no'), icon: 'no', tone: 'danger' },
+          ]}
+          value={answers[id]}
+          onChange={answer}
+        />
+      )}
+      <VoiceNotes view={view} about={{ questionId: id, listener }} />
+      {type === 'text' && (
+        <TextField
+          label={t('checks.orType')}
+          multiline
+          maxLength={MAX_NOTE_LENGTH}
+          value={String(answers[id] ?? '')}
+          onChangeText={answer}
+        />
+      )}
+      {expected && (
+        <Fold icon="guide" label={t('checks.expected')}>
+          <Text style={directionOf(expected)}>{expected}</Text>
+        </Fold>
+      )}
+    </Column>
+  );
+}

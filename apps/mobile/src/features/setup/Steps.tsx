@@ -1,0 +1,84 @@
+import { STEPS, type Project, type Step } from '@obt/rules';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommands } from '@/data';
+import { withProject } from '@/shared/withProject';
+import { Button, goBack, IconButton, Pebble, Row, Screen, stageLook, StepPath, Stone, Text, useToast } from '@/ui';
+
+export const Steps = withProject(StepsOf);
+
+/** Changes are saved together, so that passages don't move at each tap. */
+function StepsOf({ project }: { project: Project }) {
+  const { t } = useTranslation();
+  const { run } = useCommands();
+  const toast = useToast();
+  const [steps, setSteps] = useState(project.steps);
+  const isChanged = steps.join() !== project.steps.join();
+
+  async function save() {
+    if (isChanged && !(await run('setSteps', { projectId: project.id, steps }))) return;
+    if (isChanged) toast({ text: t('common.saved') });
+    goBack();
+  }
+
+  const without = (step: Step) => steps.filter((other) => other !== step);
+  const move = (step: Step, to: number) => setSteps([...without(step).slice(0, to), step, ...without(step).slice(to)]);
+  return (
+    <Screen
+      title={t('setup.steps')}
+      subtitle={project.name}
+      footer={<Button kind="main" icon="check" label={t(isChanged ? 'common.save' : 'common.done')} onPress={save} />}
+    >
+      <Stone>
+        <StepPath steps={steps} current="record" />
+      </Stone>
+      {steps.map((step, index) => {
+        const label = t(`step.${step}`);
+        return (
+          <Stone key={step} gap="xs" role="group" aria-label={label}>
+            <Row>
+              <Pebble {...stageLook(step)} size={44} lit />
+              <Text variant="label" style={{ flex: 1 }}>
+                {label}
+              </Text>
+              <IconButton icon="trash" label={t('setup.dropStep', { label })} onPress={() => setSteps(without(step))} />
+            </Row>
+            <Row gap="xs">
+              <Button
+                icon="question"
+                label={t('setup.stepQuestions')}
+                onPress={() => router.push(`/setup/questions?projectId=${project.id}&step=${step}`)}
+                style={{ flex: 1 }}
+              />
+              <IconButton
+                icon="up"
+                label={t('record.earlier', { label })}
+                disabled={index === 0}
+                onPress={() => move(step, index - 1)}
+              />
+              <IconButton
+                icon="down"
+                label={t('record.later', { label })}
+                disabled={index === steps.length - 1}
+                onPress={() => move(step, index + 1)}
+              />
+            </Row>
+          </Stone>
+        );
+      })}
+      {STEPS.filter((step) => !steps.includes(step)).map((step) => (
+        <Button
+          key={step}
+          kind={step}
+          icon="add"
+          label={t('setup.addStep', { label: t(`step.${step}`) })}
+          onPress={() => move(step, steps.length)}
+        />
+      ))}
+      <Text variant="detail" quiet>
+        {t('setup.stepsText')}
+      </Text>
+    </Screen>
+  );
+}
