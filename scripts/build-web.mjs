@@ -52,6 +52,7 @@ export async function buildWeb() {
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/export\?/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,

@@ -1,3 +1,4 @@
+import { spawnSync } from 'node:child_process';
 import { decode, SAMPLE_RATE } from '../demo/speech';
 
 const STEP = SAMPLE_RATE / 100;
@@ -27,4 +28,14 @@ export function compare(heard, spoken, { fromMs = 0, toMs = Infinity } = {}) {
   const fits = whole.slice(part.length).map((_, start) => correlation(part, whole.slice(start, start + part.length)));
   const likeness = Math.max(...fits);
   return { likeness, startMs: 10 * (fits.indexOf(likeness) - part.length), durationMs: 10 * part.length };
+}
+
+/** EBU R128's integrated loudness, in LUFS, by ffmpeg's other meter than the one that exports use. */
+export function loudnessOf(file, fromMs = 0, toMs = 1e8) {
+  const filters = `atrim=${fromMs / 1000}:${toMs / 1000},loudnorm=print_format=json`;
+  const { stderr } = spawnSync('ffmpeg', ['-i', '-', '-af', filters, '-f', 'null', '-'], {
+    input: file,
+    encoding: 'utf8',
+  });
+  return Number(/"input_i" : "(.*)"/.exec(stderr)[1]);
 }

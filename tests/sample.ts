@@ -47,7 +47,7 @@ const ESPEAK_BYTES_PER_SECOND = 44_100;
 /** A .wav file of sentences, with a clear pause after each. */
 export function withPauses(sentences) {
   const spoken = sentences.map((sentence) => speak(sentence));
-  const pause = Buffer.alloc(0.6 * ESPEAK_BYTES_PER_SECOND);
+  const pause = Buffer.alloc(1.2 * ESPEAK_BYTES_PER_SECOND);
   return withSizes(Buffer.concat([spoken[0].subarray(0, 44), ...spoken.flatMap((wav) => [wav.subarray(44), pause])]));
 }
 

@@ -33,6 +33,7 @@ function argsFor(command) {
       text: '',
       trashed: true,
       done: true,
+      marks: [],
     },
     notes: [{ id: newId(), text: 'Test' }],
     audio: { size: 1, sha256: HASH, format: 'm4a', durationMs: 1 },

@@ -71,7 +71,7 @@ const lengthOf = ({ fromMs, toMs }) => toMs - fromMs;
 describe('mending', () => {
   test('a second note finds its sentence after the first mend has moved it', async () => {
     const { draftId, decide, mend } = await teamWithDraft();
-    const [early, late] = [1_000, Math.round(DRAFT.durationMs) - 1_200].map((atMs) => ({ takeId: draftId, atMs }));
+    const [early, late] = [1_000, Math.round(DRAFT.durationMs) - 2_000].map((atMs) => ({ takeId: draftId, atMs }));
     await decide('returned', early);
     const alone = await mend(draftId, late);
     const first = await mend(draftId, early);

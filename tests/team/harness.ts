@@ -18,7 +18,7 @@ import { createTeam } from '../sample';
 export const SERVER_URL = 'http://localhost';
 
 /** The real server, reached without a socket, on a clock that the test moves. */
-export async function server({ file = ':memory:', media = memoryMediaStore() } = {}) {
+export async function server({ file = ':memory:', media = memoryMediaStore(), exporting } = {}) {
   const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], media, clock: () => host.now };
   host.runJobs = () => runJobs({ ...host, log: (line) => host.log.push(line) });
   host.start = async () => {
@@ -27,6 +27,7 @@ export async function server({ file = ':memory:', media = memoryMediaStore() } =
     host.app = await createApp({
       db: host.db,
       media,
+      exporting,
       codeSender,
       clock: host.clock,
       log: (line) => host.log.push(line),
@@ -100,13 +101,19 @@ export function scratchFolder() {
 }
 
 /** A team whose server keeps a real data folder, with the command line that goes with it. */
-export async function teamOnDisk(next = 'record') {
+export async function teamOnDisk(next = 'record', ffmpeg = 'ffmpeg') {
   const dataDir = scratchFolder();
   const file = join(dataDir, 'obt.sqlite');
-  const team = await teamAt(next, { file, media: diskMediaStore(join(dataDir, 'media')) });
+  const team = await teamAt(next, {
+    file,
+    media: diskMediaStore(join(dataDir, 'media')),
+    exporting: { folder: join(dataDir, 'converted'), ffmpeg },
+  });
   const lines = [];
   const obt = (...args) =>
-    createProgram({ OBT_DATA_DIR: dataDir }, (line) => lines.push(line)).parseAsync(args, { from: 'user' });
+    createProgram({ OBT_DATA_DIR: dataDir, OBT_FFMPEG: ffmpeg }, (line) => lines.push(line)).parseAsync(args, {
+      from: 'user',
+    });
   const pathOf = (takeId, passageId = team.passageId) =>
     join(dataDir, 'media/org', team.admin.seat.orgId, 'passage', passageId, `${takeId}.m4a`);
   return { ...team, dataDir, file, obt, lines, pathOf };

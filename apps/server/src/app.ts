@@ -5,6 +5,7 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { authRoutes } from './auth/routes';
 import { MINUTE_MS, type App, type AppOptions } from './context';
 import { answerError, Refusal } from './errors';
+import { exportRoutes } from './export/routes';
 import { inviteRoutes } from './invites/routes';
 import { mediaRoutes } from './media/routes';
 import { loadKey } from './secrets';
@@ -44,6 +45,7 @@ export async function createApp(options: AppOptions): Promise<App> {
     authRoutes(api, context);
     inviteRoutes(api, context);
     syncRoutes(api, context);
+    exportRoutes(api, context);
     await api.register(async (media: App) => mediaRoutes(media, context));
   });
   const { webDir } = options;

@@ -17,6 +17,8 @@ export interface AppOptions {
   codeSender: CodeSender | undefined;
   clock(): number;
   log(line: string): void;
+  /** Where converted audio is kept, and the program that converts it. Without it, nothing can be exported. */
+  exporting?: { folder: string; ffmpeg: string };
   /** The built browser app. */
   webDir?: string;
   /** Take the caller's address from X-Forwarded-For. */

@@ -8,6 +8,7 @@ import { diskMediaStore } from './media/disk';
 
 export const databaseIn = (folder: string) => join(folder, 'obt.sqlite');
 export const mediaIn = (folder: string) => diskMediaStore(join(folder, 'media'));
+export const convertedIn = (folder: string) => join(folder, 'converted');
 
 /** For commands that would otherwise make an empty database, and report that all is well. */
 export function requireData(folder: string): void {

@@ -13,6 +13,8 @@ const ANSWERS: Record<ErrorCode, [status: number, message: string]> = {
   forbidden: [403, "Your role doesn't allow this."],
   linkInvalid: [410, 'Invite no longer valid'],
   mailUnavailable: [503, "This server can't send email."],
+  noMp3: [501, 'MP3 needs ffmpeg, with LAME, on the server. Install it, or export as .m4a.'],
+  nothingToExport: [404, 'No passage here has audio that may be exported.'],
   notFound: [404, 'Not found.'],
   serverError: [500, 'The server has a problem.'],
   serverTooOld: [426, 'This server is too old for the app. Update the server; unsent work is kept.'],

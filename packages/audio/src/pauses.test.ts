@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { packLevel, pausesIn, READING_MS, splitAtPauses } from './index';
+import { packLevel, pausesIn, READING_MS, snapToPause, splitAtPauses } from './index';
 
 /** Lengths in milliseconds of silence and of speech, in turn. */
 const levelsOf = (lengthsMs, [roomDb, voiceDb] = [-60, -15]) =>
@@ -47,4 +47,14 @@ test('parts meet end to end, each cut lies in a pause, and none is tiny', () => 
     }
   });
   fc.assert(property, { seed: 11 });
+});
+
+test('a tap goes to the pause that it follows, and stays where there is none', () => {
+  const pauses = [
+    { fromMs: 4_000, toMs: 4_600 },
+    { fromMs: 5_600, toMs: 5_900 },
+  ];
+  expect([3_900, 5_300, 6_500, 600, 12_000].map((ms) => snapToPause(pauses, ms))).toEqual([
+    4_300, 4_300, 5_750, 0, 11_600,
+  ]);
 });

@@ -30,6 +30,18 @@ export function pausesIn(levels: Uint8Array): Stretch[] {
 
 const middleOf = ({ fromMs, toMs }: Stretch) => Math.round((fromMs + toMs) / 2);
 
+/** People tap just after what they have heard. */
+export const REACTION_MS = 400;
+const SNAP_REACH_MS = 1_500;
+
+/** The middle of the pause nearest to a tap, or the take's start. With none in reach, the tap itself. */
+export function snapToPause(pauses: readonly Stretch[], tappedMs: number): number {
+  const meantMs = Math.max(0, tappedMs - REACTION_MS);
+  const distanceTo = ({ fromMs, toMs }: Stretch) => Math.max(0, fromMs - meantMs, meantMs - toMs);
+  const [nearest] = [{ fromMs: 0, toMs: 0 }, ...pauses].sort((a, b) => distanceTo(a) - distanceTo(b));
+  return nearest && distanceTo(nearest) <= SNAP_REACH_MS ? middleOf(nearest) : Math.round(meantMs);
+}
+
 const SHORTEST_PART_MS = 1_500;
 /** About as much as someone can hear once and say back. A longer part is cut even at a short pause. */
 const LONGEST_PART_MS = 10_000;

@@ -69,3 +69,13 @@ export function join(sounds: readonly [Sound, ...Sound[]]): Sound {
   const frameSizes = ([] as number[]).concat(...sounds.map((sound) => sound.frameSizes));
   return { sampleRate, channels, frameSizes, data: concatBytes(sounds.map(({ data }) => data)), levels };
 }
+
+/** One channel element with no bands, and the end of the frame; for two channels, a pair of them. */
+const SILENT_FRAMES = { mono: [0x00, 0xc8, 0x00, 0x07], stereo: [0x20, 0x64, 0x00, 0x01, 0x90, 0x00, 0x0e] };
+
+export function silence({ sampleRate, channels }: Format, durationMs: number): Sound {
+  const frame = Uint8Array.from(SILENT_FRAMES[channels === 1 ? 'mono' : 'stereo']);
+  const frames = Array<Uint8Array>(Math.round(durationMs / frameMs({ sampleRate, channels }))).fill(frame);
+  const frameSizes = frames.map(({ length }) => length);
+  return { sampleRate, channels, frameSizes, data: concatBytes(frames), levels: new Uint8Array() };
+}

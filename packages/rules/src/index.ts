@@ -5,6 +5,8 @@ export { isRemark, type Note } from './commands/checks';
 export { isLastAdmin } from './commands/people';
 export { canWithdraw } from './commands/submissions';
 export { heldRecording, recordingOf } from './commands/takes';
+export { verseMarksOf } from './commands/verse-marks';
+export * from './exporting';
 export * as fields from './fields';
 export { ID_LENGTH, LINK_TOKEN_LENGTH } from './fields';
 export * from './joining';

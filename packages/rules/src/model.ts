@@ -239,6 +239,21 @@ export interface Submission extends Entry {
   late: boolean;
 }
 
+export interface VerseMark {
+  /** Chapter times 1,000, plus verse. */
+  verse: number;
+  atMs: number;
+}
+
+/** Where verses start in a take, whose id it has. */
+export interface Marking {
+  id: string;
+  position: number;
+  /** The take's original ranges, through which the marks follow a join or a mend. */
+  sources: TakePart[];
+  marks: VerseMark[];
+}
+
 export interface Question {
   id: string;
   text: string;
@@ -303,6 +318,7 @@ export interface Tables {
   gloss: Gloss;
   take: Take;
   submission: Submission;
+  marking: Marking;
   check: Check;
   response: Response;
   heldOp: HeldOp;

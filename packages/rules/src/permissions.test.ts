@@ -15,6 +15,7 @@ const ALLOWED = {
   recordStudy: ['coordinator', 'admin'],
   setSteps: ['admin'],
   setQuestions: ['admin'],
+  markVerses: ['translator'],
   tickNote: ['translator'],
   addGloss: ['admin'],
   replacePassage: ['admin'],
@@ -65,7 +66,7 @@ const ARGS = {
     at: 0,
     args: {},
   },
-  ...{ text: '', trashed: true, done: true },
+  ...{ text: '', trashed: true, done: true, marks: [] },
   ...{ tokenHash: AUDIO.sha256, validDays: 1, maxUses: 1 },
 };
 

@@ -174,6 +174,7 @@ const MOVES = [
     notes: [{ id: made.newId('note'), text: 'Thank you' }],
   })),
   staysPut('tickNote', TRANSLATORS, (made) => ({ responseId: firstOf(made, 'response'), done: true })),
+  staysPut('markVerses', TRANSLATORS, (made) => ({ takeId: firstOf(made, 'take'), marks: [] })),
   staysPut('assignPassage', LEADERS, (made) => ({ work: 'review', memberId: made.secondReviewer.id })),
   staysPut('dismissFlag', LEADERS, () => ({ flag: 'lateReturn' })),
   staysPut('countLateReturn', LEADERS, (made) => ({ checkId: firstOf(made, 'check') })),

@@ -30,12 +30,17 @@ export async function withGlosses<Tables extends StoreTables>(
   return texts.map((text) => ({ ...text, terms: text.terms.map(filled) }));
 }
 
-/** Every passage of a project with its texts, archived ones too, in order. */
-export async function readContent<Tables extends StoreTables>(db: Store<Tables>, orgId: string, projectId: string) {
+/** Archived ones too, in order. */
+export async function readPassages<Tables extends StoreTables>(db: Store<Tables>, orgId: string, projectId: string) {
   const { rows } = await sql<{ data: string }>`
     select data from records where org_id = ${orgId} and kind = 'passage' and data ->> 'projectId' = ${projectId}
   `.execute(db);
-  const passages = new Map(rows.map(({ data }) => JSON.parse(data) as Passage).map((passage) => [passage.id, passage]));
+  return rows.map(({ data }) => JSON.parse(data) as Passage).sort((a, b) => a.order - b.order);
+}
+
+/** Every passage of a project with its texts. */
+export async function readContent<Tables extends StoreTables>(db: Store<Tables>, orgId: string, projectId: string) {
+  const passages = new Map((await readPassages(db, orgId, projectId)).map((passage) => [passage.id, passage]));
   const texts = await readKind<Tables, PassageText>(db, orgId, 'text', passages.keys());
   return (await withGlosses(db, orgId, [...texts.values()]))
     .map((text) => ({ ...(passages.get(text.id) as Passage), ...text }))

@@ -1,10 +1,12 @@
 import {
   acceptLinkReply,
   devicesReply,
+  exportReply,
   LINK_TOKEN_LENGTH,
   linkReply,
   sessionReply,
   signInLinkReply,
+  type ExportRequest,
   type Link,
   type SessionReply,
 } from '@obt/rules';
@@ -133,6 +135,13 @@ export class Accounts {
 
   async devices({ userId, orgId }: Seat) {
     return (await this.parts.api.as(userId, { method: 'GET', path: `/orgs/${orgId}/devices` }, devicesReply)).devices;
+  }
+
+  /** Starts an export, or tells how far it is. The server answers when it is done, or after half a second. */
+  async export({ userId, orgId }: Seat, request: ExportRequest) {
+    const { api } = this.parts;
+    const { file, ...progress } = await api.as(userId, post(`/orgs/${orgId}/exports`, request), exportReply);
+    return { ...progress, file: file && { ...file, url: (await api.serverUrlOf(userId)) + file.path } };
   }
 
   private async admit(serverUrl: string, session: SessionReply, orgId?: string): Promise<void> {

@@ -31,3 +31,4 @@ export { sendOverHttp } from './remote/http';
 export { KEEP_OFFLINE_KEY } from './views/wanted';
 export { backParts, rangeToMend, type BackPart } from './recording/parts';
 export * from './views/progress';
+export { joinPieces, listShareable, type Shared } from './recording/sharing';

@@ -31,6 +31,7 @@ export const system: System = {
     file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
+  download: (url) => Linking.openURL(url),
   readWorkbook: undefined,
   prepareScanner: async () => {},
   install() {},

@@ -29,6 +29,7 @@ export const system: System = {
     Object.assign(document.createElement('a'), { href, download }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
   },
+  download: async (href) => Object.assign(document.createElement('a'), { href, download: '' }).click(),
   readWorkbook: async (xlsx) => (await import('read-excel-file/universal')).default(xlsx),
   async prepareScanner() {
     // Left alone, the reader fetches its WebAssembly from a stranger's server.

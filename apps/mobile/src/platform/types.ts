@@ -25,6 +25,8 @@ export interface System {
   pickFiles(kind: 'content' | 'audio'): Promise<InputFile[]>;
   /** A download in the browser, and the share sheet on a phone. */
   saveFile(name: string, content: string | Uint8Array, mimeType: string): Promise<void>;
+  /** Leaves a large file to the browser's downloads, which go on in the background and resume. */
+  download(url: string): Promise<void>;
   readWorkbook: Readers['readWorkbook'];
   /** Readies the QR reader. */
   prepareScanner(): Promise<void>;

@@ -29,6 +29,7 @@ import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { DownloadSimpleIcon } from 'phosphor-react-native/src/icons/DownloadSimple';
 import { EarIcon } from 'phosphor-react-native/src/icons/Ear';
 import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimple';
+import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
@@ -42,10 +43,12 @@ import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
 import { LightbulbIcon } from 'phosphor-react-native/src/icons/Lightbulb';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { MicrophoneIcon } from 'phosphor-react-native/src/icons/Microphone';
 import { MicrophoneSlashIcon } from 'phosphor-react-native/src/icons/MicrophoneSlash';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
 import { PaperclipIcon } from 'phosphor-react-native/src/icons/Paperclip';
 import { PathIcon } from 'phosphor-react-native/src/icons/Path';
@@ -53,6 +56,7 @@ import { PauseIcon } from 'phosphor-react-native/src/icons/Pause';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { PushPinIcon } from 'phosphor-react-native/src/icons/PushPin';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
@@ -61,12 +65,14 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { ShieldStarIcon } from 'phosphor-react-native/src/icons/ShieldStar';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import { SimCardIcon } from 'phosphor-react-native/src/icons/SimCard';
 import { SkipForwardIcon } from 'phosphor-react-native/src/icons/SkipForward';
 import { SpeakerHighIcon } from 'phosphor-react-native/src/icons/SpeakerHigh';
 import { SpeakerLowIcon } from 'phosphor-react-native/src/icons/SpeakerLow';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { ThumbsDownIcon } from 'phosphor-react-native/src/icons/ThumbsDown';
 import { ThumbsUpIcon } from 'phosphor-react-native/src/icons/ThumbsUp';
 import { TranslateIcon } from 'phosphor-react-native/src/icons/Translate';
@@ -91,6 +97,7 @@ export const ICONS = {
   backTranslation: ArrowsLeftRightIcon,
   book: BookOpenTextIcon,
   buildings: BuildingsIcon,
+  card: SimCardIcon,
   check: CheckIcon,
   checks: ListChecksIcon,
   close: XIcon,
@@ -104,6 +111,7 @@ export const ICONS = {
   download: CloudArrowDownIcon,
   edit: PencilSimpleIcon,
   email: EnvelopeSimpleIcon,
+  export: ExportIcon,
   file: FileTextIcon,
   final: SealCheckIcon,
   flag: FlagIcon,
@@ -126,6 +134,7 @@ export const ICONS = {
   next: ArrowRightIcon,
   no: ThumbsDownIcon,
   offline: CloudSlashIcon,
+  package: PackageIcon,
   pause: PauseIcon,
   peer: EarIcon,
   pending: CloudArrowUpIcon,
@@ -134,6 +143,7 @@ export const ICONS = {
   pin: PushPinIcon,
   place: MapPinIcon,
   play: PlayIcon,
+  print: PrinterIcon,
   progress: ChartBarIcon,
   qr: QrCodeIcon,
   question: QuestionIcon,
@@ -155,11 +165,13 @@ export const ICONS = {
   switch: UserSwitchIcon,
   sync: ArrowsClockwiseIcon,
   synced: CloudCheckIcon,
+  table: TableIcon,
   term: KeyIcon,
   time: ClockIcon,
   trash: TrashIcon,
   type: KeyboardIcon,
   up: CaretUpIcon,
+  verses: ListNumbersIcon,
   warning: WarningIcon,
   waveform: WaveformIcon,
   wifi: WifiHighIcon,
@@ -169,6 +181,8 @@ export type IconName = keyof typeof ICONS;
 
 /** Strokes, whose solid form is a box around them. */
 export const STROKE_ICONS: IconName[] = [
+  'verses',
+  'export',
   'steps',
   'attach',
   'merge',

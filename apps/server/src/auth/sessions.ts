@@ -63,7 +63,7 @@ export async function endSessions(trx: Db, sessions: { id: string }[]): Promise<
   }
 }
 
-async function resume({ db, clock }: Context, by: { id: string } | { token_hash: string }): Promise<Caller> {
+export async function resume({ db, clock }: Context, by: { id: string } | { token_hash: string }): Promise<Caller> {
   const session = await db
     .selectFrom('sessions')
     .selectAll()

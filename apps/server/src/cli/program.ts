@@ -5,6 +5,7 @@ import type { Db } from '../db/tables';
 import { UsageError } from '../errors';
 import { createFirstStartLink, createOrganizationLink, createSignInLink } from '../invites/links';
 import { addDataCommands } from './data-commands';
+import { addExportCommand } from './export';
 import { addImportCommand } from './import';
 import { serve } from './serve';
 import { publicUrlOf, readSettings } from './settings';
@@ -83,6 +84,7 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
     );
 
   addImportCommand(program, () => readSettings(env).OBT_DATA_DIR, print, warn);
+  addExportCommand(program, () => readSettings(env), print);
   addDataCommands(program, () => readSettings(env).OBT_DATA_DIR, print);
   return program;
 }

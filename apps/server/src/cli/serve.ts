@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createApp } from '../app';
 import { logCodeSender, smtpCodeSender } from '../auth/code-sender';
-import { mediaIn, openData } from '../data-folder';
+import { convertedIn, mediaIn, openData } from '../data-folder';
 import { UsageError } from '../errors';
 import { keepRunningJobs } from '../jobs/run';
 import { isPrivate, publicUrlOf, type Settings } from './settings';
@@ -27,6 +27,7 @@ export async function serve(settings: Settings, log: (line: string) => void, clo
     codeSender: codeSenderFor(settings, log),
     clock,
     log,
+    exporting: { folder: convertedIn(OBT_DATA_DIR), ffmpeg: settings.OBT_FFMPEG },
     webDir: hasWebApp ? OBT_WEB_DIR : undefined,
     behindProxy: settings.OBT_BEHIND_PROXY,
   });

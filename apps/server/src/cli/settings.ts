@@ -17,6 +17,7 @@ const schema = z
       .string()
       .regex(/^smtps?:\/\/\S+$/, 'must look like smtps://user:password@mail.example.org')
       .optional(),
+    OBT_FFMPEG: z.string().default('ffmpeg'),
     OBT_MAIL_FROM: z.string().optional(),
     OBT_BEHIND_PROXY: z.stringbool('must be true or false').default(false),
   })

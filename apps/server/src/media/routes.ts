@@ -1,7 +1,6 @@
 import { Readable } from 'node:stream';
 import { can, canSee, fields, heldRecording, row, type Member } from '@obt/rules';
 import type { FastifyRequest } from 'fastify';
-import parseRange from 'range-parser';
 import { z } from 'zod';
 import { seatsOf } from '../auth/seats';
 import { callerOf, signedIn } from '../auth/sessions';
@@ -10,6 +9,7 @@ import { loadScope } from '../db/counter';
 import type { Db, Media } from '../db/tables';
 import { Refusal } from '../errors';
 import { announce, findMedia, keyOf } from './library';
+import { sendRange } from './ranges';
 import { Uploads } from './upload';
 
 const TYPES = { m4a: 'audio/mp4', aac: 'audio/aac', mp3: 'audio/mpeg' };
@@ -55,14 +55,10 @@ export function mediaRoutes(app: App, context: Context): void {
         if (media.stored) await announce(context, media);
         throw new Refusal('audioNotUploaded');
       }
-      const ranges = request.headers.range ? parseRange(media.size, request.headers.range) : [];
-      if (!Array.isArray(ranges)) throw new Refusal('badRequest', 'The range lies outside the audio.');
-      const { start, end } = ranges[0] ?? { start: 0, end: media.size - 1 };
-      if (ranges[0]) reply.code(206).header('content-range', `bytes ${start}-${end}/${media.size}`);
-      return reply
-        .headers({ 'accept-ranges': 'bytes', 'content-length': end - start + 1 })
-        .type(TYPES[media.format])
-        .send(context.media.read(keyOf(media), { start, end }));
+      const file = { id: media.sha256, size: media.size };
+      return sendRange(request, reply.type(TYPES[media.format]), file, (range) =>
+        context.media.read(keyOf(media), range),
+      );
     },
   );
 }

@@ -16,6 +16,7 @@ import { createProject, editProject, saveLanguage, setQuestions, setSteps } from
 import { recordStudy, recordTerm, trashStudy } from './study';
 import { openReview, submitBackTranslation, submitDraft, withdrawSubmission } from './submissions';
 import { deleteNote, deleteTake, keepTake, recordNote, recordTake, rescueTake, restoreTake } from './takes';
+import { markVerses } from './verse-marks';
 
 /** These names and their arguments are stored in waiting ops, so they are part of the op format. */
 export const commands = {
@@ -37,6 +38,7 @@ export const commands = {
   importPassage,
   keepTake,
   logInPersonCheck,
+  markVerses,
   openReview,
   recordNote,
   recordStudy,

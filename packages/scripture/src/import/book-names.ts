@@ -53,3 +53,7 @@ export function versesIn({ index }: Book, chapter: number): number {
   const osis = OSIS_CODES[index] ?? '';
   return Math.max(0, ...Object.values(systems).map(({ chapters }) => chapters?.[osis]?.[chapter - 1] ?? 0));
 }
+
+/** As most English Bibles number them. */
+export const usualVersesIn = (book: Book, chapter: number): number =>
+  systems.default?.chapters?.[OSIS_CODES[book.index] ?? '']?.[chapter - 1] ?? versesIn(book, chapter);

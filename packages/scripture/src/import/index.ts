@@ -6,4 +6,6 @@ export { ImportRefused, MAX_FILE_BYTES, type Content, type Existing, type Given,
 export { callsFor, planPassages, type Planned } from './plan';
 export { planImport, type Plan } from './import';
 export { parseReference } from './references';
+export { usualVersesIn } from './book-names';
+export { versesOf } from './verse-list';
 export type { Readers } from './files';

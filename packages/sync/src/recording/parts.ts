@@ -1,4 +1,4 @@
-import { pausesIn, splitAtPauses } from '@obt/audio';
+import { pausesIn, REACTION_MS, splitAtPauses } from '@obt/audio';
 import {
   changesBetween,
   follow,
@@ -12,10 +12,7 @@ import {
 import type { PassageView } from '../views/scopes';
 import { whole, type Part } from './editing';
 
-/** People tap just after what they have heard. */
-const REACTION_MS = 400;
-
-const holds = ({ fromMs, toMs }: Range, atMs: number) => fromMs <= atMs && atMs <= toMs;
+const holds = ({ fromMs, toMs }: Range, atMs: number) => fromMs <= atMs && atMs < toMs;
 const meantBy = ({ atMs }: NonNullable<About['pin']>) => Math.max(0, atMs - REACTION_MS);
 
 /** The part of `take`, between two pauses, that a note on an earlier take is about, however it was mended since. */

@@ -72,6 +72,11 @@ export class Api {
     return withToken(await this.refresh(person));
   }
 
+  async serverUrlOf(userId: string): Promise<string> {
+    const person = this.device.db.selectFrom('people').select('server_url').where('user_id', '=', userId);
+    return (await person.executeTakeFirstOrThrow()).server_url;
+  }
+
   /** Forgets a person's session at once, and tells the server if it can be reached. */
   async endSession(userId: string, serverUrl: string): Promise<void> {
     const { secrets } = this.device;

@@ -69,7 +69,11 @@ export const listPassageIds = async (db: PhoneDb, seat: Seat, filter: PassageFil
 
 export function listBooks(db: PhoneDb, seat: Seat, filter: PassageFilter) {
   return filtered(db, seat, filter)
-    .select(({ fn }) => ['book', fn.countAll<number>().as('passages')])
+    .select(({ fn }) => [
+      'book',
+      fn.countAll<number>().as('passages'),
+      sql<0 | 1>`max(status != 'notStarted')`.as('begun'),
+    ])
     .groupBy('book')
     .orderBy(sql`min(sort_order)`)
     .execute();

@@ -6,6 +6,7 @@ import { Pebble, Row, space, Tap, Text, useStoneStyle } from '@/ui';
 
 const SHORTCUTS = [
   { href: '/progress', icon: 'progress', label: 'progress.title', needs: 'coordinate' },
+  { href: '/exports', icon: 'export', label: 'exporting.title', needs: 'coordinate' },
   { href: '/members', icon: 'community', label: 'team.members', needs: 'manage' },
   { href: '/setup', icon: 'edit', label: 'home.setup', needs: 'manage' },
 ] as const;
@@ -16,20 +17,27 @@ export function Shortcuts() {
   const stone = useStoneStyle();
   const shortcuts = SHORTCUTS.filter(({ needs }) => can(member, needs));
   if (shortcuts.length === 0) return null;
-  const flexDirection = shortcuts.length === 1 ? 'row' : 'column';
   return (
-    <Row gap="s" style={{ alignItems: 'stretch' }}>
+    <Row gap="s" wrap style={{ alignItems: 'stretch' }}>
       {shortcuts.map(({ href, icon, label }) => (
         <Tap
           key={href}
           label={t(label)}
           onPress={() => router.push(href)}
-          style={[stone, { flex: 1, flexDirection, alignItems: 'center', gap: space.s, padding: space.s + 2 }]}
+          style={[
+            stone,
+            {
+              flexGrow: 1,
+              flexBasis: '45%',
+              flexDirection: 'row',
+              alignItems: 'center',
+              gap: space.s,
+              padding: space.s + 2,
+            },
+          ]}
         >
           <Pebble icon={icon} size={44} />
-          <Text variant={shortcuts.length === 1 ? 'label' : 'tag'} centered>
-            {t(label)}
-          </Text>
+          <Text variant="tag">{t(label)}</Text>
         </Tap>
       ))}
     </Row>

@@ -6,6 +6,7 @@ import { useList, useServices, useWatched } from '@/data';
 import { formatDuration } from '@/i18n/format';
 import { bookName, chapterName } from '@/shared/books';
 import { filterFrom, listenHref } from '@/shared/places';
+import { ShareButton } from '@/shared/ShareButton';
 import {
   Banner,
   Button,
@@ -28,6 +29,7 @@ export function Listen() {
   const filter = filterFrom(useLocalSearchParams());
   const items = useList('keptTakes', listKeptTakes, filter);
   if (!items) return <Loading />;
+  const title = chapterName(t, filter.book ?? null, filter.chapter);
   const wholeBook = filter.chapter && (
     <Button
       kind="bare"
@@ -37,7 +39,8 @@ export function Listen() {
     />
   );
   return (
-    <Playlist title={chapterName(t, filter.book ?? null, filter.chapter)} items={items}>
+    <Playlist title={title} items={items}>
+      {filter.chapter && <ShareButton what={filter} name={title} />}
       {wholeBook}
     </Playlist>
   );

@@ -1,11 +1,10 @@
-import { assigneeOf, type Language, type Project } from '@obt/rules';
+import { assigneeOf, safeName, type Language, type Project } from '@obt/rules';
 import { listLongestWaiting, listPassages, listSpots } from '@obt/sync';
 import dayjs from 'dayjs';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useList, useMe, useNameOf, usePhone, useTeam } from '@/data';
 import { system } from '@/platform/system';
-import { fileNameOf } from '@/shared/fileName';
 import { Flagged } from '@/shared/Flagged';
 import { CSV_TYPE, loadImporter } from '@/shared/importer';
 import { MemberAvatar } from '@/shared/MemberAvatar';
@@ -74,7 +73,7 @@ function Detail({ language, projects }: { language: Language; projects: Project[
       }
     }
     await system.saveFile(
-      fileNameOf(`${language.name} ${t('progress.title')}`, 'csv'),
+      `${safeName(`${language.name} ${t('progress.title')}`)}.csv`,
       (await loadImporter()).toCsv(rows),
       CSV_TYPE,
     );

@@ -13,7 +13,8 @@ export function TakeCard({ take, work }: { take: Take; work: Work }) {
   const { memberId } = useMe();
   const nameOf = useNameOf();
   const place = useAudioPlace(take.id);
-  const isMine = useCan('record') && take.authorId === memberId;
+  const canRecord = useCan('record');
+  const isMine = canRecord && take.authorId === memberId;
   const isKept = work.kept?.id === take.id;
   const label = t('record.take', { number: work.numberOf(take) });
   return (
@@ -29,6 +30,14 @@ export function TakeCard({ take, work }: { take: Take; work: Work }) {
       </Row>
       <Player label={label} passageId={work.passageId} take={take} />
       {isMine && <Actions take={take} work={work} label={label} />}
+      {canRecord && isKept && work.hasVerses && (
+        <Button
+          kind="bare"
+          icon="verses"
+          label={t('verses.title')}
+          onPress={() => router.push(`${passageHref(work.passageId)}/verses`)}
+        />
+      )}
     </Stone>
   );
 }

@@ -1,5 +1,6 @@
 import { FormatsDiffer } from '@obt/audio';
 import { foldedTakeIds, takesOfKind, type Range, type Take, type TranslationKind } from '@obt/rules';
+import { spanOf } from '@obt/scripture';
 import { readPassage, spliceTakes, whole, type Part, type PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { serverErrorText, useMe, usePhone, useRecorder, useServices } from '@/data';
@@ -21,6 +22,7 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
     passageId: passage.id,
     kind,
     basisId,
+    hasVerses: isDraft && passage.book !== null && spanOf(passage.order).from < spanOf(passage.order).to,
     submitCommand: isDraft ? ('submitDraft' as const) : ('submitBackTranslation' as const),
     kept: takes.find(({ id }) => id === keptId),
     returned: standing.returned && (standing.next === 'record') === isDraft,

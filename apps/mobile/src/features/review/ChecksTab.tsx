@@ -6,6 +6,7 @@ import { useCan, useCommands, useMe } from '@/data';
 import { AssignmentRow, assignmentsIn } from '@/shared/Assignments';
 import { passageHref } from '@/shared/nextStep';
 import { PassageScreen } from '@/shared/PassageScreen';
+import { ShareButton } from '@/shared/ShareButton';
 import { Banner, Button, Section } from '@/ui';
 import { Timeline } from './Timeline';
 
@@ -16,6 +17,8 @@ export function ChecksTab({ view }: { view: PassageView }) {
   const coordinates = useCan('coordinate');
   const { passage, project } = view;
   const isOwnWork = can(member, 'review') && stepToReview(passage) && !canReview(member, passage);
+  const isApproved = passage.status === 'approved';
+  const share = <ShareButton what={{ passageId: passage.id }} name={passage.reference} />;
   const open = (screen: string) => () => router.push(`${passageHref(passage.id)}/${screen}`);
   return (
     <PassageScreen view={view}>
@@ -33,11 +36,20 @@ export function ChecksTab({ view }: { view: PassageView }) {
         </Banner>
       ))}
       {coordinates && <Button icon="place" label={t('checks.logInPerson')} onPress={open('in-person')} />}
+      {isApproved && share}
       <Timeline view={view} />
-      {coordinates && passage.status === 'approved' && (
+      {!isApproved && view.scope.get('take', passage.keptTakeId) && share}
+      {coordinates && view.checks.length > 0 && (
+        <Button
+          icon="export"
+          label={t('exporting.passage')}
+          onPress={() => router.push(`/exports?projectId=${project.id}&passageId=${passage.id}`)}
+        />
+      )}
+      {coordinates && isApproved && (
         <Button kind="caution" icon="returned" label={t('checks.reopen')} onPress={open('final')} />
       )}
-      {coordinates && passage.status !== 'approved' && (
+      {coordinates && !isApproved && (
         <Section title={t('passage.assign')}>
           {assignmentsIn(project).map((work) => (
             <AssignmentRow

@@ -1,3 +1,4 @@
+import { REACTION_MS } from '@obt/audio';
 import type { About, Range, Take } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useState } from 'react';
@@ -39,7 +40,9 @@ export function PinningPlayer({ view, take, label, range, jotter }: Props) {
     const atMs = positionMs ?? range?.toMs;
     if (atMs === undefined) return toast({ text: t('checks.playFirst'), icon: 'play' });
     player.pause();
-    void make({ pin: { takeId: take.id, atMs: Math.round(atMs) } });
+    // A tap at the very start of a part can't be about the part before.
+    const earliestMs = range ? range.fromMs + REACTION_MS : 0;
+    void make({ pin: { takeId: take.id, atMs: Math.round(Math.max(earliestMs, atMs)) } });
   };
 
   function keepTyped() {

@@ -1,4 +1,4 @@
-import type { Project } from '@obt/rules';
+import { safeName, type Project } from '@obt/rules';
 import type { Refusal } from '@obt/scripture';
 import type { Plan } from '@obt/scripture/import';
 import { listContent, listPassages } from '@obt/sync';
@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useCommands, useList, useMe, usePhone } from '@/data';
 import { CSV_TYPE, loadImporter } from '@/shared/importer';
 import { system } from '@/platform/system';
-import { fileNameOf } from '@/shared/fileName';
 import { NameSheet } from '@/shared/NameSheet';
 import { useProgress } from '@/shared/useProgress';
 import { withProject } from '@/shared/withProject';
@@ -65,11 +64,11 @@ function Setup({ project }: { project: Project }) {
 
   async function exportSheet() {
     const passages = (await listContent(phone.db, me, projectId)).filter((passage) => !passage.archived);
-    await system.saveFile(fileNameOf(project.name, 'csv'), (await loadImporter()).writeSheet(passages), CSV_TYPE);
+    await system.saveFile(`${safeName(project.name)}.csv`, (await loadImporter()).writeSheet(passages), CSV_TYPE);
   }
 
   const saveTemplate = async () =>
-    system.saveFile(fileNameOf(t('setup.templateName'), 'csv'), (await loadImporter()).TEMPLATE, CSV_TYPE);
+    system.saveFile(`${safeName(t('setup.templateName'))}.csv`, (await loadImporter()).TEMPLATE, CSV_TYPE);
   const action = (icon: IconName, title: string, onPress: () => unknown, detail?: string) => (
     <ListRow start={<Pebble icon={icon} size={44} />} title={title} detail={detail} onPress={onPress} />
   );

@@ -120,6 +120,8 @@ export const serverError = {
   forbidden: "Your role doesn't allow this.",
   linkInvalid: 'Invite no longer valid',
   mailUnavailable: "This server can't send email. Ask your admin for a QR code.",
+  noMp3: "Your server can't make MP3 files, because it lacks ffmpeg. Choose .m4a files, or ask your admin.",
+  nothingToExport: 'No passage here has audio that may be exported.',
   notFound: "The server doesn't have this.",
   serverError: 'The server has a problem. Try again later.',
   serverTooOld: 'Your server is too old for this app. Ask your admin to update it.',

@@ -1,6 +1,7 @@
 export * from './account';
 export * from './checks';
 export * from './common';
+export * from './export';
 export * from './home';
 export * from './record';
 export * from './setup';

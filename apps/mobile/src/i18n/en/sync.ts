@@ -65,6 +65,7 @@ export const command = {
   importPassage: 'Importing a passage',
   keepTake: 'Keeping a take',
   logInPersonCheck: 'An in-person check',
+  markVerses: 'Verse marks',
   openReview: 'Opening a review',
   recordNote: 'A voice note',
   recordStudy: 'Study audio',
