@@ -29,13 +29,29 @@ const LAYERS = {
 
 const DEVICE_MODULES = {
   regex:
-    '^(expo-(audio|background-task|camera|crypto|document-picker|file-system|keep-awake|network|secure-store|sharing|sqlite|task-manager)|idb|mediabunny|@mediabunny)',
+    '^(expo-(audio|background-task|camera|crypto|document-picker|file-system|haptics|keep-awake|localization|network|secure-store|sharing|speech|sqlite|task-manager)|idb|mediabunny|@mediabunny)',
   message: 'Only src/platform touches a device module. Put it there, behind a type that the browser shares.',
 };
 const SERVER = {
   regex: '^@obt/(server|mobile|store)',
   message: 'The app reaches its database and the server through @obt/sync.',
 };
+
+const WORD = '/[A-Za-z]{2}/';
+const SHOWN = '/^(aria-label|detail|error|hint|invalid|label|placeholder|subtitle|text|title)$/';
+const BARE_WORDS = [
+  `JSXText[value=${WORD}]`,
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=${WORD}]`,
+  ...[
+    `JSXAttribute[name.name=${SHOWN}] > JSXExpressionContainer`,
+    'JSXElement > JSXExpressionContainer',
+    `CallExpression[callee.name='toast'] Property[key.name=${SHOWN}]`,
+  ].flatMap((place) => [
+    `${place} > Literal[value=${WORD}]`,
+    `${place} > :matches(ConditionalExpression, LogicalExpression) > Literal[value=${WORD}]`,
+    `${place} > TemplateLiteral > TemplateElement[value.raw=${WORD}]`,
+  ]),
+];
 
 const forbid = (files, ...patterns) => ({
   files,
@@ -105,6 +121,16 @@ export default defineConfig(
             ),
           ],
         },
+      ],
+    },
+  },
+  {
+    files: [`${APP}/**/*.tsx`],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...BARE_WORDS.map((selector) => ({ selector, message: 'Words that people see belong in src/i18n.' })),
       ],
     },
   },

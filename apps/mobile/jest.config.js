@@ -5,10 +5,13 @@ const STOOD_IN = [
   'crypto',
   'document-picker',
   'file-system',
+  'haptics',
   'keep-awake',
+  'localization',
   'network',
   'secure-store',
   'sharing',
+  'speech',
   'task-manager',
 ];
 const SHIPPED_AS_MODULES = [

@@ -2,6 +2,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 import { createOrganizationLink, createSignInLink, readSettings, serve } from '@obt/server';
 import { test as base, chromium, expect } from '@playwright/test';
+import { createInstance } from 'i18next';
+import * as english from '../../apps/mobile/src/i18n/en';
 import { speak } from '../../demo/speech';
 import { findChromium } from '../../scripts/tools.mjs';
 import { createTeam } from '../sample';
@@ -12,21 +14,32 @@ export const SPEECH = speak(
   'Now the word came to Jonah, saying: arise, go to Nineveh, that great city, and preach against it. But Jonah rose up to flee to Tarshish, and he went down to Joppa, and found a ship.',
 );
 
+export const BUILT_APP = readSettings({ OBT_WEB_DIR: process.env.OBT_WEB_DIR ?? '' }).OBT_WEB_DIR;
+
 export const test = base.extend({
+  webDir: BUILT_APP,
+
   /** The real server, on an empty folder. */
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  server: async ({}, provide, testInfo) => {
+  server: async ({ webDir }, provide, testInfo) => {
     const dataDir = testInfo.outputPath('data');
     const log = [];
     const time = { aheadMs: 0 };
-    const settings = readSettings({ PORT: '0', OBT_DATA_DIR: dataDir, OBT_WEB_DIR: process.env.OBT_WEB_DIR ?? '' });
-    const server = await serve(
-      settings,
-      (line) => log.push(line),
-      () => Date.now() + time.aheadMs,
-    );
-    await provide({ ...server, dataDir, log, time });
-    await server.close();
+    const server = { port: 0, dataDir, log, time };
+    server.start = async () => {
+      const settings = readSettings({ PORT: String(server.port), OBT_DATA_DIR: dataDir, OBT_WEB_DIR: webDir });
+      Object.assign(
+        server,
+        await serve(
+          settings,
+          (line) => log.push(line),
+          () => Date.now() + time.aheadMs,
+        ),
+      );
+    };
+    server.stop = () => server.close();
+    await server.start();
+    await provide(server);
+    await server.stop();
   },
 
   team: async ({ server }, provide) =>
@@ -86,11 +99,24 @@ export const test = base.extend({
   },
 });
 
+/** The app's words in a language. */
+export async function wordsIn(language) {
+  const file = new URL(`../../apps/mobile/src/i18n/catalogs/${language}.json`, import.meta.url);
+  const translation = language === 'en' ? { ...english } : JSON.parse(readFileSync(file, 'utf8'));
+  const escape = (text) => (language === 'ar' ? `\u2068${text}\u2069` : text);
+  return createInstance().init({
+    lng: language,
+    resources: { [language]: { translation } },
+    interpolation: { escape },
+  });
+}
+
 export async function signIn(page, server, { seat }) {
+  const t = await wordsIn(await page.evaluate(() => navigator.language.slice(0, 2)));
   const { token } = await createSignInLink(server.db, Date.now() + server.time.aheadMs, seat.orgId, seat.memberId);
   await page.goto(`/join/${token}`);
-  await press(page, /^Continue as/);
-  await expect(badge(page)).toHaveText('synced');
+  await press(page, new RegExp(`^${t('account.continueAs', { name: '.*' })}`));
+  await expect(button(page, t('sync.badgeLabel', { state: t('sync.synced') }))).toHaveText(t('sync.synced'));
 }
 
 /** Keeps a picture of the screen, for people to look at, when SCREENSHOTS names a folder. */

@@ -49,6 +49,7 @@ test("acceptance 1: scanning a reviewer's QR invite joins, and Home shows only r
   await page.goto('/');
   await enterCode(page, server, 'New.Reviewer@example.org');
   await expect(shown(page, 'You are not in an organization yet')).toBeVisible();
+  await choose(page, 'English');
   await press(page, 'Scan an invite');
   await expect(shown(page, 'Test Organization')).toBeVisible();
   await expect(shown(page, 'Reviewer')).toBeVisible();
@@ -121,8 +122,7 @@ test('a member adds an email, joins a second organization, and signs in to both 
   await press(page, 'Settings');
   await press(page, 'Sign out');
   await press(page.getByRole('dialog'), 'Sign out');
-  await expect(button(page, 'Send me a code')).toBeVisible();
-
+  await choose(page, 'English');
   await enterCode(page, server, 'TEST@example.org');
   await expect(button(page, 'Second Organization, Admin')).toBeVisible();
   await press(page, 'Test Organization, Translator');

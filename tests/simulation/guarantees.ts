@@ -2,6 +2,7 @@ import { deepStrictEqual, ok } from 'node:assert';
 import { isDeepStrictEqual } from 'node:util';
 import { audiencesOf, recordingOf, Scope, scopeOf, standingOf, TEAM_SCOPE } from '@obt/rules';
 import { audioFileId } from '@obt/sync';
+import { FORGED } from './carry';
 
 const parsed = (records) => records.map(({ data, ...rest }) => ({ ...rest, data: JSON.parse(data) }));
 const recordsOn = (machine, where = 'true', ...parameters) =>
@@ -32,7 +33,7 @@ function phonesAgreeWithServer({ host, handsets }) {
     const onlyIn = (these, those) =>
       these.filter((row) => !those.some((other) => other.id === row.id && isDeepStrictEqual(other, row)));
     deepStrictEqual({ onPhone: onlyIn(here, there), onServer: onlyIn(there, here) }, { onPhone: [], onServer: [] });
-    deepStrictEqual(handset.all('select * from shadows'), []);
+    deepStrictEqual(handset.all('select * from shadows union all select * from carried'), []);
   }
 }
 
@@ -106,11 +107,21 @@ function audioIsOnServer({ host, takes }, takeIds) {
   }
 }
 
-function nothingCrossed({ host, orgs, network }) {
+function nothingWasForged({ host, handsets }) {
+  for (const machine of [host, ...handsets])
+    deepStrictEqual(machine.all(`select op from ops where id like '${FORGED}%'`), []);
+}
+
+function nothingCrossed({ host, orgs, network, handsets }) {
   for (const { orgId, marker, passageIds } of orgs) {
     const secrets = [marker, orgId, ...passageIds];
     const elsewhere = [
       JSON.stringify(recordsOn(host, 'org_id != ?', orgId)),
+      ...handsets
+        .filter(({ orgIds }) => !orgIds.has(orgId))
+        .map((each) =>
+          JSON.stringify([recordsOn(each), each.all('select * from ops'), each.all('select * from audio')]),
+        ),
       ...network.pages.filter(({ handset }) => !handset.orgIds.has(orgId)).map(({ text }) => text),
     ].join();
     for (const secret of secrets) ok(!elsewhere.includes(secret), `${secret} left its organization`);
@@ -130,6 +141,7 @@ export async function checkWorld(world, calmDown) {
   noOpRanTwice(world);
   noOpIsLost(world);
   statusesAreTrue(world);
+  nothingWasForged(world);
   nothingCrossed(world);
 
   const saved = [...takes.values()].filter(({ isSaved }) => isSaved).map(({ takeId }) => takeId);

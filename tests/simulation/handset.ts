@@ -33,6 +33,7 @@ export class Handset {
       send: async (request) => (life.check(false), world.network.carry(this, request)),
       clock: { now: () => world.host.now + this.clockErrorMs, after: () => () => {} },
       randomId: world.dice.id,
+      randomBytes: (count) => Uint8Array.from({ length: count }, () => world.dice.between(0, 255)),
     });
   }
 

@@ -1,5 +1,6 @@
 import { createOrganizationLink, createSignInLink } from '@obt/server';
 import { Actor } from '../../demo/actor';
+import { carry } from './carry';
 import { diceFor } from './dice';
 import { checkWorld } from './guarantees';
 import { Handset } from './handset';
@@ -18,6 +19,7 @@ const EVENTS = {
   sync: [42, (_, { phone }) => phone.sync.now()],
   recordsOnly: [4, recordsOnly],
   undoneAtOnce: [2, undoneAtOnce],
+  carry: [14, carry],
   join: [2, join],
   signOutAndIn: [1, signOutAndIn],
   wrongClock: [1, async (_, handset) => handset.setClock()],
@@ -127,7 +129,15 @@ async function createWorld(seed, counts) {
   const dice = diceFor(seed);
   const count = (name) => void (counts[name] = (counts[name] ?? 0) + 1);
   // Without restores and spoilt files, stronger things must hold.
-  const world = { dice, count, host: new Host(), takes: new Map(), daysPassed: 0, hasDisasters: dice.chance(0.6) };
+  const world = {
+    dice,
+    count,
+    host: new Host(),
+    takes: new Map(),
+    files: [],
+    daysPassed: 0,
+    hasDisasters: dice.chance(0.6),
+  };
   world.network = new Network(world);
   world.handsets = Array.from({ length: dice.between(3, 6) }, () => new Handset(world));
   for (const machine of [world.host, ...world.handsets]) await machine.start();

@@ -154,7 +154,7 @@ test('pull and media give each role exactly what it may see, before and after a 
       ...(hears ? ['draftAudio'] : []),
     ].sort();
   }
-  const common = ['language', 'member', 'organization', 'passage', 'project', 'submission', 'take', 'text'];
+  const common = ['language', 'member', 'organization', 'passage', 'phoneKey', 'project', 'submission', 'take', 'text'];
   const withDrafts = [...common, 'draft', 'draftAudio'].sort();
   const expected = {
     translator: withDrafts,

@@ -8,13 +8,16 @@ import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 import '../src/background';
+import swahili from '../src/i18n/catalogs/sw.json';
 import { phone, resetPhone } from './expo-audio';
 import { wake } from './expo-background-task';
 import { inView } from './expo-camera';
 import { offerFile } from './expo-document-picker';
 import { disk, Paths } from './expo-file-system';
+import { felt } from './expo-haptics';
 import { network } from './expo-network';
 import { keychain } from './expo-secure-store';
+import { spoken } from './expo-speech';
 import { databases } from './native-sqlite';
 
 /** The real screens, database and sync code against the real server, with stand-ins for the native modules. */
@@ -70,6 +73,7 @@ async function scan(link, name) {
 /** An admin who is a translator too, on the Record tab of the one passage. */
 async function openRecordTab() {
   launch();
+  await press('English', 'radio');
   await scan(/http\S+\/join\/\w+/.exec(output)[0], 'Test Admin');
   await type('Organization name', 'Test Organization');
   await press('Create organization');
@@ -102,6 +106,7 @@ test('a take is recorded offline, submitted, and returned by voice by a second p
   await startRecording();
   await press('Stop');
   await press('Play Take 1');
+  expect(felt).toHaveLength(2);
   await waitFor(() => expect(phone.players[0].currentTime).toBeGreaterThan(0));
   await press('Keep');
   await sees('Kept');
@@ -187,6 +192,7 @@ test('with the app closed, the background task sends what waits, but on mobile d
 
 test('Sign in takes a typed server address, an email address and its code', async () => {
   launch();
+  await press('English', 'radio');
   await type('Server address', /http\S+/.exec(output)[0]);
   await type('Email address', 'test@example.org');
   await press('Send me a code');
@@ -194,4 +200,12 @@ test('Sign in takes a typed server address, an email address and its code', asyn
   await type('Code', /: (\d{6})/.exec(output)[1]);
   await press('Sign in');
   await sees('You are not in an organization yet');
+});
+
+test('the language comes first, and help is read by a voice that needs no network', async () => {
+  launch();
+  await press('Kiswahili', 'radio');
+  await sees(swahili.account.sendCode);
+  await press(swahili.help.button);
+  await waitFor(() => expect(spoken).toEqual([{ text: swahili.prompt.start, voice: 'sw-ke-x-local' }]));
 });

@@ -8,7 +8,9 @@
     />
     <meta name="theme-color" content="#D5EBE8" />
     <link rel="icon" href="/favicon.svg" />
-    <title>Oral Bible Translation</title>
+    <link rel="manifest" href="/app.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <title>River Stones</title>
     <style>
       html,
       body,

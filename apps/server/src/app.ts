@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import { PROTOCOL } from '@obt/rules';
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import { keyRoutes } from './auth/key-routes';
 import { authRoutes } from './auth/routes';
 import { MINUTE_MS, type App, type AppOptions } from './context';
 import { answerError, Refusal } from './errors';
@@ -43,6 +44,7 @@ export async function createApp(options: AppOptions): Promise<App> {
       if (version > PROTOCOL.version) throw new Refusal('serverTooOld');
     });
     authRoutes(api, context);
+    keyRoutes(api, context);
     inviteRoutes(api, context);
     syncRoutes(api, context);
     exportRoutes(api, context);

@@ -21,6 +21,8 @@ export interface AppOptions {
   exporting?: { folder: string; ffmpeg: string };
   /** The built browser app. */
   webDir?: string;
+  /** Where phones reach it, if not where its own browser does. */
+  publicUrl?(): string | undefined;
   /** Take the caller's address from X-Forwarded-For. */
   behindProxy?: boolean;
 }

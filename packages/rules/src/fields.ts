@@ -9,6 +9,8 @@ export const LINK_TOKEN_LENGTH = 21;
 export const id = z.string().regex(/^[A-Za-z0-9_-]{8,40}$/);
 export const linkToken = z.string().regex(/^[A-Za-z0-9_-]{21}$/);
 export const sha256 = z.string().regex(/^[0-9a-f]{64}$/);
+export const publicKey = sha256;
+export const signature = z.string().regex(/^[0-9a-f]{128}$/);
 export const timeMs = z.int().min(0).max(8e15);
 
 export const text = (maxLength: number) =>

@@ -306,6 +306,17 @@ export interface Revocation {
   id: string;
 }
 
+/** The public keys with which a member's phone signs carry files and has them encrypted for it. */
+export interface PhoneKey {
+  id: string;
+  memberId: string;
+  deviceId: string;
+  signKey: string;
+  boxKey: string;
+  /** The server's signature, so that a phone can believe a key that came by file. */
+  seal: string;
+}
+
 export interface Tables {
   organization: Organization;
   member: Member;
@@ -323,6 +334,7 @@ export interface Tables {
   response: Response;
   heldOp: HeldOp;
   revocation: Revocation;
+  phoneKey: PhoneKey;
 }
 
 export type Table = keyof Tables;

@@ -26,6 +26,7 @@ export const REASONS = [
   'approved',
   'authorUnknown',
   'badArguments',
+  'badSignature',
   'forbidden',
   'idTaken',
   'keptTakeChanged',

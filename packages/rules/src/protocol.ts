@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Columns } from './columns';
-import { email, id, linkToken, name, signInCode } from './fields';
+import { email, id, linkToken, name, publicKey, signature, signInCode } from './fields';
 import { ROLES } from './model';
 import { opResultSchema, opSchema } from './op';
 
@@ -39,7 +39,7 @@ export type ErrorCode = (typeof ERROR_CODES)[number];
 /** The body of every answer that is not a success. */
 export const errorReply = z.object({ error: z.enum(ERROR_CODES), message: z.string() });
 
-export const requestCodeBody = z.object({ email });
+export const requestCodeBody = z.object({ email, language: z.string().max(35).optional() });
 export const verifyCodeBody = z.object({ email, code: signInCode, deviceId: id });
 export const refreshBody = z.object({ refreshToken: z.string().max(100) });
 export const refreshReply = z.object({ accessToken: z.string() });
@@ -51,8 +51,15 @@ export const sessionReply = refreshReply.extend({
   userId: id,
   email: z.string().nullable(),
   pass,
+  /** A phone pins it, to know the same server at another address and another server at the same. */
+  serverKey: publicKey,
 });
 export type SessionReply = z.infer<typeof sessionReply>;
+
+export const serverQuery = z.object({ challenge: linkToken });
+/** `url` is where others reach it, if it knows. */
+export const serverReply = z.object({ serverKey: publicKey, proof: signature, url: z.string().optional() });
+export const phoneKeyBody = z.object({ signKey: publicKey, boxKey: publicKey });
 
 /** Links and QR codes carry the server's address, so a phone needs nothing typed. */
 export const joinLink = (serverUrl: string, token: string) => `${serverUrl}/join/${token}`;
@@ -101,7 +108,9 @@ export const pullQuery = z.object({
 });
 /** The server's signed word that it ran an op, and when. A phone sends it back with the op after a restore. */
 const receipt = z.string().max(100).optional();
-export const pushBody = pullQuery.extend({ ops: z.array(opSchema.extend({ receipt })).max(MAX_PUSH_OPS) });
+/** A teammate's op has the `signature` of the phone that made it. */
+const pushedOp = opSchema.extend({ receipt, signature: signature.optional() });
+export const pushBody = pullQuery.extend({ ops: z.array(pushedOp).max(MAX_PUSH_OPS) });
 export type PushedOp = z.infer<typeof pushBody>['ops'][number];
 const pushResult = opResultSchema.and(z.object({ receipt }));
 export type PushResult = z.infer<typeof pushResult>;

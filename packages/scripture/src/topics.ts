@@ -25,7 +25,35 @@ const ofProject = ({ studyId }: Studied, ...name: (string | number)[]): Topic =>
   studyId,
 });
 
+/** The spoken help that a team can record: that of the screens inside an organization. */
+export const PROMPTS = [
+  'home',
+  'study',
+  'record',
+  'mend',
+  'backTranslate',
+  'question',
+  'decide',
+  'timeline',
+  'project',
+  'listen',
+  'edit',
+  'joinTakes',
+  'verses',
+  'sync',
+  'carry',
+  'settings',
+  'inPerson',
+  'progress',
+  'general',
+] as const;
+export type Prompt = (typeof PROMPTS)[number];
+
 export const topic = {
+  prompt: (languageId: string, prompt: string): Topic => ({
+    scopeId: SCOPE_PREFIX.study + hashId(languageId, prompt),
+    studyId: languageId,
+  }),
   /** By its verses and not its id, so that a copy of the project finds it too. */
   passage: (project: Studied, { book, order, reference }: Passage, part: 'source' | 'guide') =>
     ofProject(project, part, book ? order : reference),

@@ -2,6 +2,8 @@ import {
   acceptLinkReply,
   devicesReply,
   exportReply,
+  isLoopback,
+  isOnLan,
   LINK_TOKEN_LENGTH,
   linkReply,
   sessionReply,
@@ -38,8 +40,8 @@ export class Accounts {
     private readonly syncer: Syncer,
   ) {}
 
-  async requestCode(serverUrl: string, email: string): Promise<void> {
-    await this.parts.api.anonymously(serverUrl, post('/auth/request-code', { email }), nothing);
+  async requestCode(serverUrl: string, email: string, language?: string): Promise<void> {
+    await this.parts.api.anonymously(serverUrl, post('/auth/request-code', { email, language }), nothing);
   }
 
   async signIn(serverUrl: string, email: string, code: string): Promise<void> {
@@ -53,6 +55,35 @@ export class Accounts {
     const { api, deviceId } = this.parts;
     const session = await api.as(userId, post('/auth/add-email', { email, code, deviceId }), sessionReply);
     await this.admit(serverUrl, session, orgId);
+  }
+
+  /** If a laptop that people here have joined now has this address, they follow it there. True if so. */
+  async findServerAt(serverUrl: string): Promise<boolean> {
+    const { api, changes, device } = this.parts;
+    const known = await device.db.selectFrom('people').select(['server_url', 'server_key']).distinct().execute();
+    if (!isOnLan(serverUrl) || !known.some(({ server_url }) => isOnLan(server_url))) return false;
+    const { serverKey } = await api.identify(serverUrl);
+    const own = known.filter(({ server_url, server_key }) => server_key === serverKey && isOnLan(server_url));
+    if (own.length === 0) return false;
+    await device.db
+      .updateTable('people')
+      .set({ server_url: serverUrl })
+      .where('server_key', '=', serverKey)
+      .where(
+        'server_url',
+        'in',
+        own.map(({ server_url }) => server_url),
+      )
+      .execute();
+    changes.emit({ type: 'people' });
+    this.syncer.afterWrite();
+    return true;
+  }
+
+  /** The address for links. The laptop's own browser knows its server as localhost, which no phone can reach. */
+  async addressForOthers(serverUrl: string): Promise<string> {
+    const told = isLoopback(serverUrl) ? await this.parts.api.identify(serverUrl).catch(() => undefined) : undefined;
+    return told?.url ?? serverUrl;
   }
 
   describeLink(serverUrl: string, token: string): Promise<Link> {
@@ -110,15 +141,15 @@ export class Accounts {
   async signOut(userId: string): Promise<boolean> {
     const { api, changes, device } = this.parts;
     const seats = await this.seatsOf(userId);
-    let serverUrl: string | undefined;
+    let server: { server_url: string; server_key: string } | undefined;
     const forgotten = await forgetSeats(device, seats, async (trx) => {
-      const leaving = trx.deleteFrom('people').where('user_id', '=', userId).returning('server_url');
-      serverUrl = (await leaving.executeTakeFirst())?.server_url;
+      const leaving = trx.deleteFrom('people').where('user_id', '=', userId).returning(['server_url', 'server_key']);
+      server = await leaving.executeTakeFirst();
       const current = await readPreference<Current>(trx, THIS_PHONE, CURRENT_KEY);
       if (current?.userId === userId) await writePreference(trx, THIS_PHONE, CURRENT_KEY, undefined);
     });
     if (!forgotten) return false;
-    if (serverUrl) await api.endSession(userId, serverUrl);
+    if (server) await api.endSession(userId, server);
     changes.emit(...seats.map(({ orgId }) => ({ type: 'rows', orgId, scopes: 'all' }) as const), { type: 'people' });
     return true;
   }
@@ -146,10 +177,18 @@ export class Accounts {
 
   private async admit(serverUrl: string, session: SessionReply, orgId?: string): Promise<void> {
     const { api, device } = this.parts;
-    const { userId, email, pass } = session;
+    const { userId, email, pass, serverKey } = session;
     await device.secrets.set(refreshTokenKey(userId), session.refreshToken);
     api.rememberAccess(userId, session.accessToken);
-    const signedIn = { server_url: serverUrl, email, expired: 0, pin_hash: null, pass, must_rejoin: 0 } as const;
+    const signedIn = {
+      server_url: serverUrl,
+      server_key: serverKey,
+      email,
+      expired: 0,
+      pin_hash: null,
+      pass,
+      must_rejoin: 0,
+    } as const;
     await device.db
       .insertInto('people')
       .values({ user_id: userId, ...signedIn })

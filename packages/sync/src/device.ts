@@ -35,6 +35,12 @@ export interface Device {
     after(delayMs: number, run: () => void): () => void;
   };
   randomId(length: number): string;
+  randomBytes(count: number): Uint8Array;
+  /** AES-256-GCM with a random nonce, as nonce, ciphertext and tag. `open` gives undefined unless it is authentic. */
+  aes: {
+    seal(key: Uint8Array, plain: Uint8Array): Promise<Uint8Array>;
+    open(key: Uint8Array, sealed: Uint8Array): Promise<Uint8Array | undefined>;
+  };
   sha256(bytes: Uint8Array): Promise<string>;
   decodeText(utf8: Uint8Array): string;
 }

@@ -14,7 +14,7 @@ export { listNotices, readAudioPlace, type AudioPlace, type Notice, type SyncSta
 export { tryMicrophone, type MicrophoneReport } from './recording/check';
 export { readTakeLevels, spliceTakes, whole, type Part } from './recording/editing';
 export * from './recording/microphone';
-export { Recorder, type RecorderState, type StopCause } from './recording/recorder';
+export { isRecording, Recorder, type RecorderState, type StopCause } from './recording/recorder';
 export type { RecordingRequest } from './recording/sittings';
 export { Watched } from './watched';
 export { SILENT_METER } from './recording/run';
@@ -32,3 +32,7 @@ export { KEEP_OFFLINE_KEY } from './views/wanted';
 export { backParts, rangeToMend, type BackPart } from './recording/parts';
 export * from './views/progress';
 export { joinPieces, listShareable, type Shared } from './recording/sharing';
+export * from './views/prompts';
+export type { Opened } from './carry/carrier';
+export { CarryRefused, type Source } from './carry/envelope';
+export type { Choice as CarryChoice } from './carry/gather';

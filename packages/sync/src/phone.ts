@@ -12,6 +12,7 @@ import {
 } from '@obt/rules';
 import { migrate } from '@obt/store';
 import { Accounts } from './accounts';
+import { Carrier } from './carry/carrier';
 import { Changes } from './changes';
 import type { Device, Seat } from './device';
 import { audioFileId, isAudio, readAudio, removeAudio } from './local/audio';
@@ -47,6 +48,7 @@ class TurnedDown extends Error {
 export class Phone {
   readonly changes = new Changes();
   readonly accounts: Accounts;
+  readonly carrier: Carrier;
   readonly sync: Syncer;
   readonly transfers: Transfers;
 
@@ -58,6 +60,7 @@ export class Phone {
     const parts: Parts = { device, deviceId, changes, api: new Api(device, changes), link: new Link(device.clock) };
     this.transfers = new Transfers(parts, (transfer) => this.rescue(transfer));
     this.sync = new Syncer(parts, this.transfers);
+    this.carrier = new Carrier(parts, this.sync);
     this.accounts = new Accounts(parts, this.sync);
   }
 

@@ -2,6 +2,7 @@ import { barsOf, READING_MS } from '@obt/audio';
 import { audioFileId, readTakeLevels, THIS_PHONE, type RecordingRequest, type Watched } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, useSyncExternalStore } from 'react';
+import { voice } from '@/platform/voice';
 import { usePreference } from './preferences';
 import { useMe } from './presence';
 import { useServices } from './services';
@@ -53,6 +54,7 @@ export function useRecorder() {
   return (request: Omit<RecordingRequest, 'seat' | 'thresholdDb'>) => {
     // Paused, so that someone who stops to say a note can listen on from there.
     player.pause();
+    voice.stop();
     return recorder.record({ ...request, seat: { userId, orgId, memberId }, thresholdDb: thresholdDb ?? undefined });
   };
 }

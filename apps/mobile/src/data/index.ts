@@ -1,6 +1,7 @@
 export { useArrivedShare, useLevels, usePlayback, useRecorder, useThresholdDb, useWatched, useWaveform } from './audio';
 export { useCommands } from './commands';
-export { usePreference } from './preferences';
+export { showStoredLanguage, useLanguage } from './language';
+export { useLockOnReturn, usePreference } from './preferences';
 export { MembershipContext, useCan, useMe, usePresence } from './presence';
 export { useList, useNameOf, usePassage, useStudyAudio, useTeam } from './rows';
 export {
@@ -10,6 +11,7 @@ export {
   syncInBackground,
   usePhone,
   useServices,
+  waitingUpdate,
   type Services,
 } from './services';
 export { serverErrorText, useAudioPlace, useNotices, useStored, useSyncStatus } from './sync';

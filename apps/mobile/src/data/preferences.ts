@@ -1,4 +1,4 @@
-import { readPreference, writePreference } from '@obt/sync';
+import { readPreference, THIS_PHONE, writePreference } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from './services';
@@ -24,3 +24,6 @@ export function usePreference<Value>(owner: string, key: string, fallback: Value
   const latest = justSet && justSet.over === stored ? justSet : stored;
   return [latest && (latest.value ?? fallback), set] as const;
 }
+
+/** Whether the app asks for this person's PIN each time that it comes to the front. */
+export const useLockOnReturn = (userId = '') => usePreference<boolean>(THIS_PHONE, `lock ${userId}`, false);

@@ -1,5 +1,5 @@
 import { SCOPE_PREFIX, TEAM_SCOPE } from '@obt/rules';
-import { Phone, Recorder, type Change } from '@obt/sync';
+import { Phone, Recorder, Watched, type Change } from '@obt/sync';
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { background } from '@/platform/background';
@@ -85,3 +85,6 @@ export function keepInSync({ phone: { sync }, close }: Services): () => void {
     close();
   };
 }
+
+/** A new version of the browser app, which starts only when someone asks on Home. */
+export const waitingUpdate = new Watched<{ update(): void } | null>(null);

@@ -17,8 +17,11 @@ export function formatWhen(t: TFunction, at: number): string {
   return t('common.hoursAgo', { count: Math.floor(minutes / 60) });
 }
 
+export const formatNumber = (t: TFunction, number: number, decimals: number) =>
+  number.toFixed(decimals).replace('.', t('common.decimalPoint'));
+
 export const formatBytes = (t: TFunction, bytes: number) =>
-  t('common.megabytes', { amount: (Math.ceil(bytes / 100_000) / 10).toFixed(1) });
+  t('common.megabytes', { amount: formatNumber(t, Math.ceil(bytes / 100_000) / 10, 1) });
 
 export const formatAmount = (t: TFunction, { takes, bytes }: { takes: number; bytes: number }) =>
   t('common.recordings', { count: takes, size: formatBytes(t, bytes) });

@@ -34,5 +34,4 @@ export const system: System = {
   download: (url) => Linking.openURL(url),
   readWorkbook: undefined,
   prepareScanner: async () => {},
-  install() {},
 };

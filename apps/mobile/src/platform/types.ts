@@ -1,5 +1,5 @@
 import type { InputFile, Readers } from '@obt/scripture/import';
-import type { Device } from '@obt/sync';
+import type { Device, Source } from '@obt/sync';
 import type { Kysely } from 'kysely';
 
 /** Each capability is `x.ts` for phones and `x.web.ts` for the browser, behind one type from here. */
@@ -30,8 +30,6 @@ export interface System {
   readWorkbook: Readers['readWorkbook'];
   /** Readies the QR reader. */
   prepareScanner(): Promise<void>;
-  /** Keeps the app itself for use offline. */
-  install(): void;
 }
 
 export interface Background {
@@ -62,3 +60,35 @@ export type LoadTrack = (
   url: string,
   listener: { onProgress(positionMs: number, playing: boolean): void; onEnd(): void; onError(): void },
 ) => Track;
+
+export interface Locale {
+  /** Language tags, the most wanted first. */
+  preferred(): string[];
+  set(language: string, isRightToLeft: boolean): Promise<void>;
+}
+
+/** The device's own voice, which needs no network. */
+export interface Voice {
+  /** Resolves when it has ended or was stopped, and to false if there is no voice for the language. */
+  say(text: string, language: string): Promise<boolean>;
+  stop(): void;
+}
+
+/** What only a laptop has. Each function returns the one that ends it. */
+export interface Desktop {
+  /** The listener says whether it took the key. It hears none while someone types. */
+  onKey(listener: (key: string) => boolean): () => void;
+  onFilesDropped(listener: (files: InputFile[]) => void): () => void;
+  /** Keeps the app for use offline, and offers each new version once it is all here. */
+  install(onUpdate: (update: () => void) => void): void;
+  /** A browser records and stores only over HTTPS or at localhost. */
+  isSecure: boolean;
+}
+
+/** Carry files, which may be larger than memory. */
+export interface LargeFiles {
+  /** `handOver` ends it: a download in the browser, and the share sheet on a phone. */
+  create(name: string): { write(bytes: Uint8Array): void; handOver(): Promise<void>; discard(): void };
+  /** Undefined if the person chose none. */
+  pick(): Promise<(Source & { close(): void }) | undefined>;
+}

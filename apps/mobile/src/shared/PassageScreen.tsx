@@ -9,6 +9,7 @@ import { NoticeBanner } from './NoticeBanner';
 import { SyncBadge } from './SyncBadge';
 
 const TAB_ICONS = { study: 'book', record: 'record', checks: 'checks' } as const;
+const TAB_HELP = { study: 'study', record: 'record', checks: 'timeline' } as const;
 type Tab = keyof typeof TAB_ICONS;
 
 function useTabs(): { tabs: Tab[]; tab: Tab } {
@@ -42,6 +43,7 @@ export function PassageScreen({ view: { passage, project }, footer, children }: 
   const goOn = () => (passage.next === 'record' ? router.setParams({ tab: 'record' }) : href && router.push(href));
   return (
     <Screen
+      help={tab === 'record' && passage.returned ? 'mend' : TAB_HELP[tab]}
       title={passage.reference}
       end={<SyncBadge />}
       header={
@@ -55,13 +57,15 @@ export function PassageScreen({ view: { passage, project }, footer, children }: 
     >
       <NoticeBanner passageId={passage.id} />
       {passage.archived && <Banner icon="archive" tone="plain" text={t('passage.archived')} />}
-      <Stone gap="s" role="group" aria-label={t('project.status')}>
-        {tab !== 'record' && <StepPath steps={project.steps} current={stage} />}
-        <Row gap="s" wrap style={{ justifyContent: 'space-between' }}>
-          <Tag label={t(`status.${passage.status}`)} {...STATUS_LOOK[passage.status]} />
-          <Text variant="detail">{passage.next === 'done' ? step : t('project.next', { step })}</Text>
-        </Row>
-      </Stone>
+      {!(tab === 'record' && passage.returned) && (
+        <Stone gap="s" role="group" aria-label={t('project.status')}>
+          {tab !== 'record' && <StepPath steps={project.steps} current={stage} />}
+          <Row gap="s" wrap style={{ justifyContent: 'space-between' }}>
+            <Tag label={t(`status.${passage.status}`)} {...STATUS_LOOK[passage.status]} />
+            <Text variant="detail">{passage.next === 'done' ? step : t('project.next', { step })}</Text>
+          </Row>
+        </Stone>
+      )}
       {children}
     </Screen>
   );

@@ -5,14 +5,20 @@ import { Sheet, TextField } from '@/ui';
 const PIN_LENGTH = 4;
 
 interface Props {
-  title: string;
   hint?: string;
   /** Resolves to whether the PIN was taken. */
   onPin(pin: string): Promise<boolean>;
-  onClose(): void;
 }
 
-export function PinSheet({ title, hint, onPin, onClose }: Props) {
+export function PinSheet({ title, onClose, ...field }: Props & { title: string; onClose(): void }) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <PinField {...field} />
+    </Sheet>
+  );
+}
+
+export function PinField({ hint, onPin }: Props) {
   const { t } = useTranslation();
   const [pin, setPin] = useState('');
   const [wrong, setWrong] = useState(false);
@@ -27,19 +33,17 @@ export function PinSheet({ title, hint, onPin, onClose }: Props) {
   }
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      <TextField
-        label={t('account.pin')}
-        hint={hint ?? t('account.pinForgotten')}
-        error={wrong ? t('account.pinWrong') : undefined}
-        value={pin}
-        onChangeText={type}
-        maxLength={PIN_LENGTH}
-        inputMode="numeric"
-        autoComplete="off"
-        secureTextEntry
-        autoFocus
-      />
-    </Sheet>
+    <TextField
+      label={t('account.pin')}
+      hint={hint ?? t('account.pinForgotten')}
+      error={wrong ? t('account.pinWrong') : undefined}
+      value={pin}
+      onChangeText={type}
+      maxLength={PIN_LENGTH}
+      inputMode="numeric"
+      autoComplete="off"
+      secureTextEntry
+      autoFocus
+    />
   );
 }

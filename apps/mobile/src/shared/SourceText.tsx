@@ -2,13 +2,14 @@ import type { KeyTerm } from '@obt/rules';
 import { highlightTerms, withVerseNumbers } from '@obt/scripture';
 import type { PassageView } from '@obt/sync';
 import { useMemo, useState } from 'react';
-import { Text as Span } from 'react-native';
-import { Stone, Text, type, usePalette } from '@/ui';
+import { Text as Span, StyleSheet } from 'react-native';
+import { Stone, Text, type, usePalette, useType } from '@/ui';
 import { directionOf } from './direction';
 import { Gloss } from './Gloss';
 
 export function SourceText({ view: { text, project } }: { view: PassageView }) {
   const { tones, quietInk } = usePalette();
+  const numberSize = StyleSheet.flatten(useType(type.tag).style).fontSize;
   const [shown, setShown] = useState<KeyTerm>();
   const segments = useMemo(() => (text ? highlightTerms(text.sourceText, text.terms) : []), [text]);
   if (!text?.sourceText) return null;
@@ -17,7 +18,7 @@ export function SourceText({ view: { text, project } }: { view: PassageView }) {
     color: tones.caution.strong,
     textDecorationLine: 'underline',
   } as const;
-  const number = { fontFamily: type.tag.fontFamily, fontSize: type.tag.fontSize, color: quietInk };
+  const number = { fontFamily: type.tag.fontFamily, fontSize: numberSize, color: quietInk };
   return (
     <Stone>
       <Text variant="scripture" style={directionOf(text.sourceText)}>

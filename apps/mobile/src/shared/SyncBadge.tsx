@@ -2,7 +2,7 @@ import type { SyncStatus } from '@obt/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMe, useSyncStatus } from '@/data';
-import { size, space, Tag, Tap, type Look } from '@/ui';
+import { Icon, radius, size, space, Tap, Text, usePalette, type Look } from '@/ui';
 
 export const BADGE_LOOK: Record<SyncStatus['badge'], Look> = {
   synced: { icon: 'synced', tone: 'good' },
@@ -14,15 +14,25 @@ export const BADGE_LOOK: Record<SyncStatus['badge'], Look> = {
 export function SyncBadge() {
   const { t } = useTranslation();
   const status = useSyncStatus(useMe().userId);
+  const { tones } = usePalette();
   if (!status) return null;
+  const { icon, tone } = BADGE_LOOK[status.badge];
+  const { soft, strong } = tones[tone];
+  const shape = { minHeight: size.touch - space.xs, minWidth: size.touch, maxWidth: 92, borderRadius: radius.field };
   const state = t(`sync.${status.badge}`, { count: status.pending });
   return (
     <Tap
       label={t('sync.badgeLabel', { state })}
       onPress={() => router.navigate('/sync')}
-      style={{ minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs }}
+      style={[
+        shape,
+        { backgroundColor: soft, alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
+      ]}
     >
-      <Tag label={state} {...BADGE_LOOK[status.badge]} />
+      <Icon name={icon} color={strong} size={size.smallIcon + 2} />
+      <Text variant="caption" color={strong} centered>
+        {state}
+      </Text>
     </Tap>
   );
 }

@@ -1,5 +1,9 @@
 import { textDirection } from '@obt/scripture';
+import { I18nManager } from 'react-native';
 
-/** Users' text runs in the direction of its own language, whatever the app's. */
-export const directionOf = (text: string) =>
-  textDirection(text) === 'rtl' ? ({ writingDirection: 'rtl', textAlign: 'right' } as const) : undefined;
+/** Users' text runs in the direction of its own language, whatever the app's. A right-to-left phone swaps the two sides. */
+export function directionOf(text: string) {
+  const writingDirection = textDirection(text);
+  const isRight = (writingDirection === 'rtl') !== Boolean(I18nManager.isRTL);
+  return { writingDirection, textAlign: isRight ? 'right' : 'left' } as const;
+}

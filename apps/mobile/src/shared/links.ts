@@ -1,4 +1,4 @@
-import { fields } from '@obt/rules';
+import { fields, isOnLan } from '@obt/rules';
 import { z } from 'zod';
 
 export function parseJoinLink(text: string): { server: string; token: string } | undefined {
@@ -12,4 +12,7 @@ export const serverAddress = z
   .trim()
   .toLowerCase()
   .regex(/^(https?:\/\/)?[\w.-]+(:\d+)?\/?$/)
-  .transform((address) => (address.includes('://') ? address : `https://${address}`).replace(/\/$/, ''));
+  .transform((address) => address.replace(/\/$/, ''))
+  .transform((address) =>
+    address.includes('://') ? address : isOnLan(`http://${address}`) ? `http://${address}` : `https://${address}`,
+  );

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { useIsLargeText } from './reading';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { usePalette } from './theme';
@@ -24,8 +25,15 @@ const pill = { alignItems: 'center', justifyContent: 'center', borderRadius: rad
 
 export function Button({ icon, kind = 'river', style, ...tap }: ButtonProps) {
   const { backgroundColor, color } = useButtonColors(kind);
+  const flexDirection = useIsLargeText() ? 'column' : 'row';
   const minHeight = kind === 'main' ? size.touch + space.s : size.touch;
-  const shape = { flexDirection: 'row', gap: space.s, paddingHorizontal: space.l, paddingVertical: space.s } as const;
+  const shape = {
+    flexDirection,
+    gap: flexDirection === 'row' ? space.s : 0,
+    paddingHorizontal: space.l,
+    paddingVertical: space.s,
+    borderRadius: minHeight / 2,
+  } as const;
   return (
     <Tap {...tap} style={[pill, shape, { backgroundColor, minHeight }, style]}>
       {(busy) => (

@@ -1,5 +1,6 @@
-import { I18nManager, View } from 'react-native';
+import { View } from 'react-native';
 import { ICONS, STROKE_ICONS, type IconName } from './icons';
+import { useIsRightToLeft } from './reading';
 import { usePalette } from './theme';
 import { size as sizes } from './tokens';
 
@@ -18,7 +19,7 @@ export function Icon({ name, color, size = sizes.icon, hollow }: Props) {
   const palette = usePalette();
   const Drawing = ICONS[name];
   const weight = hollow || STROKE_ICONS.includes(name) ? 'bold' : 'fill';
-  const mirrored = I18nManager.isRTL && MIRRORED.includes(name);
+  const mirrored = useIsRightToLeft() && MIRRORED.includes(name);
   return (
     <View aria-hidden>
       <Drawing color={color ?? palette.ink} size={size} weight={weight} mirrored={mirrored} />

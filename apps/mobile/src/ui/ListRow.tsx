@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Column, Row, useStoneStyle } from './layout';
+import { useIsLargeText } from './reading';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { usePalette } from './theme';
@@ -14,16 +15,22 @@ interface Props {
   end?: ReactNode;
   /** Under the title and detail. */
   children?: ReactNode;
+  /** It is what the other pane shows. */
+  selected?: boolean;
   onPress?(): unknown;
 }
 
-export function ListRow({ title, detail, start, end, children, onPress }: Props) {
+export function ListRow({ title, detail, start, end, children, selected, onPress }: Props) {
   const palette = usePalette();
-  const style = [useStoneStyle(), { padding: space.m, minHeight: size.touch, justifyContent: 'center' } as const];
+  const isLarge = useIsLargeText();
+  const style = [
+    useStoneStyle(selected ? 'river' : undefined),
+    { padding: space.m, minHeight: size.touch, justifyContent: 'center' } as const,
+  ];
   const content = (
-    <Row>
+    <Row wrap={isLarge}>
       {start}
-      <Column gap="xs" grow style={!start && { paddingStart: space.xs }}>
+      <Column gap="xs" grow style={[!start && { paddingStart: space.xs }, isLarge && { minWidth: '85%' }]}>
         <Text variant="label">{title}</Text>
         {detail ? (
           <Text variant="detail" quiet>
@@ -32,7 +39,7 @@ export function ListRow({ title, detail, start, end, children, onPress }: Props)
         ) : null}
         {children}
       </Column>
-      {end ?? (onPress && <Icon name="forward" size={size.smallIcon} color={palette.outline} />)}
+      {end ?? (onPress && !isLarge && <Icon name="forward" size={size.smallIcon} color={palette.outline} />)}
     </Row>
   );
   if (!onPress) return <Column style={style}>{content}</Column>;

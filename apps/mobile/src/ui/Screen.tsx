@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton } from './Button';
+import { HelpButton, InSidePane, type HelpTopic } from './frame';
 import { Column, Row } from './layout';
+import { BAR_TEXT_SCALE, MostTextScale } from './reading';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { size, space } from './tokens';
 
 export const columnStyle = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
 const SHORE_HEIGHT = 14;
-const NARROW_WIDTH = 380;
+const NARROW_WIDTH = 480;
 
 /** Back, or Home when the screen was opened by a link. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
@@ -20,6 +22,8 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 interface Props {
   title: string;
   subtitle?: string;
+  /** What its help button says. */
+  help?: HelpTopic;
   /** Replaces the back button; null leaves nothing there. */
   start?: ReactNode;
   end?: ReactNode;
@@ -36,6 +40,7 @@ interface Props {
 export function Screen({
   title,
   subtitle,
+  help = 'general',
   start,
   end,
   onBack = goBack,
@@ -47,29 +52,35 @@ export function Screen({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const Help = use(HelpButton);
+  const isAside = use(InSidePane);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottom = { paddingBottom: insets.bottom + space.l };
   return (
     <KeyboardAvoidingView behavior="padding" style={[{ flex: 1, backgroundColor: palette.ground }, sides]}>
       <View style={{ backgroundColor: palette.water, paddingTop: insets.top + space.s }}>
-        <Column gap="xs" style={[columnStyle, { paddingHorizontal: space.s }]}>
-          <Row gap="xs" style={{ minHeight: size.touch }}>
-            {start === undefined ? <IconButton icon="back" label={t('common.back')} onPress={onBack} /> : start}
-            <View style={{ flex: 1, paddingStart: start === null ? space.s : 0 }}>
-              <Text variant={isNarrow ? 'heading' : 'title'} numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="detail" quiet numberOfLines={1}>
-                  {subtitle}
+        <MostTextScale value={BAR_TEXT_SCALE}>
+          <Column gap="xs" style={[columnStyle, { paddingHorizontal: space.xs }]}>
+            <Row style={{ minHeight: size.touch, gap: 0 }}>
+              {!isAside &&
+                (start === undefined ? <IconButton icon="back" label={t('common.back')} onPress={onBack} /> : start)}
+              <View style={{ flex: 1, paddingStart: start === null || isAside ? space.m : 0 }}>
+                <Text variant={isNarrow ? 'label' : 'title'} role="heading" numberOfLines={3}>
+                  {title}
                 </Text>
-              ) : null}
-            </View>
-            {end}
-          </Row>
-          {header}
-        </Column>
+                {subtitle ? (
+                  <Text variant="detail" quiet numberOfLines={1}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              {!isAside && end}
+              {!isAside && <Help topic={help} />}
+            </Row>
+            {header}
+          </Column>
+        </MostTextScale>
       </View>
       <Svg
         aria-hidden
@@ -84,6 +95,7 @@ export function Screen({
       {scroll ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
+          tabIndex={Platform.OS === 'web' ? 0 : undefined}
           contentContainerStyle={[
             columnStyle,
             { flexGrow: 1, padding: space.l, paddingTop: space.xl, gap: space.m },
@@ -95,9 +107,9 @@ export function Screen({
       ) : (
         <View style={[columnStyle, { flex: 1 }, !footer && { paddingBottom: insets.bottom }]}>{children}</View>
       )}
-      {footer ? (
+      {footer && !isAside ? (
         <Column gap="s" style={[columnStyle, { paddingHorizontal: space.l, paddingTop: space.s }, bottom]}>
-          {footer}
+          <MostTextScale value={BAR_TEXT_SCALE}>{footer}</MostTextScale>
         </Column>
       ) : null}
     </KeyboardAvoidingView>

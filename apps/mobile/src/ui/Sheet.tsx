@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { IsCovered } from './frame';
+import { BAR_TEXT_SCALE, MostTextScale } from './reading';
 import { Column, Row } from './layout';
 import { columnStyle } from './Screen';
 import { Text } from './Text';
@@ -21,6 +23,7 @@ export function Sheet({ title, onClose, children }: Props) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const corners = { borderTopStartRadius: radius.stone, borderTopEndRadius: radius.stone };
+  if (use(IsCovered)) return null;
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
@@ -32,9 +35,11 @@ export function Sheet({ title, onClose, children }: Props) {
         />
         <Column gap="xs" style={[columnStyle, corners, { backgroundColor: palette.ground, flexShrink: 1 }]}>
           <Row style={{ paddingStart: space.xl, paddingEnd: space.s, paddingTop: space.s }}>
-            <Text variant="title" style={{ flex: 1 }}>
-              {title}
-            </Text>
+            <MostTextScale value={BAR_TEXT_SCALE}>
+              <Text variant="title" style={{ flex: 1 }}>
+                {title}
+              </Text>
+            </MostTextScale>
             <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </Row>
           <ScrollView
@@ -45,7 +50,7 @@ export function Sheet({ title, onClose, children }: Props) {
               gap: space.m,
             }}
           >
-            {children}
+            <MostTextScale value={2}>{children}</MostTextScale>
           </ScrollView>
         </Column>
       </KeyboardAvoidingView>

@@ -9,7 +9,7 @@ import { radius, size, space, type ToneName } from './tokens';
 export function Tag({ label, icon, tone = 'plain' }: { label: string; icon?: IconName; tone?: ToneName }) {
   const { soft, strong } = usePalette().tones[tone];
   const shape = {
-    borderRadius: radius.pill,
+    borderRadius: radius.field,
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     maxWidth: '100%',

@@ -1,6 +1,7 @@
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Column } from './layout';
+import { useType } from './reading';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { radius, size, space, type } from './tokens';
@@ -13,16 +14,18 @@ interface Props extends TextInputProps {
 
 export function TextField({ label, hint, error, style, ...input }: Props) {
   const palette = usePalette();
+  const typed = useType(type.body);
   const danger = palette.tones.danger.strong;
   return (
     <Column gap="xs">
       <Text variant="label">{label}</Text>
       <TextInput
+        {...typed}
         aria-label={label}
         placeholderTextColor={palette.outline}
         {...input}
         style={[
-          type.body,
+          typed.style,
           {
             color: palette.ink,
             backgroundColor: palette.stone,

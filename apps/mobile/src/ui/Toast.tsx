@@ -15,6 +15,7 @@ export interface ToastMessage {
 }
 
 const SHOWN_MS = 4_000;
+const MS_PER_LETTER = 70;
 const SHOWN_WITH_ACTION_MS = 10_000;
 
 const ShowToast = createContext<(message: ToastMessage) => void>(() => {});
@@ -29,7 +30,8 @@ export function ToastHost({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!message) return;
-    const timer = setTimeout(() => setMessage(undefined), message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    const shownMs = Math.max(message.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS, MS_PER_LETTER * message.text.length);
+    const timer = setTimeout(() => setMessage(undefined), shownMs);
     return () => clearTimeout(timer);
   }, [message]);
 

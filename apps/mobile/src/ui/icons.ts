@@ -32,6 +32,7 @@ import { EnvelopeSimpleIcon } from 'phosphor-react-native/src/icons/EnvelopeSimp
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
+import { FolderOpenIcon } from 'phosphor-react-native/src/icons/FolderOpen';
 import { GearSixIcon } from 'phosphor-react-native/src/icons/GearSix';
 import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap';
 import { HandArrowUpIcon } from 'phosphor-react-native/src/icons/HandArrowUp';
@@ -72,6 +73,7 @@ import { SpeakerLowIcon } from 'phosphor-react-native/src/icons/SpeakerLow';
 import { SpeakerSlashIcon } from 'phosphor-react-native/src/icons/SpeakerSlash';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { StopIcon } from 'phosphor-react-native/src/icons/Stop';
+import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { ThumbsDownIcon } from 'phosphor-react-native/src/icons/ThumbsDown';
 import { ThumbsUpIcon } from 'phosphor-react-native/src/icons/ThumbsUp';
@@ -98,6 +100,7 @@ export const ICONS = {
   book: BookOpenTextIcon,
   buildings: BuildingsIcon,
   card: SimCardIcon,
+  carry: SwapIcon,
   check: CheckIcon,
   checks: ListChecksIcon,
   close: XIcon,
@@ -115,6 +118,7 @@ export const ICONS = {
   file: FileTextIcon,
   final: SealCheckIcon,
   flag: FlagIcon,
+  folder: FolderOpenIcon,
   forward: CaretRightIcon,
   guide: LightbulbIcon,
   handOver: HandArrowUpIcon,

@@ -28,3 +28,5 @@ export { radius, size, space, type, type ToneName } from './tokens';
 export { LevelMeter } from './LevelMeter';
 export { RoundButton } from './RoundButton';
 export { Waveform } from './Waveform';
+export * from './frame';
+export * from './reading';

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row, Stone } from './layout';
 import { Pebble } from './Pebble';
+import { useIsLargeText } from './reading';
 import { Text } from './Text';
 import { usePalette } from './theme';
 import { space, type ToneName } from './tokens';
@@ -21,11 +22,12 @@ interface Props {
 
 export function Banner({ icon, tone = 'river', title, text, children }: Props) {
   const { strong } = usePalette().tones[tone];
+  const isLarge = useIsLargeText();
   return (
     <Stone tone={tone} role={tone === 'danger' ? 'alert' : undefined}>
-      <Row>
+      <Row wrap={isLarge}>
         <Icon name={icon} color={strong} />
-        <Column gap="xs" grow>
+        <Column gap="xs" grow style={isLarge && { minWidth: '100%' }}>
           {title && (
             <Text variant="label" color={strong}>
               {title}

@@ -84,5 +84,6 @@ export const type = {
   body: { fontFamily: font.reading, fontSize: 18, lineHeight: 26 },
   label: { fontFamily: font.heading, fontSize: 18, lineHeight: 24 },
   detail: { fontFamily: font.reading, fontSize: 16, lineHeight: 22 },
+  caption: { fontFamily: font.heading, fontSize: 13, lineHeight: 16 },
   tag: { fontFamily: font.heading, fontSize: 15, lineHeight: 20 },
 };

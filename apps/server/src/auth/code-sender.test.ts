@@ -26,10 +26,11 @@ async function relay(options = {}) {
   smtp.on('error', () => {});
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
-  const send = ({ scheme = 'smtp', password = 'p%40ss', tls = { ca: CERTIFICATE } } = {}) =>
+  const send = ({ scheme = 'smtp', password = 'p%40ss', tls = { ca: CERTIFICATE }, language } = {}) =>
     smtpCodeSender(`${scheme}://obt:${password}@127.0.0.1:${smtp.server.address().port}`, 'obt@example.org', tls).send(
       'test@example.org',
       '012345',
+      language,
     );
   return { received, send };
 }
@@ -53,4 +54,10 @@ test.each([
   const { received, send } = await relay(options);
   await expect(send(sending)).rejects.toThrow();
   expect(received).toEqual([]);
+});
+
+test("the mail is in the app's language", async () => {
+  const { received, send } = await relay({});
+  await send({ language: 'sw' });
+  expect(received[0].message).toContain('Msimbo wako wa kuingia ni 012345.');
 });

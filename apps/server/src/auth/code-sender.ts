@@ -1,7 +1,9 @@
+import type { InterfaceLanguage } from '@obt/rules';
 import { createTransport } from 'nodemailer';
+import { CODE_MAIL } from './code-mail';
 
 export interface CodeSender {
-  send(email: string, code: string): Promise<void>;
+  send(email: string, code: string, language?: InterfaceLanguage): Promise<void>;
 }
 
 /** For a server that only its own machine can reach. */
@@ -13,12 +15,13 @@ export const logCodeSender = (log: (line: string) => void): CodeSender => ({
 export function smtpCodeSender(url: string, from: string, tls?: { ca: string }): CodeSender {
   const transport = createTransport({ url, requireTLS: true, tls, connectionTimeout: 20_000, socketTimeout: 30_000 });
   return {
-    async send(email, code) {
+    async send(email, code, language = 'en') {
+      const [subject, text] = CODE_MAIL[language];
       await transport.sendMail({
         from,
         to: { name: '', address: email },
-        subject: 'Your sign-in code',
-        text: `Your sign-in code is ${code}.\n\nIt works for 10 minutes. If you did not ask for it, ignore this message.\n`,
+        subject,
+        text: `${text.replace('{{code}}', code)}\n`,
       });
     },
   };

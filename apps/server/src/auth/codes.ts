@@ -1,4 +1,5 @@
 import { createHmac, randomInt } from 'node:crypto';
+import type { InterfaceLanguage } from '@obt/rules';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Context } from '../context';
 import { Refusal } from '../errors';
 import { spendTry } from './limits';
@@ -10,7 +11,12 @@ const hashCode = ({ key }: Context, email: string, code: string) =>
   createHmac('sha256', key).update(`code ${email} ${code}`).digest('hex');
 
 /** Never looks at whether the address is known, so its answer can't tell. */
-export async function sendCode(context: Context, email: string, callerAddress: string): Promise<void> {
+export async function sendCode(
+  context: Context,
+  email: string,
+  callerAddress: string,
+  language: InterfaceLanguage,
+): Promise<void> {
   const { db, clock, codeSender, log } = context;
   if (!codeSender) throw new Refusal('mailUnavailable');
   // A whole team may share one network address, so the tight limits go by mailbox, whatever its +tag.
@@ -26,7 +32,7 @@ export async function sendCode(context: Context, email: string, callerAddress: s
     .values({ email, ...fresh })
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
-  await codeSender.send(email, code).catch((error: Error) => {
+  await codeSender.send(email, code, language).catch((error: Error) => {
     log(`A sign-in code could not be mailed: ${error.message}`);
     throw new Refusal('mailUnavailable');
   });

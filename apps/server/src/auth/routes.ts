@@ -1,4 +1,4 @@
-import { fields, refreshBody, rejoinBody, requestCodeBody, verifyCodeBody } from '@obt/rules';
+import { fields, interfaceLanguageOf, refreshBody, rejoinBody, requestCodeBody, verifyCodeBody } from '@obt/rules';
 import { z } from 'zod';
 import type { App, Context } from '../context';
 import { hashOf } from '../secrets';
@@ -32,7 +32,7 @@ export function authRoutes(app: App, context: Context): void {
   }
 
   app.post('/auth/request-code', { schema: { body: requestCodeBody } }, async ({ body, ip }) => {
-    await sendCode(context, body.email, ip);
+    await sendCode(context, body.email, ip, interfaceLanguageOf(body.language) ?? 'en');
     return {};
   });
 

@@ -5,6 +5,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Context } from '../context';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { hashOf, randomId } from '../secrets';
+import { identityOf } from './identity';
 import { signPass } from './pass';
 import { seatsOf } from './seats';
 
@@ -49,7 +50,8 @@ export async function issueSession(
   const { email } = await trx.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirstOrThrow();
   const accessToken = await signAccess(context, { userId, sessionId });
   const pass = await signPass(context, trx, sessionId);
-  return { sessionId, reply: { accessToken, refreshToken, userId, email, pass } satisfies SessionReply };
+  const { serverKey } = identityOf(context.key);
+  return { sessionId, reply: { accessToken, refreshToken, userId, email, pass, serverKey } satisfies SessionReply };
 }
 
 export async function endSessions(trx: Db, sessions: { id: string }[]): Promise<void> {

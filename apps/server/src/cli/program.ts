@@ -3,11 +3,11 @@ import { Command } from 'commander';
 import { openData } from '../data-folder';
 import type { Db } from '../db/tables';
 import { UsageError } from '../errors';
-import { createFirstStartLink, createOrganizationLink, createSignInLink } from '../invites/links';
+import { createOrganizationLink, createSignInLink } from '../invites/links';
 import { addDataCommands } from './data-commands';
 import { addExportCommand } from './export';
 import { addImportCommand } from './import';
-import { serve } from './serve';
+import { addServeCommand } from './serve-command';
 import { publicUrlOf, readSettings } from './settings';
 import { listProjects, listTeams, theOne } from './teams';
 
@@ -22,16 +22,7 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
     .description('The server of the oral Bible translation app.')
     .addHelpText('after', '\nSettings come from the environment, such as PORT and OBT_DATA_DIR. See docs/server.md.');
 
-  program
-    .command('serve')
-    .description('serve the app and its API')
-    .action(async () => {
-      const { db, url, close } = await serve(readSettings(env), print);
-      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void close());
-      print(`Serving on ${url}`);
-      const token = await createFirstStartLink(db);
-      if (token) print(`Open this link to create your organization. It works once:\n\n  ${joinLink(url, token)}\n`);
-    });
+  addServeCommand(program, env, print);
 
   const org = program.command('org').description('create and list organizations');
   org

@@ -6,6 +6,7 @@ import { logCodeSender, smtpCodeSender } from '../auth/code-sender';
 import { convertedIn, mediaIn, openData } from '../data-folder';
 import { UsageError } from '../errors';
 import { keepRunningJobs } from '../jobs/run';
+import { lanUrl } from './lan';
 import { isPrivate, publicUrlOf, type Settings } from './settings';
 
 function codeSenderFor(settings: Settings, log: (line: string) => void) {
@@ -21,6 +22,8 @@ export async function serve(settings: Settings, log: (line: string) => void, clo
   const media = mediaIn(OBT_DATA_DIR);
   const hasWebApp = existsSync(join(OBT_WEB_DIR, 'index.html'));
   if (!hasWebApp) log(`There is no browser app in ${OBT_WEB_DIR}, so only the API is served. "npm start" builds it.`);
+  let port = PORT;
+  const publicUrl = () => settings.OBT_PUBLIC_URL ?? (settings.OBT_LAN ? lanUrl(port) : undefined);
   const app = await createApp({
     db,
     media,
@@ -29,6 +32,7 @@ export async function serve(settings: Settings, log: (line: string) => void, clo
     log,
     exporting: { folder: convertedIn(OBT_DATA_DIR), ffmpeg: settings.OBT_FFMPEG },
     webDir: hasWebApp ? OBT_WEB_DIR : undefined,
+    publicUrl,
     behindProxy: settings.OBT_BEHIND_PROXY,
   });
   const stopJobs = keepRunningJobs({ db, media, clock, log });
@@ -39,6 +43,6 @@ export async function serve(settings: Settings, log: (line: string) => void, clo
     const cause = error.code === 'EADDRINUSE' ? 'another program is using it. Set PORT to a free one' : error.message;
     throw new UsageError(`Can't listen on ${OBT_HOST} port ${PORT}: ${cause}.`);
   });
-  const { port } = app.server.address() as AddressInfo;
-  return { db, port, url: publicUrlOf(settings, port), close: () => app.close() };
+  ({ port } = app.server.address() as AddressInfo);
+  return { db, port, publicUrl, url: publicUrlOf(settings, port), close: () => app.close() };
 }

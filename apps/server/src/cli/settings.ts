@@ -5,7 +5,8 @@ import { UsageError } from '../errors';
 const schema = z
   .object({
     PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(8080),
-    OBT_HOST: z.string().default('127.0.0.1'),
+    OBT_HOST: z.string().optional(),
+    OBT_LAN: z.stringbool('must be true or false').default(false),
     OBT_DATA_DIR: z.string().default('data'),
     OBT_WEB_DIR: z.string().default(fileURLToPath(new URL('../../../mobile/dist', import.meta.url))),
     OBT_PUBLIC_URL: z
@@ -24,7 +25,8 @@ const schema = z
   .refine((env) => !env.OBT_SMTP_URL || env.OBT_MAIL_FROM, {
     path: ['OBT_MAIL_FROM'],
     error: 'is needed with OBT_SMTP_URL',
-  });
+  })
+  .transform((env) => ({ ...env, OBT_HOST: env.OBT_HOST ?? (env.OBT_LAN ? '0.0.0.0' : '127.0.0.1') }));
 
 export type Settings = z.output<typeof schema>;
 

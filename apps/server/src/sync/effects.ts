@@ -1,4 +1,4 @@
-import { recordingOf, type Op, type ScopedRow } from '@obt/rules';
+import { phoneKeyId, recordingOf, TEAM_SCOPE, tombstone, type Op, type ScopedRow } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sessionsIn } from '../auth/seats';
 import { endSessions } from '../auth/sessions';
@@ -8,10 +8,14 @@ import { scheduleEmptying } from '../jobs/schedule';
 /** Does what ops mean for the server's own tables, and gives the rows to store. */
 export async function carryOut(trx: Db, orgId: string, ops: Op[], rows: ScopedRow[]): Promise<ScopedRow[]> {
   await expectAudio(trx, ops);
+  const revokedKeyIds = new Set<string>();
   for (const { table, data } of rows) {
     if (table === 'take' && data) await scheduleEmptying(trx, orgId, data);
     if (table === 'revocation' && data) {
-      await endSessions(trx, await sessionsIn(trx, orgId).select('id').where('id', '=', data.id).execute());
+      const revoked = sessionsIn(trx, orgId).select(['id', 'member_id as memberId', 'device_id as deviceId']);
+      const sessions = await revoked.where('id', '=', data.id).execute();
+      await endSessions(trx, sessions);
+      for (const session of sessions) revokedKeyIds.add(phoneKeyId(session));
     }
     if (table === 'invite' && data) {
       await trx
@@ -21,7 +25,8 @@ export async function carryOut(trx: Db, orgId: string, ops: Op[], rows: ScopedRo
         .execute();
     }
   }
-  return markUploaded(trx, orgId, rows);
+  const revokedKeys = [...revokedKeyIds].map((id) => ({ ...tombstone('phoneKey', id), scope: TEAM_SCOPE }));
+  return [...(await markUploaded(trx, orgId, rows)), ...revokedKeys];
 }
 
 async function expectAudio(trx: Db, ops: Op[]): Promise<void> {

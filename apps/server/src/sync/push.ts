@@ -1,8 +1,18 @@
-import { recordingOf, subjectOf, type OpResult, type PushedOp, type PushResult } from '@obt/rules';
+import {
+  phoneKeyId,
+  recordingOf,
+  statement,
+  subjectOf,
+  type OpResult,
+  type PushedOp,
+  type PushResult,
+  type Scope,
+} from '@obt/rules';
 import { runnerFor } from '@obt/store';
+import { isSignedBy } from '../auth/identity';
 import { seatsOf } from '../auth/seats';
 import { DAY_MS, type Context } from '../context';
-import { changeRecords } from '../db/counter';
+import { changeRecords, loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
 import { schedule } from '../jobs/schedule';
 import { readEarlier, type Earlier } from './abridge';
@@ -17,6 +27,14 @@ const PATIENCE_MS = 45 * DAY_MS;
 
 const WAITING: OpResult = { status: 'waiting', reason: 'notArrived' };
 
+/** A teammate's op: signed by a phone of its author's that is not revoked, or run here before a restore. */
+function isVouchedFor({ key }: Context, team: Scope, { signature, receipt, ...op }: PushedOp): boolean {
+  if (!signature) return false;
+  const phone = team.get('phoneKey', phoneKeyId(op));
+  const isSigned = phone?.memberId === op.memberId && isSignedBy(phone.signKey, statement.op(op), signature);
+  return isSigned || readReceipt(key, op, receipt) !== undefined;
+}
+
 export function push(context: Context, userId: string, standpoint: Standpoint, ops: PushedOp[]) {
   return context.db.transaction().execute(async (trx): Promise<{ results: PushResult[]; earlier: Earlier }> => {
     const earlier: Earlier = new Map();
@@ -26,13 +44,19 @@ export function push(context: Context, userId: string, standpoint: Standpoint, o
 
     const results = new Map<PushedOp, PushResult | undefined>();
     for (const { orgId, member } of seats) {
-      const own = ops.filter((op) => op.orgId === orgId && op.memberId === member.id);
-      if (own.length === 0) continue;
-      await readEarlier(trx, orgId, own, earlier);
-      const byId = await applyOnce(context, trx, orgId, own);
-      for (const op of own) results.set(op, byId.get(op.id));
+      const inOrg = ops.filter((op) => op.orgId === orgId);
+      const team = inOrg.some(({ signature }) => signature) ? await loadTeam(trx, orgId) : undefined;
+      const believed = inOrg.filter((op) => op.memberId === member.id || (team && isVouchedFor(context, team, op)));
+      if (believed.length === 0) continue;
+      await readEarlier(trx, orgId, believed, earlier);
+      const byId = await applyOnce(context, trx, orgId, believed);
+      for (const op of believed) results.set(op, byId.get(op.id));
     }
-    return { results: ops.map((op) => results.get(op) ?? { status: 'refused', reason: 'authorUnknown' }), earlier };
+    const refusal = ({ signature }: PushedOp): OpResult => ({
+      status: 'refused',
+      reason: signature ? 'badSignature' : 'authorUnknown',
+    });
+    return { results: ops.map((op) => results.get(op) ?? refusal(op)), earlier };
   });
 }
 
@@ -44,7 +68,7 @@ export async function applyOnce(
   pushed: PushedOp[],
 ) {
   const now = clock();
-  const offers = pushed.map(({ receipt, ...op }) => ({ op, receipt: readReceipt(key, op, receipt) }));
+  const offers = pushed.map(({ receipt, signature, ...op }) => ({ op, receipt: readReceipt(key, op, receipt) }));
   const results = new Map<string, PushResult>();
   await changeRecords(trx, orgId, async () => {
     const named = offers.flatMap(({ op, receipt }) => (receipt ? [op.id, receipt.after] : op.id));

@@ -30,6 +30,7 @@ export async function webRoutes(app: FastifyInstance, webDir: string): Promise<v
         connectSrc: self,
         imgSrc: self,
         fontSrc: self,
+        manifestSrc: self,
         mediaSrc: ['blob:'],
         baseUri: none,
         formAction: none,

@@ -3,7 +3,7 @@ import { anyOf, loadScopes } from '@obt/store';
 import { sql } from 'kysely';
 import type { Device, Seat } from '../device';
 import { ofItsTake, removeAudio, unsentAudio } from './audio';
-import { rebuild } from './overlay';
+import { forgetCarriedRows, rebuild } from './overlay';
 import type { PhoneDb } from './tables';
 
 /** Removes the rows that nobody on this phone may see any more. Call it while the ops are taken off. */
@@ -27,16 +27,27 @@ export async function dropUnseenAudio(device: Device): Promise<void> {
     .execute();
 }
 
-/** A member's own unsent audio, and any of their teammates' that the server is asking for. */
+/** A member's own unsent audio, and any of their teammates' that came in a file or that the server is asking for. */
 export const unsentAudioOf = (db: PhoneDb, seats: Pick<Seat, 'orgId' | 'memberId'>[]) =>
   unsentAudio(db)
     .where('audio.org_id', 'in', anyOf(seats.map(({ orgId }) => orgId)))
     .where(({ eb, or }) =>
-      or([eb('ops.id', 'is', null), eb('ops.member_id', 'in', anyOf(seats.map(({ memberId }) => memberId)))]),
+      or([
+        eb('ops.id', 'is', null),
+        eb('ops.is_carried', '=', 1),
+        eb('ops.member_id', 'in', anyOf(seats.map(({ memberId }) => memberId))),
+      ]),
     );
 
+/** The ops that these members must see to the server: their own, and those that came in files. */
+export const opsInCareOf = (db: PhoneDb, seats: Pick<Seat, 'orgId' | 'memberId'>[]) =>
+  db
+    .selectFrom('ops')
+    .where('org_id', 'in', anyOf(seats.map(({ orgId }) => orgId)))
+    .where(sql<boolean>`(is_carried or member_id in ${anyOf(seats.map(({ memberId }) => memberId))})`);
+
 async function hasUnsentWork(db: PhoneDb, seat: Seat): Promise<boolean> {
-  const op = db.selectFrom('ops').select('id').where('confirmed', '=', 0).where('member_id', '=', seat.memberId);
+  const op = opsInCareOf(db, [seat]).select('id').where('confirmed', '=', 0);
   const audio = unsentAudioOf(db, [seat]).select('take_id as id');
   const sitting = db.selectFrom('sittings').select('id').where('member_id', '=', seat.memberId);
   return (await op.unionAll(audio).unionAll(sitting).limit(1).execute()).length > 0;
@@ -64,6 +75,10 @@ export async function forgetSeats(
       await rebuild(trx, orgId, 'all', async () => {
         await trx.deleteFrom('seats').where('user_id', '=', userId).where('org_id', '=', orgId).execute();
         await dropUnseenRows(trx, orgId);
+        if (!(await trx.selectFrom('seats').select('user_id').where('org_id', '=', orgId).executeTakeFirst())) {
+          await forgetCarriedRows(trx, orgId);
+          await trx.deleteFrom('ops').where('org_id', '=', orgId).where('is_carried', '=', 1).execute();
+        }
         if (!lastHeld.includes(seat)) return;
         // What was refused exists nowhere else. It shows again when its author signs back in.
         await trx.deleteFrom('ops').where('member_id', '=', memberId).where('status', '!=', 'refused').execute();

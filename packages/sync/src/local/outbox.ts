@@ -59,7 +59,7 @@ export interface Answer {
 export async function recordAnswers(trx: PhoneDb, answers: readonly Answer[]): Promise<void> {
   if (answers.length === 0) return;
   const values = answers.map(({ op, result }) => [
-    op.seq,
+    op.id,
     result.status,
     'reason' in result ? result.reason : null,
     result.receipt,
@@ -72,10 +72,13 @@ export async function recordAnswers(trx: PhoneDb, answers: readonly Answer[]): P
       status = answer.value ->> 1,
       reason = answer.value ->> 2,
       receipt = coalesce(answer.value ->> 3, receipt)
-    from json_each(${JSON.stringify(values)}) as answer where seq = answer.value ->> 0
+    from json_each(${JSON.stringify(values)}) as answer where ops.id = answer.value ->> 0
   `.execute(trx);
   // Without its op, the audio of someone who lacks the role goes up as a rescued take, for an admin to hear.
-  const forbidden = answers.filter(({ result }) => result.status === 'refused' && result.reason === 'forbidden');
+  // So does audio that came in a file which the server doesn't believe.
+  const forbidden = answers.filter(
+    ({ result }) => result.status === 'refused' && ['forbidden', 'badSignature'].includes(result.reason),
+  );
   if (forbidden.length === 0) return;
   const opIds = anyOf(forbidden.flatMap(({ op }) => (op.command === 'rescueTake' ? [] : op.id)));
   await trx.updateTable('audio').set({ op_id: null }).where('on_server', '=', 0).where('op_id', 'in', opIds).execute();
@@ -93,10 +96,14 @@ export async function offerForbiddenAgain(trx: PhoneDb, memberId: string): Promi
 }
 
 /** The next unconfirmed ops after `afterSeq` that are all one member's, so that people's work goes up in order. */
-export async function nextBatch(db: PhoneDb, afterSeq: number, size: number): Promise<PushedOp[]> {
+export async function nextBatch(
+  db: PhoneDb,
+  afterSeq: number,
+  size: number,
+): Promise<{ ops: PushedOp[]; lastSeq: number }> {
   const candidates = await db
     .selectFrom('ops')
-    .select(['op', 'member_id', 'receipt'])
+    .select(['seq', 'op', 'member_id', 'receipt', 'is_carried', 'signature'])
     .where('seq', 'in', (eb) =>
       eb
         .selectFrom('ops')
@@ -110,10 +117,14 @@ export async function nextBatch(db: PhoneDb, afterSeq: number, size: number): Pr
     .execute();
   const batch: PushedOp[] = [];
   let characters = 0;
-  for (const { op, member_id, receipt } of candidates) {
-    if (member_id !== candidates[0]?.member_id || characters >= size) break;
-    batch.push({ ...(JSON.parse(op) as Op), receipt: receipt ?? undefined });
+  for (const { op, member_id, receipt, is_carried, signature } of candidates) {
+    if (member_id !== candidates[0]?.member_id || is_carried !== candidates[0].is_carried || characters >= size) break;
+    batch.push({
+      ...(JSON.parse(op) as Op),
+      receipt: receipt ?? undefined,
+      signature: (is_carried && signature) || undefined,
+    });
     characters += op.length;
   }
-  return batch;
+  return { ops: batch, lastSeq: candidates[batch.length - 1]?.seq ?? afterSeq };
 }

@@ -1,9 +1,9 @@
 import { TEAM_SCOPE, type Op, type ScopedRow } from '@obt/rules';
 import { anyOf, runnerFor, writeRows } from '@obt/store';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { PhoneDb } from './tables';
 
-/** What a phone shows is its confirmed rows plus its unconfirmed ops. This file keeps that true. */
+/** What a phone shows is its confirmed rows, then newer ones from carry files, then its unconfirmed ops. This file keeps that true. */
 
 export async function runOnPhone(trx: PhoneDb, orgId: string, ops: Op[]) {
   const runner = await runnerFor(trx, orgId, ops);
@@ -51,6 +51,30 @@ async function whatCommandsRead(trx: PhoneDb, orgId: string): Promise<string> {
   return JSON.stringify(await team.where('kind', 'in', ['member', 'project']).orderBy('id').execute());
 }
 
+async function coverWithCarried(trx: PhoneDb, inScopes: RawBuilder<boolean>): Promise<void> {
+  if (!(await trx.selectFrom('carried').select('id').where(inScopes).limit(1).executeTakeFirst())) return;
+  await sql`
+    delete from carried where ${inScopes} and version <= (
+      select version from records
+      where (org_id, scope, kind, id) = (carried.org_id, carried.scope, carried.kind, carried.id))
+  `.execute(trx);
+  await sql`
+    insert into shadows
+    select org_id, scope, kind, id, coalesce(records.version, 0), coalesce(records.audience, ''), records.data
+    from carried left join records using (org_id, scope, kind, id) where ${inScopes}
+  `.execute(trx);
+  await sql`
+    insert into records select org_id, scope, kind, id, 0, audience, data from carried where ${inScopes}
+    on conflict do update set version = 0, audience = excluded.audience, data = excluded.data
+  `.execute(trx);
+}
+
+/** Lets go of all that files told. Call it while the ops are taken off. */
+export async function forgetCarriedRows(trx: PhoneDb, orgId: string): Promise<void> {
+  await trx.deleteFrom('carried').where('org_id', '=', orgId).execute();
+  await trx.updateTable('ops').set({ delivered: 0 }).where('org_id', '=', orgId).where('delivered', '=', 1).execute();
+}
+
 async function replay(
   trx: PhoneDb,
   orgId: string,
@@ -66,11 +90,13 @@ async function replay(
   await trx.deleteFrom('shadows').where(inScopes).execute();
 
   await changeConfirmed();
+  await coverWithCarried(trx, inScopes);
 
   const unconfirmed = await trx
     .selectFrom('ops')
     .select('op')
     .where('confirmed', '=', 0)
+    .where('delivered', '=', 0)
     .where(inScopes)
     .orderBy('seq')
     .execute();

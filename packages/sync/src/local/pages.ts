@@ -21,7 +21,7 @@ export async function applyPage(
   await device.db.transaction().execute(async (trx) => {
     const person = await trx.selectFrom('people').selectAll().where('user_id', '=', userId).executeTakeFirst();
     if (!person) return;
-    if (page.restored) return beginRestore(trx, person.server_url);
+    if (page.restored) return beginRestore(trx, person.server_key);
     await replaceWitnesses(trx, from, page.cursor);
     const seats = await trx.selectFrom('seats').selectAll().where('user_id', '=', userId).execute();
 

@@ -7,6 +7,8 @@ type Bit = 0 | 1;
 export interface PhoneTables extends StoreTables {
   /** The confirmed state of each row that an unconfirmed op has changed in `records`. */
   shadows: RecordColumns;
+  /** The server's rows as a carry file told them. They lie between the confirmed rows and the ops until the next pull. */
+  carried: RecordColumns;
   /** The outbox. Confirmed ops stay, to be offered again to a server that has forgotten them. */
   ops: {
     seq: Generated<number>;
@@ -20,10 +22,16 @@ export interface PhoneTables extends StoreTables {
     reason: Reason | null;
     unread: Bit;
     receipt: string | null;
+    /** It came in a file, from another phone. */
+    is_carried: Generated<Bit>;
+    signature: Generated<string | null>;
+    /** A file says that the server has it, and so the rows in `carried` already show it. */
+    delivered: Generated<Bit>;
   };
   people: {
     user_id: string;
     server_url: string;
+    server_key: string;
     email: string | null;
     cursor: string | null;
     /** The server no longer takes this person's refresh token. */
@@ -35,7 +43,7 @@ export interface PhoneTables extends StoreTables {
     must_rejoin: Bit;
   };
   /** Writes on a server that this phone counts on, until a pull has found that the server remembers them. */
-  witnesses: { server_url: string; witness: string };
+  witnesses: { server_key: string; witness: string };
   /** `audiences` is what the member could see at the end of this person's last pull, as JSON. */
   seats: { user_id: string; org_id: string; member_id: string; removed: Bit; audiences: string | null };
   /** The audio on this phone. */
@@ -51,6 +59,8 @@ export interface PhoneTables extends StoreTables {
     on_server: Bit;
     /** Its file is damaged, missing or being removed. */
     unusable: Bit;
+    /** This phone has put it in a carry file. */
+    passed_on: Generated<Bit>;
   };
   download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
   /** A run of the microphone that has not all become takes. Its audio before `done_ms` is dealt with. */
@@ -112,22 +122,25 @@ export const PHONE_MIGRATIONS: Migration[] = [
     RECORDS_TABLE,
     `create index held_ops on records (org_id) where kind = 'heldOp'`,
     RECORDS_TABLE.replace('records', 'shadows'),
+    RECORDS_TABLE.replace('records', 'carried'),
     `create table ops (
       seq integer primary key autoincrement, id text not null unique, org_id text not null, member_id text not null,
       scope text not null, op text not null, confirmed integer not null, status text, reason text,
-      unread integer not null, receipt text)`,
+      unread integer not null, receipt text, is_carried integer not null default 0, signature text,
+      delivered integer not null default 0)`,
     `create index unconfirmed_ops on ops (confirmed, org_id, scope)`,
     `create index ops_by_status on ops (status, member_id)`,
     `create table people (
-      user_id text primary key, server_url text not null, email text, cursor text, expired integer not null,
-      synced_at integer, pin_hash text, pass text not null, must_rejoin integer not null)`,
-    `create table witnesses (server_url text not null, witness text not null, primary key (server_url, witness))`,
+      user_id text primary key, server_url text not null, server_key text not null, email text, cursor text,
+      expired integer not null, synced_at integer, pin_hash text, pass text not null, must_rejoin integer not null)`,
+    `create table witnesses (server_key text not null, witness text not null, primary key (server_key, witness))`,
     `create table seats (
       user_id text not null, org_id text not null, member_id text not null, removed integer not null, audiences text,
       primary key (user_id, org_id))`,
     `create table audio (
       org_id text not null, take_id text not null, passage_id text not null, op_id text, origin text,
-      size integer not null, on_server integer not null, unusable integer not null, primary key (org_id, take_id))`,
+      size integer not null, on_server integer not null, unusable integer not null,
+      passed_on integer not null default 0, primary key (org_id, take_id))`,
     `create index unsent_audio on audio (on_server)`,
     `create table download_parts (
       org_id text not null, take_id text not null, start integer not null, bytes blob not null,

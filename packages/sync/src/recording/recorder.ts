@@ -145,3 +145,6 @@ export class Recorder {
     }
   }
 }
+
+export const isRecording = (state: RecorderState): state is Exclude<RecorderState, { is: 'idle' | 'stopped' }> =>
+  state.is !== 'idle' && state.is !== 'stopped';

@@ -1,13 +1,24 @@
-import { errorReply, PROTOCOL, refreshReply, type ErrorCode } from '@obt/rules';
+import {
+  errorReply,
+  isOnLan,
+  isSafeAddress,
+  LINK_TOKEN_LENGTH,
+  PROTOCOL,
+  refreshReply,
+  serverReply,
+  statement,
+  type ErrorCode,
+} from '@obt/rules';
 import { gzipSync, strToU8 } from 'fflate';
 import type { z } from 'zod';
 import type { Changes } from '../changes';
 import type { Device, Request } from '../device';
 import type { PhoneTables } from '../local/tables';
+import { isSignedBy } from '../signatures';
 
 /** `unreachable` also stands for an answer that is not our server's, such as a captive portal's page. */
 export class ServerError extends Error {
-  constructor(readonly code: ErrorCode | 'unreachable') {
+  constructor(readonly code: ErrorCode | 'unreachable' | 'otherServer' | 'insecure') {
     super(code);
   }
 }
@@ -33,11 +44,16 @@ const COMPRESS_FROM_CHARACTERS = 1_000;
 
 export const refreshTokenKey = (userId: string) => `refresh.${userId}`;
 
-type Signed = Pick<PhoneTables['people'], 'user_id' | 'server_url' | 'pass'>;
+type Signed = Pick<PhoneTables['people'], 'user_id' | 'server_url' | 'server_key' | 'pass'>;
+type Pinned = Pick<Signed, 'server_url' | 'server_key'>;
+
+/** Another laptop can't take an address this quickly without a request failing first. */
+const PROOF_LASTS_MS = 10_000;
 
 /** Speaks to the team's server, as nobody or as a person on this phone. */
 export class Api {
   private readonly accessTokens = new Map<string, string>();
+  private readonly proofs = new Map<string, { serverKey: string; at: number }>();
 
   constructor(
     private readonly device: Device,
@@ -60,6 +76,7 @@ export class Api {
     const { db } = this.device;
     const person = await db.selectFrom('people').selectAll().where('user_id', '=', userId).executeTakeFirst();
     if (!person || person.expired) throw new ServerError('unauthorized');
+    await this.requireOwnServer(person);
     const withToken = (token: string) =>
       this.send(person.server_url, { ...call, headers: { ...call.headers, authorization: `Bearer ${token}` } });
 
@@ -72,22 +89,47 @@ export class Api {
     return withToken(await this.refresh(person));
   }
 
+  /** The key that the server at this address proves to have, and the address that it gives others. */
+  async identify(serverUrl: string) {
+    const challenge = this.device.randomId(LINK_TOKEN_LENGTH);
+    const { serverKey, proof, url } = await this.anonymously(
+      serverUrl,
+      { method: 'GET', path: `/server?challenge=${challenge}` },
+      serverReply,
+    );
+    if (!isSignedBy(serverKey, statement.server(challenge), proof)) throw new ServerError('otherServer');
+    this.proofs.set(serverUrl, { serverKey, at: this.device.clock.now() });
+    return { serverKey, url };
+  }
+
+  /** Without HTTPS, only this tells a team's laptop from another that has been given its address. */
+  private async requireOwnServer({ server_url, server_key }: Pinned): Promise<void> {
+    if (!isOnLan(server_url)) return;
+    const proof = this.proofs.get(server_url);
+    const isFresh = proof && Math.abs(this.device.clock.now() - proof.at) < PROOF_LASTS_MS;
+    if ((isFresh ? proof : await this.identify(server_url)).serverKey !== server_key)
+      throw new ServerError('otherServer');
+  }
+
   async serverUrlOf(userId: string): Promise<string> {
     const person = this.device.db.selectFrom('people').select('server_url').where('user_id', '=', userId);
     return (await person.executeTakeFirstOrThrow()).server_url;
   }
 
   /** Forgets a person's session at once, and tells the server if it can be reached. */
-  async endSession(userId: string, serverUrl: string): Promise<void> {
+  async endSession(userId: string, server: Pinned): Promise<void> {
     const { secrets } = this.device;
     const refreshToken = await secrets.get(refreshTokenKey(userId));
     await secrets.remove(refreshTokenKey(userId));
     this.accessTokens.delete(userId);
-    this.send(serverUrl, { method: 'POST', path: '/auth/sign-out', json: { refreshToken } }).catch(() => {});
+    this.requireOwnServer(server)
+      .then(() => this.send(server.server_url, { method: 'POST', path: '/auth/sign-out', json: { refreshToken } }))
+      .catch(() => {});
   }
 
   /** Has a restored server learn this person's session and memberships again. */
   async rejoin(person: Signed): Promise<void> {
+    await this.requireOwnServer(person);
     await this.refresh(person, true);
     await this.device.db.updateTable('people').set({ must_rejoin: 0 }).where('user_id', '=', person.user_id).execute();
   }
@@ -118,6 +160,7 @@ export class Api {
   }
 
   private async send(serverUrl: string, call: Call): Promise<Uint8Array> {
+    if (!isSafeAddress(serverUrl)) throw new ServerError('insecure');
     const { body, headers } = encode(call);
     const request = {
       url: serverUrl + call.path,
@@ -128,6 +171,7 @@ export class Api {
       onReceived: call.onReceived,
     };
     const answer = await this.device.send(request).catch(() => {
+      this.proofs.delete(serverUrl);
       throw new ServerError('unreachable');
     });
     // Only its status tells audio from a captive portal's page.

@@ -15,7 +15,7 @@ const FAILURES_TO_SHOW = 3;
 /** Stands for a user id when the phone's own database fails. */
 const EVERYONE = '';
 
-export type Connection = 'online' | 'offline' | 'failing' | 'appTooOld' | 'serverTooOld';
+export type Connection = 'online' | 'offline' | 'failing' | 'appTooOld' | 'serverTooOld' | 'otherServer';
 
 /** Decides when to sync. Audio has a lane of its own, so that a long upload never holds up a decision. */
 export class Syncer {
@@ -38,7 +38,7 @@ export class Syncer {
   connectionOf(userId: string): Connection {
     const failure = this.recordFailures.get(userId) ?? this.recordFailures.get(EVERYONE) ?? this.audioFailure;
     if (failedWith(failure, 'unreachable')) return 'offline';
-    if (failedWith(failure, 'appTooOld', 'serverTooOld')) return failure.code as Connection;
+    if (failedWith(failure, 'appTooOld', 'serverTooOld', 'otherServer')) return failure.code as Connection;
     return failure && this.failures() >= FAILURES_TO_SHOW ? 'failing' : 'online';
   }
 

@@ -1,5 +1,6 @@
 import { LOW_STORAGE_BYTES, NO_STORAGE_BYTES } from '@obt/rules';
 import { audioFileId, isAudio } from '../local/audio';
+import { dropUnseenAudio } from '../local/forget';
 import { readPreference, THIS_PHONE } from '../local/preferences';
 import type { Parts } from '../parts';
 import { listTransfers, WIFI_ONLY_KEY, type Transfer } from '../views/transfers';
@@ -54,6 +55,7 @@ export class Transfers {
     let doneBytes = 0;
     let leftBytes = 0;
     let fruitless = 0;
+    let hasSent = false;
     let trouble: unknown;
     const remaining = (transfer: Transfer) => transfer.size - (reached.get(keyOf(transfer)) ?? 0);
 
@@ -88,11 +90,14 @@ export class Transfers {
         if (!isOver) continue;
         passed.add(key);
         queue.pop();
+        hasSent ||= next.way === 'up';
         if (next.way === 'up') this.parts.changes.emit({ type: 'sync' });
       }
     } finally {
       this.progress.set(null);
     }
+    // What was carried here for the server's sake, and nobody here may hear, can go now.
+    if (hasSent) await dropUnseenAudio(this.parts.device);
     if (trouble) throw trouble;
   }
 

@@ -62,10 +62,10 @@ export class Upload {
         .execute();
       const person = await trx
         .selectFrom('people')
-        .select('server_url')
+        .select('server_key')
         .where('user_id', '=', seat.userId)
         .executeTakeFirst();
-      if (person) await addWitness(trx, person.server_url, witness);
+      if (person) await addWitness(trx, person.server_key, witness);
     });
   }
 }

@@ -2,7 +2,7 @@ import type { Op, OpResult } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
 import { readAudio } from '../local/audio';
-import { unsentAudioOf } from '../local/forget';
+import { opsInCareOf, unsentAudioOf } from '../local/forget';
 import type { PhoneDb } from '../local/tables';
 import type { Connection } from '../remote/syncer';
 
@@ -11,6 +11,8 @@ export interface SyncStatus {
   /** Changes and recordings that the server lacks. A take counts once. */
   pending: number;
   unsentOps: number;
+  /** Those of them that a teammate's file says have reached the server. */
+  deliveredOps: number;
   unsentTakes: number;
   unsentBytes: number;
   /** Recordings that the server lacks and whose files on this phone are damaged. */
@@ -31,6 +33,7 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
     .where('user_id', '=', userId)
     .execute();
   const ops = db.selectFrom('ops').where('member_id', 'in', anyOf(seats.map(({ memberId }) => memberId)));
+  const unsent = opsInCareOf(db, seats).where('confirmed', '=', 0);
   const audio = unsentAudioOf(db, seats);
   const unread = ops.where('status', 'in', NOTICED).where('unread', '=', 1);
   const count = sql<number>`count(*)`.as('count');
@@ -39,7 +42,8 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
     .select([
       'expired',
       'synced_at',
-      ops.where('confirmed', '=', 0).select(count).as('ops'),
+      unsent.select(count).as('ops'),
+      unsent.where('delivered', '=', 1).select(count).as('delivered'),
       audio.where('ops.confirmed', 'is not', 0).select(count).as('files'),
       audio.select(count).as('takes'),
       db.selectFrom('audio').where('on_server', '=', 0).where('unusable', '=', 1).select(count).as('damaged'),
@@ -59,6 +63,7 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
     badge: isError ? 'error' : pending > 0 ? 'pending' : calm,
     pending,
     unsentOps: found?.ops ?? 0,
+    deliveredOps: found?.delivered ?? 0,
     unsentTakes: found?.takes ?? 0,
     damaged: found?.damaged ?? 0,
     refused: found?.refused ?? 0,

@@ -6,6 +6,7 @@ import type { Seat } from '../device';
 import { readPreference } from '../local/preferences';
 import type { PhoneDb } from '../local/tables';
 import { awaiting, listNextSteps } from './passages';
+import { promptScopes, readHelpLanguage } from './prompts';
 import { memberAt, membersAt, readPassage, readTeam } from './scopes';
 
 /** The audio that a member should have on this phone. */
@@ -74,7 +75,7 @@ export async function studyOf(db: PhoneDb, seat: Seat, projectIds: string[]) {
 }
 
 export async function topicsAhead(db: PhoneDb, seat: Seat): Promise<string[]> {
-  const scopeIds: string[] = [];
+  const scopeIds = promptScopes(await readHelpLanguage(db, seat));
   for (const { id } of await listNextSteps(db, seat, STUDIED_AHEAD)) {
     const view = await readPassage(db, seat, id);
     if (view?.text) scopeIds.push(...topicsOf(view.project, view.passage, view.text).map(({ scopeId }) => scopeId));

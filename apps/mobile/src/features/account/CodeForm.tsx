@@ -17,13 +17,13 @@ interface Props {
   serverUrl: string | undefined;
   canGoBack: boolean;
   intro: ReactNode;
-  otherWay?: ReactNode;
+  after?: ReactNode;
   onCode(address: Address, code: string): Promise<void>;
 }
 
 /** Asks for an email address, has a code sent to it, and asks for the code. */
-export function CodeForm({ title, serverUrl, canGoBack, intro, otherWay, onCode }: Props) {
-  const { t } = useTranslation();
+export function CodeForm({ title, serverUrl, canGoBack, intro, after, onCode }: Props) {
+  const { t, i18n } = useTranslation();
   const { accounts } = usePhone();
   const [sentTo, setSentTo] = useState<Address>();
   const [problem, setProblem] = useState<string>();
@@ -42,7 +42,7 @@ export function CodeForm({ title, serverUrl, canGoBack, intro, otherWay, onCode 
   }
   const send = addressForm.handleSubmit((to) =>
     attempt(async () => {
-      await accounts.requestCode(to.server, to.email);
+      await accounts.requestCode(to.server, to.email, i18n.language);
       codeForm.reset();
       setSentTo(to);
     }),
@@ -78,6 +78,7 @@ export function CodeForm({ title, serverUrl, canGoBack, intro, otherWay, onCode 
   const plain = { control: addressForm.control, autoCapitalize: 'none', autoCorrect: false } as const;
   return (
     <Screen
+      help={after ? 'start' : 'general'}
       title={title}
       start={canGoBack ? undefined : null}
       footer={<Button kind="main" icon="email" label={t('account.sendCode')} onPress={send} />}
@@ -103,7 +104,7 @@ export function CodeForm({ title, serverUrl, canGoBack, intro, otherWay, onCode 
         onSubmitEditing={() => send()}
       />
       {warning}
-      {otherWay}
+      {after}
     </Screen>
   );
 }

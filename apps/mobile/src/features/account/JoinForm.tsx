@@ -7,6 +7,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { serverErrorText, usePhone } from '@/data';
+import { LanguageRow } from '@/shared/Languages';
 import { Banner, Button, Choices, EmptyState, FormField, ROLE_LOOK, Row, Screen, Tag, Text } from '@/ui';
 import { useEnter } from './enter';
 import { nameOfPerson } from './People';
@@ -56,6 +57,7 @@ export function JoinForm({ link, token, serverUrl, ...props }: Props) {
   const named = { control: form.control, invalid: t('common.nameNeeded'), autoCapitalize: 'words' } as const;
   return (
     <Screen
+      help="join"
       title={t(link.kind === 'newOrganization' ? 'account.newOrganization' : 'account.join')}
       start={router.canGoBack() ? undefined : null}
       footer={<Button kind="main" icon="check" label={label} onPress={accept} />}
@@ -110,6 +112,7 @@ export function JoinForm({ link, token, serverUrl, ...props }: Props) {
           onPress={() => router.push({ pathname: '/sign-in', params: { token, server: serverUrl } })}
         />
       )}
+      <LanguageRow />
     </Screen>
   );
 }

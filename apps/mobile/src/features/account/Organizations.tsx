@@ -22,6 +22,7 @@ export function Organizations() {
   const none = person.memberships.length === 0;
   return (
     <Screen
+      help="start"
       title={t('account.organizations')}
       subtitle={person.email ?? undefined}
       start={presence.membership ? undefined : null}

@@ -30,6 +30,7 @@ export function People() {
 
   return (
     <Screen
+      help="people"
       title={t('account.people')}
       start={presence.person ? undefined : null}
       footer={<Button icon="invite" label={t('account.addPerson')} onPress={() => router.push('/sign-in')} />}

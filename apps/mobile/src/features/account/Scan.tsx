@@ -1,23 +1,44 @@
-import { router } from 'expo-router';
+import { isOnLan } from '@obt/rules';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { serverErrorText, usePhone } from '@/data';
 import { system } from '@/platform/system';
 import { QrScanner } from '@/platform/QrScanner';
 import { parseJoinLink } from '@/shared/links';
-import { Banner, Button, Screen, Text, TextField } from '@/ui';
+import { Banner, Button, goBack, Screen, Text, TextField, useToast } from '@/ui';
 
 export function Scan() {
   const { t } = useTranslation();
+  const { accounts } = usePhone();
+  const toast = useToast();
+  const wantsServer = useLocalSearchParams().for === 'server';
   const [unavailable, setUnavailable] = useState<'denied' | 'missing'>();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState<string>();
   // The camera reports a code on every frame that shows it.
   const hasOpened = useRef(false);
 
-  function open(text: string) {
+  /** True if the code is of a laptop that this phone has joined. */
+  async function follow(server: string): Promise<boolean> {
+    hasOpened.current = true;
+    const isFound = await accounts
+      .findServerAt(server)
+      .catch((error: unknown) => void setProblem(serverErrorText(t, error)));
+    hasOpened.current = false;
+    if (isFound) toast({ text: t('account.serverFound') });
+    if (isFound === false) setProblem(t('account.serverUnknown'));
+    return isFound === true;
+  }
+
+  async function open(text: string) {
     if (hasOpened.current) return;
     const link = parseJoinLink(text);
-    if (!link) return setProblem(t('account.notAnInvite'));
+    const server = link?.server ?? text.trim();
+    // Someone who came from Sync details wants only the address, even if the code is an invite too.
+    if (isOnLan(server) && (await follow(server)) && (!link || wantsServer))
+      return ((hasOpened.current = true), goBack());
+    if (!link) return isOnLan(server) || setProblem(t('account.notAnInvite'));
     // A page may only speak to the server that it came from.
     if (system.ownServerUrl && link.server !== system.ownServerUrl) return setProblem(t('account.otherServer', link));
     hasOpened.current = true;
@@ -26,7 +47,8 @@ export function Scan() {
 
   return (
     <Screen
-      title={t('account.scan')}
+      help="start"
+      title={t(wantsServer ? 'account.scanServer' : 'account.scan')}
       footer={typed && <Button kind="main" icon="next" label={t('account.openLink')} onPress={() => open(typed)} />}
     >
       {unavailable ? (

@@ -1,9 +1,10 @@
 import { DEFAULT_STEPS } from '@obt/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePhone } from '@/data';
+import { useLanguage, useMe, usePhone } from '@/data';
 import { system } from '@/platform/system';
-import { Banner, Button, Column, goBack, space, StepPath, Text, useToast } from '@/ui';
+import { LanguageRow, Languages } from '@/shared/Languages';
+import { Banner, Button, Column, EmptyState, goBack, Loading, Screen, StepPath, Text, useToast } from '@/ui';
 import { CodeForm } from './CodeForm';
 import { useEnter } from './enter';
 
@@ -11,23 +12,35 @@ export function SignIn() {
   const { t } = useTranslation();
   const { accounts } = usePhone();
   const enter = useEnter();
+  const { isChosen, choose } = useLanguage();
   const { token, server } = useLocalSearchParams<{ token?: string; server?: string }>();
   const afterwards = token
     ? `/join/${encodeURIComponent(token)}?server=${encodeURIComponent(server ?? '')}`
     : '/organizations';
+  if (isChosen === undefined) return <Loading />;
+  if (!isChosen && !router.canGoBack()) {
+    return (
+      <Screen title={t('common.language')} start={null} help="start">
+        <EmptyState icon="language">
+          <Languages onChoose={choose} />
+        </EmptyState>
+      </Screen>
+    );
+  }
   return (
     <CodeForm
       title={t('account.signIn')}
       serverUrl={system.ownServerUrl ?? server}
       canGoBack={router.canGoBack()}
       intro={
-        <Column gap="l" style={{ paddingVertical: space.l }}>
+        <Column gap="m">
           <StepPath steps={DEFAULT_STEPS} current="record" />
-          <Text variant="display">{t('common.appName')}</Text>
+          <Text variant="title">{t('common.appName')}</Text>
           <Text quiet>{t('account.welcome')}</Text>
+          {!token && <Button kind="strong" icon="qr" label={t('account.scan')} onPress={() => router.push('/scan')} />}
         </Column>
       }
-      otherWay={!token && <Button icon="qr" label={t('account.scan')} onPress={() => router.push('/scan')} />}
+      after={<LanguageRow />}
       onCode={async (address, code) => {
         await accounts.signIn(address.server, address.email, code);
         await enter(afterwards);

@@ -1,14 +1,13 @@
 import { assigneeOf, type Passage } from '@obt/rules';
-import { listNextSteps, tallyPassages, type Team } from '@obt/sync';
+import { listNextSteps, type Team } from '@obt/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan, useList, useMe, useTeam } from '@/data';
+import { useCan, useList, useMe, useTeam, useWatched, waitingUpdate } from '@/data';
 import { Flagged } from '@/shared/Flagged';
 import { nextStepHref, passageHref } from '@/shared/nextStep';
 import { NoticeBanner } from '@/shared/NoticeBanner';
 import { SyncBadge } from '@/shared/SyncBadge';
-import { sumTallies } from '@/shared/tally';
 import {
   Avatar,
   Banner,
@@ -17,7 +16,6 @@ import {
   ListRow,
   Loading,
   Pebble,
-  ProgressBar,
   Screen,
   Section,
   space,
@@ -26,7 +24,9 @@ import {
   Tag,
   Tap,
   Text,
+  useHasTwoPanes,
 } from '@/ui';
+import { Projects } from './Projects';
 import { Shortcuts } from './Shortcuts';
 
 const FIRST_SHOWN = 4;
@@ -37,6 +37,8 @@ export function Home() {
   const { member, organization } = useMe();
   const isAdmin = useCan('manage');
   const team = useTeam();
+  const waiting = useWatched(waitingUpdate);
+  const hasSidePane = useHasTwoPanes();
   const [limit, setLimit] = useState(FIRST_SHOWN);
   const nextSteps = useList('nextSteps', listNextSteps, limit + 1);
   if (!team || !nextSteps) return <Loading />;
@@ -60,6 +62,7 @@ export function Home() {
 
   return (
     <Screen
+      help="home"
       title={member.displayName}
       subtitle={organization.name}
       start={
@@ -75,7 +78,12 @@ export function Home() {
       footer={footer}
     >
       <NoticeBanner />
-      <Shortcuts />
+      {waiting && (
+        <Banner icon="download" title={t('common.updateReady')}>
+          <Button kind="strong" icon="sync" label={t('common.update')} onPress={waiting.update} />
+        </Banner>
+      )}
+      {!hasSidePane && <Shortcuts />}
       {!hasProjects && (
         <EmptyState
           icon="book"
@@ -112,7 +120,7 @@ export function Home() {
             )}
           </Section>
           <Flagged />
-          <Projects team={team} />
+          {!hasSidePane && <Projects team={team} />}
         </>
       )}
     </Screen>
@@ -128,35 +136,5 @@ function ProjectName({ team, passage }: { team: Team; passage: Passage }) {
     <Text variant="detail" quiet>
       {[language?.name, project.name].join(' · ')}
     </Text>
-  );
-}
-
-function Projects({ team }: { team: Team }) {
-  const { t } = useTranslation();
-  const tallies = useList('tallies', tallyPassages) ?? [];
-  return (
-    <Section title={t('home.projects')}>
-      {team.projects
-        .filter(({ archived }) => !archived)
-        .map(({ id, name, languageId }) => {
-          const { approved, total, percent } = sumTallies(tallies, [id]);
-          const language = team.languages.find((candidate) => candidate.id === languageId);
-          const done = t('home.approvedOf', { approved, total });
-          return (
-            <ListRow
-              key={id}
-              start={<Pebble icon="book" />}
-              title={name}
-              detail={language?.name}
-              onPress={() => router.push(`/project/${id}`)}
-            >
-              <ProgressBar label={done} percent={percent} height={8} />
-              <Text variant="detail" quiet>
-                {done}
-              </Text>
-            </ListRow>
-          );
-        })}
-    </Section>
   );
 }

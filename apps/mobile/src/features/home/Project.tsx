@@ -1,10 +1,10 @@
 import { assigneeOf, type Passage, type Project as ProjectRow } from '@obt/rules';
 import { listPassages, type PassageFilter } from '@obt/sync';
 import { FlashList } from '@shopify/flash-list';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useGlobalSearchParams, useLocalSearchParams } from 'expo-router';
+import { createContext, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan, useList, useTeam } from '@/data';
+import { useCan, useList, usePassage, useTeam } from '@/data';
 import { chapterName } from '@/shared/books';
 import { directionOf } from '@/shared/direction';
 import { MemberAvatar } from '@/shared/MemberAvatar';
@@ -17,16 +17,32 @@ import { Filters } from './Filters';
 
 const PAGE = 40;
 
+const OpenPassage = createContext<string | undefined>(undefined);
+
 type Item = Passage | { heading: Passage };
 
 export const Project = withProject(Passages);
+
+/** The list beside an open passage. */
+export function Siblings() {
+  const { passageId = '' } = useGlobalSearchParams<{ passageId?: string }>();
+  const project = usePassage(passageId)?.project;
+  // It stays while the next passage loads, so that the list keeps its place.
+  const [shown, setShown] = useState(project);
+  if (project && project.id !== shown?.id) setShown(project);
+  return shown ? (
+    <OpenPassage value={passageId}>
+      <Passages key={shown.id} project={shown} />
+    </OpenPassage>
+  ) : null;
+}
 
 function Passages({ project }: { project: ProjectRow }) {
   const language = useTeam()?.languages.find(({ id }) => id === project.languageId)?.name;
   const { t } = useTranslation();
   const isAdmin = useCan('manage');
   const [{ filter, limit }, setShown] = useState<{ filter: PassageFilter; limit: number }>({
-    filter: filterFrom(useLocalSearchParams()),
+    filter: { ...filterFrom(useLocalSearchParams()), projectId: project.id },
     limit: PAGE,
   });
   const passages = useList('passages', listPassages, filter, limit);
@@ -43,6 +59,7 @@ function Passages({ project }: { project: ProjectRow }) {
 
   return (
     <Screen
+      help="project"
       title={project.name}
       subtitle={language}
       end={<SyncBadge />}
@@ -107,6 +124,8 @@ function Heading({ first: { projectId, book, chapter } }: { first: Passage }) {
 function PassageRow({ passage }: { passage: Passage }) {
   const { t } = useTranslation();
   const step = t(`nextStep.${passage.next}`);
+  const openId = use(OpenPassage);
+  const isAside = openId !== undefined;
   const assigneeId = assigneeOf(passage);
   return (
     <Column style={{ paddingBottom: space.s }}>
@@ -114,7 +133,8 @@ function PassageRow({ passage }: { passage: Passage }) {
         title={passage.reference}
         detail={passage.next === 'done' ? step : t('project.next', { step })}
         end={assigneeId ? <MemberAvatar memberId={assigneeId} size={36} /> : undefined}
-        onPress={() => router.push(passageHref(passage.id))}
+        selected={openId === passage.id}
+        onPress={() => router[isAside ? 'replace' : 'push'](passageHref(passage.id))}
       >
         {passage.title ? (
           <Text variant="detail" numberOfLines={1} style={directionOf(passage.title)}>

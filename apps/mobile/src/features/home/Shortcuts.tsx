@@ -9,6 +9,7 @@ const SHORTCUTS = [
   { href: '/exports', icon: 'export', label: 'exporting.title', needs: 'coordinate' },
   { href: '/members', icon: 'community', label: 'team.members', needs: 'manage' },
   { href: '/setup', icon: 'edit', label: 'home.setup', needs: 'manage' },
+  { href: '/carry', icon: 'carry', label: 'carry.title', needs: 'reply' },
 ] as const;
 
 export function Shortcuts() {

@@ -77,7 +77,7 @@ function Playlist({ title, items, children }: { title: string; items: Heard[]; c
     </>
   );
   return (
-    <Screen title={title} subtitle={t('listen.title')} footer={footer}>
+    <Screen help="listen" title={title} subtitle={t('listen.title')} footer={footer}>
       {missing > 0 && <Banner icon="info" tone="plain" text={t('listen.missing', { count: missing })} />}
       {items.map(({ passage, take }, index) => {
         const isUnavailable = unavailable.includes(passage.id);

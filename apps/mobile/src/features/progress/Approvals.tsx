@@ -2,9 +2,9 @@ import type { Spot } from '@obt/sync';
 import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Column, radius, Row, Stone, Text, usePalette } from '@/ui';
+import { Column, MostTextScale, radius, Row, Stone, Text, usePalette } from '@/ui';
 
-const MONTHS = 8;
+const MONTHS = 6;
 const HEIGHT = 96;
 
 /** A bar for each of the last months. */
@@ -25,32 +25,34 @@ export function Approvals({ spots }: { spots: Spot[] }) {
   const most = Math.max(1, ...months.map(({ count }) => count));
   return (
     <Stone>
-      <Row gap="xs" style={{ alignItems: 'flex-end' }}>
-        {months.map(({ name, count }) => (
-          <Column
-            key={name}
-            gap="xs"
-            grow
-            centered
-            accessible
-            role="img"
-            aria-label={t('progress.count', { status: name, passages: count })}
-          >
-            <Text variant="tag">{count || ''}</Text>
-            <View
-              style={{
-                width: '70%',
-                height: 4 + (HEIGHT * count) / most,
-                borderRadius: radius.field / 3,
-                backgroundColor: count ? tones.good.strong : line,
-              }}
-            />
-            <Text variant="tag" quiet numberOfLines={1} style={{ fontSize: 13 }}>
-              {name}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      <MostTextScale value={1}>
+        <Row gap="xs" style={{ alignItems: 'flex-end' }}>
+          {months.map(({ name, count }) => (
+            <Column
+              key={name}
+              gap="xs"
+              grow
+              centered
+              accessible
+              role="img"
+              aria-label={t('progress.count', { status: name, passages: count })}
+            >
+              <Text variant="tag">{count || ''}</Text>
+              <View
+                style={{
+                  width: '70%',
+                  height: 4 + (HEIGHT * count) / most,
+                  borderRadius: radius.field / 3,
+                  backgroundColor: count ? tones.good.strong : line,
+                }}
+              />
+              <Text variant="caption" quiet numberOfLines={1}>
+                {name}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      </MostTextScale>
     </Stone>
   );
 }

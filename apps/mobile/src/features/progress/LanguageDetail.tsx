@@ -80,7 +80,7 @@ function Detail({ language, projects }: { language: Language; projects: Project[
   }
 
   return (
-    <Screen title={language.name} subtitle={t('progress.title')} end={<SyncBadge />}>
+    <Screen help="progress" title={language.name} subtitle={t('progress.title')} end={<SyncBadge />}>
       {projects.map((project) => (
         <Section key={project.id} title={project.name}>
           <BookMap project={project} spots={spots.filter(({ projectId }) => projectId === project.id)} />
@@ -93,6 +93,7 @@ function Detail({ language, projects }: { language: Language; projects: Project[
         <Section title={t('progress.waiting')}>
           {waiting.map((passage) => {
             const memberId = assigneeOf(passage);
+            const days = dayjs().diff(passage.since, 'day');
             const step = t(`nextStep.${passage.next}`);
             return (
               <ListRow
@@ -108,10 +109,7 @@ function Detail({ language, projects }: { language: Language; projects: Project[
                 end={memberId ? <MemberAvatar memberId={memberId} size={36} /> : undefined}
                 onPress={() => router.push(`${passageHref(passage.id)}?tab=checks`)}
               >
-                <Tag
-                  icon="time"
-                  label={t('progress.days', { count: Math.max(0, dayjs().diff(passage.since, 'day')) })}
-                />
+                <Tag icon="time" label={days > 0 ? t('progress.days', { count: days }) : t('progress.today')} />
               </ListRow>
             );
           })}

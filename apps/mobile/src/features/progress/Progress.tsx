@@ -3,7 +3,7 @@ import { tallyPassages, type Tally } from '@obt/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useList, useTeam } from '@/data';
-import { formatWhen } from '@/i18n/format';
+import { formatNumber, formatWhen } from '@/i18n/format';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { sumTallies } from '@/shared/tally';
 import { Button, Column, EmptyState, Loading, Pebble, ProgressBar, Row, Screen, STATUS_LOOK, Stone, Text } from '@/ui';
@@ -21,7 +21,7 @@ export function Progress() {
     }))
     .filter(({ projects }) => projects.length > 0);
   return (
-    <Screen title={t('progress.title')} end={<SyncBadge />}>
+    <Screen help="progress" title={t('progress.title')} end={<SyncBadge />}>
       {languages.length === 0 && (
         <EmptyState icon="progress" title={t('progress.empty')} text={t('progress.emptyText')} />
       )}
@@ -55,7 +55,7 @@ function LanguageProgress({
           <Text variant="title">{language.name}</Text>
           <Text quiet>{t('home.approvedOf', { approved, total })}</Text>
           <Text quiet>
-            {t('progress.minutes', { amount: (approvedMs / 60_000).toFixed(approvedMs < 600_000 ? 1 : 0) })}
+            {t('progress.minutes', { amount: formatNumber(t, approvedMs / 60_000, approvedMs < 600_000 ? 1 : 0) })}
           </Text>
         </Column>
         <Text variant="display">{t('progress.percent', { percent })}</Text>

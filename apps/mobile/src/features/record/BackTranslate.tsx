@@ -39,6 +39,7 @@ function Frame({
   const { t } = useTranslation();
   return (
     <Screen
+      help="backTranslate"
       title={passage.reference}
       subtitle={t('record.backTranslation')}
       end={<SyncBadge />}

@@ -48,6 +48,7 @@ function Editor({ view, take, kind }: { view: PassageView; take: Take; kind: Tra
   const marking = { disabled: positionMs === undefined, style: { flexGrow: 1 } };
   return (
     <Screen
+      help="edit"
       title={t('record.editTitle')}
       subtitle={`${view.passage.reference} · ${label}`}
       footer={

@@ -30,6 +30,7 @@ export function JoinTakes({ view }: { view: PassageView }) {
 
   return (
     <Screen
+      help="joinTakes"
       title={t('record.joinTakes')}
       subtitle={view.passage.reference}
       footer={

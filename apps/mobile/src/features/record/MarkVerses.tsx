@@ -23,7 +23,7 @@ export function MarkVerses({ view }: { view: PassageView }) {
   return verses.length > 1 ? (
     <Marking key={take.id} view={view} take={take} verses={verses.slice(1)} />
   ) : (
-    <Screen title={t('verses.title')}>
+    <Screen help="verses" title={t('verses.title')}>
       <EmptyState icon="verses" title={t('verses.none')} />
     </Screen>
   );
@@ -76,7 +76,7 @@ function Marking({ view: { passage, scope, text }, take, verses }: { view: Passa
     <Button kind="main" icon="check" label={t('common.done')} onPress={goBack} />
   );
   return (
-    <Screen title={passage.reference} subtitle={t('verses.title')} footer={footer}>
+    <Screen help="verses" title={passage.reference} subtitle={t('verses.title')} footer={footer}>
       <Stone gap="s">
         <Text quiet>{t('verses.hint')}</Text>
         <Player

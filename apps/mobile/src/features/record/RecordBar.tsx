@@ -4,7 +4,8 @@ import { RoundButton, Row, useToast } from '@/ui';
 import type { Work } from './work';
 
 /** Hands-free, record and submit. Coral moves from record to submit once a take is kept. */
-export function RecordBar({ work: { passageId, kind, basisId, kept, returned, submitCommand } }: { work: Work }) {
+export function RecordBar({ work }: { work: Work }) {
+  const { passageId, kind, basisId, kept, returned, pinToMend, submitCommand } = work;
   const { t } = useTranslation();
   const { memberId } = useMe();
   const { run, newId } = useCommands();
@@ -13,7 +14,7 @@ export function RecordBar({ work: { passageId, kind, basisId, kept, returned, su
   const [handsFree = false, setHandsFree] = usePreference<boolean>(memberId, 'handsFree', false);
   const ownKept = kept?.authorId === memberId ? kept : undefined;
   // A take that was sent back can go again, but mending it is what is asked for.
-  const isReady = ownKept && !(returned && ownKept.shared);
+  const isReady = ownKept && !pinToMend && !(returned && ownKept.shared);
 
   function submit() {
     if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
@@ -37,7 +38,7 @@ export function RecordBar({ work: { passageId, kind, basisId, kept, returned, su
       />
       <RoundButton
         large
-        kind={isReady ? 'strong' : 'main'}
+        kind={isReady || pinToMend ? 'strong' : 'main'}
         icon="record"
         label={t('record.record')}
         onPress={() => void record({ passageId, kind, basisId, handsFree })}

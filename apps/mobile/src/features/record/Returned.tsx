@@ -3,17 +3,16 @@ import { rangeToMend, type PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useLevels, useNameOf } from '@/data';
 import { Player } from '@/shared/audio/Player';
-import { GeneralNotes, PinnedNote, pinsOf, Responses, responsesOf } from '@/shared/notes/Responses';
-import { Banner, Button, Chip, Stone, Text } from '@/ui';
+import { GeneralNotes, PinnedNote, Responses, responsesOf } from '@/shared/notes/Responses';
+import { Banner, Button, Chip, Stone } from '@/ui';
 import { useMend, type Work } from './work';
 
 /** What the checker sent back, as a list to work through. `canMend` is false where parts are said again in another way. */
 export function Returned({ view, work, canMend = true }: { view: PassageView; work: Work; canMend?: boolean }) {
   const { t } = useTranslation();
   const nameOf = useNameOf();
-  const check = view.checks.filter(({ effect, outcome }) => effect === 'counts' && outcome !== 'approved').at(-1);
+  const { returnCheck: check, pins } = work;
   if (!check) return null;
-  const pins = pinsOf(view, check.id);
   const title = t('record.returnedBy', { name: nameOf(check.authorId) });
   return (
     <>
@@ -92,9 +91,14 @@ function Mend({
 
   return (
     <Stone gap="s" tone="record">
-      <Text variant="detail">{t('record.partToMend')}</Text>
       <Player label={t('record.partToMend')} passageId={work.passageId} take={take} range={range} eager />
-      <Button kind="strong" icon="record" label={t('record.mend')} disabled={!range} onPress={sayAgain} />
+      <Button
+        kind={work.pinToMend?.id === note.id ? 'main' : 'strong'}
+        icon="record"
+        label={t('record.mend')}
+        disabled={!range}
+        onPress={sayAgain}
+      />
     </Stone>
   );
 }

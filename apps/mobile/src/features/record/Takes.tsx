@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe } from '@/data';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { passageHref } from '@/shared/nextStep';
+import { SendPassage } from '@/shared/SendPassage';
 import { Banner, Button, EmptyState, Fold, type IconName } from '@/ui';
 import { Returned } from './Returned';
 import { TakeCard } from './TakeCard';
@@ -23,6 +24,7 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
       {canRecord && !work.submission && <RecorderNotice />}
       {work.returned && <Returned view={view} work={work} />}
       {work.submission && <Submitted view={view} work={work} />}
+      {work.submission && <SendPassage passageId={work.passageId} />}
       {shown.length === 0 && (
         <EmptyState
           icon="record"

@@ -4,10 +4,12 @@ import { spanOf } from '@obt/scripture';
 import { readPassage, spliceTakes, whole, type Part, type PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { serverErrorText, useMe, usePhone, useRecorder, useServices } from '@/data';
+import { pinsOf } from '@/shared/notes/Responses';
 import { useToast } from '@/ui';
 
 /** Drafting and back-translating differ only in what is gathered here. */
-export function workOn({ passage, text, standing, takes: everyTake }: PassageView, kind: TranslationKind) {
+export function workOn(view: PassageView, kind: TranslationKind) {
+  const { passage, text, standing, takes: everyTake } = view;
   const isDraft = kind === 'draft';
   const basisId = isDraft ? text?.sourceEditId : standing.draft?.id;
   const keptId = isDraft ? passage.keptTakeId : passage.keptBackTakeId;
@@ -18,14 +20,23 @@ export function workOn({ passage, text, standing, takes: everyTake }: PassageVie
     if (take.id === keptId) return 'shown';
     return folded.has(take.id) || take.covers ? 'folded' : take.faint ? 'faint' : 'shown';
   };
+  const returned = standing.returned && (standing.next === 'record') === isDraft;
+  const returnCheck = view.checks
+    .filter(({ effect, outcome }) => returned && effect === 'counts' && outcome !== 'approved')
+    .at(-1);
+  const pins = returnCheck ? pinsOf(view, returnCheck.id) : [];
   return {
+    returned,
+    returnCheck,
+    pins,
+    /** The first note that can be answered by saying one part again. */
+    pinToMend: pins.find(({ done, about }) => !done && view.scope.get('take', about?.pin?.takeId)?.kind === kind),
     passageId: passage.id,
     kind,
     basisId,
     hasVerses: isDraft && passage.book !== null && spanOf(passage.order).from < spanOf(passage.order).to,
     submitCommand: isDraft ? ('submitDraft' as const) : ('submitBackTranslation' as const),
     kept: takes.find(({ id }) => id === keptId),
-    returned: standing.returned && (standing.next === 'record') === isDraft,
     submission: isDraft ? standing.draft : standing.back,
     numberOf: (take: Take) => takes.findIndex(({ id }) => id === take.id) + 1,
     on: (shelf: ReturnType<typeof shelfOf>) => takes.filter((take) => shelfOf(take) === shelf),

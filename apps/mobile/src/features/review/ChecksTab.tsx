@@ -6,6 +6,7 @@ import { useCan, useCommands, useMe } from '@/data';
 import { AssignmentRow, assignmentsIn } from '@/shared/Assignments';
 import { passageHref } from '@/shared/nextStep';
 import { PassageScreen } from '@/shared/PassageScreen';
+import { SendPassage } from '@/shared/SendPassage';
 import { ShareButton } from '@/shared/ShareButton';
 import { Banner, Button, Section } from '@/ui';
 import { Timeline } from './Timeline';
@@ -37,6 +38,7 @@ export function ChecksTab({ view }: { view: PassageView }) {
       ))}
       {coordinates && <Button icon="place" label={t('checks.logInPerson')} onPress={open('in-person')} />}
       {isApproved && share}
+      <SendPassage passageId={passage.id} />
       <Timeline view={view} />
       {!isApproved && view.scope.get('take', passage.keptTakeId) && share}
       {coordinates && view.checks.length > 0 && (

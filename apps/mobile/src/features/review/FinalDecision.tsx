@@ -61,6 +61,7 @@ function Decision({ view, draft, isApproved }: { view: PassageView; draft: Submi
   );
   return (
     <Screen
+      help="decide"
       title={passage.reference}
       subtitle={t(isApproved ? 'checks.reopen' : 'step.final')}
       end={<SyncBadge />}

@@ -119,6 +119,7 @@ function Form({
   const types = STEPS.filter((each) => each !== 'consultant' || view.project.steps.includes(each));
   return (
     <Screen
+      help="inPerson"
       title={t('checks.logInPerson')}
       subtitle={view.passage.reference}
       footer={<Button kind="main" icon="check" label={t('checks.saveCheck')} onPress={submit} />}

@@ -45,6 +45,8 @@ export function PinningPlayer({ view, take, label, range, jotter }: Props) {
     void make({ pin: { takeId: take.id, atMs: Math.round(Math.max(earliestMs, atMs)) } });
   };
 
+  const speak = (about: About) => record({ passageId, kind: 'note', about });
+
   function keepTyped() {
     if (typing?.text.trim()) jotter.onChange([...jotter.typed, typing]);
     setTyping(undefined);
@@ -52,7 +54,15 @@ export function PinningPlayer({ view, take, label, range, jotter }: Props) {
 
   return (
     <>
-      <Player label={label} passageId={passageId} take={take} range={range} marksMs={marksMs} eager>
+      <Player
+        label={label}
+        passageId={passageId}
+        take={take}
+        range={range}
+        marksMs={marksMs}
+        onPin={(atMs) => pinning(atMs, speak)()}
+        eager
+      >
         {(positionMs) => (
           <Row gap="s">
             <Button
@@ -60,7 +70,7 @@ export function PinningPlayer({ view, take, label, range, jotter }: Props) {
               icon="pin"
               label={t('checks.pinHere')}
               aria-label={t('checks.pinOn', { label })}
-              onPress={pinning(positionMs, (about) => record({ passageId, kind: 'note', about }))}
+              onPress={pinning(positionMs, speak)}
               style={{ flex: 1 }}
             />
             <IconButton

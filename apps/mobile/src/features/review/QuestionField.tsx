@@ -3,12 +3,14 @@ import { topic } from '@obt/scripture';
 import type { PassageView } from '@obt/sync';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { useStudyAudio } from '@/data';
 import { StudyAudio } from '@/shared/audio/StudyAudio';
 import { directionOf } from '@/shared/direction';
 import { MAX_NOTE_LENGTH } from '@/shared/notes/unsent';
 import { VoiceNotes } from '@/shared/notes/VoiceNotes';
 import { templateOf } from '@/shared/questions';
-import { Choices, Column, Fold, Text, TextField } from '@/ui';
+import { useVoice } from '@/shared/useVoice';
+import { Choices, Column, Fold, IconButton, Row, Text, TextField, useIsLargeText } from '@/ui';
 
 /** The step's template, then, where listeners' understanding is tested, the passage's own. */
 export const questionsFor = (t: TFunction, { project, text }: PassageView, step: Step): Question[] => [
@@ -34,16 +36,26 @@ export function QuestionField({ view, question: { id, text, type, expected }, li
   const { t } = useTranslation();
   const answer = (value: boolean | string) => onChange({ ...answers, [id]: value });
   const isOwn = view.text?.questions.some((own) => own.id === id);
+  const aloud = isOwn ? topic.question(text) : topic.templateQuestion(text);
+  const isRecorded = useStudyAudio(aloud.scopeId)?.length;
+  const { isSpeaking, say, stop } = useVoice();
+  const isLarge = useIsLargeText();
   return (
     <Column role="group" aria-label={text}>
-      <Text variant="heading" style={directionOf(text)}>
-        {text}
-      </Text>
-      <StudyAudio
-        topic={isOwn ? topic.question(text) : topic.templateQuestion(text)}
-        label={t('checks.questionAloud')}
-        canRecord={false}
-      />
+      <Row gap="s" wrap={isLarge}>
+        {!isRecorded && (
+          <IconButton
+            kind="river"
+            icon={isSpeaking ? 'stop' : 'loud'}
+            label={t('help.readAloud')}
+            onPress={() => (isSpeaking ? stop() : say(text))}
+          />
+        )}
+        <Text variant="heading" style={[directionOf(text), { flexGrow: 1 }]}>
+          {text}
+        </Text>
+      </Row>
+      <StudyAudio topic={aloud} label={t('checks.questionAloud')} canRecord={false} />
       {type === 'yesno' && (
         <Choices<boolean | string>
           label={text}

@@ -102,6 +102,7 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   const where = question ? t('checks.question', { number: page + 1, count: questions.length }) : t('checks.response');
   return (
     <Screen
+      help={question ? 'question' : 'decide'}
       title={view.passage.reference}
       subtitle={t(`step.${step}`)}
       end={<SyncBadge />}

@@ -1,22 +1,28 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePhone } from '@/data';
+import { useCan, useLockOnReturn, useMe, usePhone } from '@/data';
+import { Facts } from '@/shared/Facts';
+import { LanguageRow } from '@/shared/Languages';
 import { PinSheet } from '@/shared/PinSheet';
 import { SignOutButton } from '@/shared/SignOutButton';
 import { SyncBadge } from '@/shared/SyncBadge';
-import { Avatar, ListRow, Pebble, Screen, Section, useToast, type IconName } from '@/ui';
+import { useHelpLanguage } from '@/shared/useHelpLanguage';
+import { Avatar, ListRow, Pebble, Screen, Section, SwitchRow, useHasTwoPanes, useToast, type IconName } from '@/ui';
 
 export function Settings() {
   const { t } = useTranslation();
   const { accounts } = usePhone();
   const { member, person, organization } = useMe();
+  const { chooser } = useHelpLanguage();
+  const coordinates = useCan('coordinate');
+  const hasKeyboard = useHasTwoPanes();
   const roles = member.roles.map((role) => t(`role.${role}`)).join(', ');
   const link = (icon: IconName, title: string, href: string, detail?: string) => (
     <ListRow start={<Pebble icon={icon} />} title={title} detail={detail} onPress={() => router.push(href)} />
   );
   return (
-    <Screen title={t('settings.title')} end={<SyncBadge />}>
+    <Screen help="settings" title={t('settings.title')} end={<SyncBadge />}>
       <ListRow
         start={<Avatar look={member.look} size={52} />}
         title={member.displayName}
@@ -27,6 +33,9 @@ export function Settings() {
         title={t('account.switchPerson')}
         onPress={() => accounts.switchTo(null)}
       />
+      <LanguageRow />
+      {chooser}
+      {coordinates && link('loud', t('help.record'), '/prompts')}
       {link('handsFree', t('microphone.threshold'), '/microphone')}
       {link('sync', t('sync.title'), '/sync')}
       <Section title={t('settings.account')}>
@@ -35,6 +44,17 @@ export function Settings() {
         <PinRow />
         <SignOutButton person={person} />
       </Section>
+      {hasKeyboard && (
+        <Section title={t('shortcuts.title')}>
+          <Facts
+            facts={[
+              [t('shortcuts.play'), `${t('shortcuts.space')}, K`],
+              [t('shortcuts.seek'), '← →'],
+              [t('shortcuts.pin'), 'P'],
+            ]}
+          />
+        </Section>
+      )}
     </Screen>
   );
 }
@@ -44,6 +64,7 @@ function PinRow() {
   const { accounts } = usePhone();
   const { person } = useMe();
   const toast = useToast();
+  const [locks = false, setLocks] = useLockOnReturn(person.userId);
   const [setting, setSetting] = useState<{ first?: string }>();
 
   async function take(pin: string): Promise<boolean> {
@@ -65,6 +86,15 @@ function PinRow() {
         title={t(person.hasPin ? 'account.removePin' : 'account.setPin')}
         onPress={() => (person.hasPin ? accounts.setPin(person.userId, null) : setSetting({}))}
       />
+      {person.hasPin && (
+        <SwitchRow
+          icon="lock"
+          title={t('account.lock')}
+          detail={t('account.lockText')}
+          value={locks}
+          onChange={setLocks}
+        />
+      )}
       {setting && (
         <PinSheet
           key={setting.first}

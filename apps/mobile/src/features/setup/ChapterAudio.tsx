@@ -9,6 +9,7 @@ import { formatAmount } from '@/i18n/format';
 import { system } from '@/platform/system';
 import { attachAudio, type AttachOutcome } from '@/shared/audio/attach';
 import { chapterName } from '@/shared/books';
+import { useDroppedFiles } from '@/shared/desktop';
 import { useProgress } from '@/shared/useProgress';
 import { withProject } from '@/shared/withProject';
 import { Banner, Button, EmptyState, goBack, ListRow, Pebble, Screen } from '@/ui';
@@ -32,8 +33,10 @@ function Attach({ project }: { project: Project }) {
   const [chosen, setChosen] = useState<Chosen[]>([]);
   const ready = chosen.filter(({ outcome }) => !outcome);
 
-  async function choose() {
-    const files = await system.pickFiles('audio');
+  useDroppedFiles(take);
+  const choose = () => system.pickFiles('audio').then(take);
+
+  async function take(files: InputFile[]) {
     const { chapterNamedBy } = await loadImporter();
     const seen = new Set<string>();
     setChosen(

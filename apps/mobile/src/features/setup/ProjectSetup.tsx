@@ -1,6 +1,6 @@
 import { safeName, type Project } from '@obt/rules';
 import type { Refusal } from '@obt/scripture';
-import type { Plan } from '@obt/scripture/import';
+import type { InputFile, Plan } from '@obt/scripture/import';
 import { listContent, listPassages } from '@obt/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommands, useList, useMe, usePhone } from '@/data';
 import { CSV_TYPE, loadImporter } from '@/shared/importer';
 import { system } from '@/platform/system';
+import { useDroppedFiles } from '@/shared/desktop';
 import { NameSheet } from '@/shared/NameSheet';
 import { useProgress } from '@/shared/useProgress';
 import { withProject } from '@/shared/withProject';
@@ -24,6 +25,7 @@ import {
   Section,
   Stone,
   Text,
+  useHasTwoPanes,
   type IconName,
 } from '@/ui';
 import { CreditsSheet } from './CreditsSheet';
@@ -40,15 +42,16 @@ function Setup({ project }: { project: Project }) {
   const me = useMe();
   const { run } = useCommands();
   const { track, bar } = useProgress();
+  const isWide = useHasTwoPanes();
   const projectId = project.id;
   const archived = useList('passages', listPassages, { projectId, archived: true }, ARCHIVED_SHOWN) ?? [];
   const [read, setRead] = useState<Plan | Refusal>();
   const [editing, setEditing] = useState<'name' | 'credits'>();
+  useDroppedFiles(readFiles);
   if (read && 'planned' in read)
     return <ImportPreview projectId={projectId} plan={read} onBack={() => setRead(undefined)} />;
 
-  async function chooseFiles() {
-    const files = await system.pickFiles('content');
+  async function readFiles(files: InputFile[]) {
     if (files.length === 0) return;
     await track(t('setup.reading'), async (onProgress) => {
       const { ImportRefused, planImport } = await loadImporter();
@@ -80,7 +83,12 @@ function Setup({ project }: { project: Project }) {
       footer={
         <>
           {bar}
-          <Button kind="main" icon="file" label={t('setup.chooseFiles')} onPress={chooseFiles} />
+          <Button
+            kind="main"
+            icon="file"
+            label={t('setup.chooseFiles')}
+            onPress={() => system.pickFiles('content').then(readFiles)}
+          />
         </>
       }
     >
@@ -103,6 +111,7 @@ function Setup({ project }: { project: Project }) {
               </Column>
             </Row>
           ))}
+          {isWide && <Text quiet>{t('setup.drop')}</Text>}
           <Button kind="bare" icon="save" label={t('setup.template')} onPress={saveTemplate} />
         </Stone>
       </Section>

@@ -1,46 +1,71 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import type { i18n } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
-import { keepInSync, openServices, ServicesContext, type Services } from '@/data';
+import { AccessibilityInfo, View } from 'react-native';
+import { keepInSync, openServices, ServicesContext, showStoredLanguage, waitingUpdate, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
+import { desktop } from '@/platform/desktop';
 import {
   Button,
   EmptyState,
+  HelpButton,
   Loading,
   Screen,
   SecondTapGuard,
   Text,
   ToastHost,
+  useIsRightToLeft,
   usePalette,
   useToast,
   useTypeface,
 } from '@/ui';
+import { Help } from './Help';
+import { Lock } from './Lock';
 
 type Start = { is: 'opening' | 'waiting' } | { is: 'open'; services: Services } | { is: 'failed'; error: unknown };
 
 export function AppShell() {
-  return (
-    <Kit>
-      <StatusBar style="auto" />
-      <Started />
-    </Kit>
-  );
-}
-
-function Kit({ children }: { children: ReactNode }) {
   const [catalog] = useState(createCatalog);
+  useEffect(() => desktop.install((update) => waitingUpdate.set({ update })), []);
   return (
     <I18nextProvider i18n={catalog}>
-      <SecondTapGuard>
-        <ToastHost>{children}</ToastHost>
-      </SecondTapGuard>
+      <Kit>
+        <StatusBar style="auto" />
+        {desktop.isSecure ? <Started catalog={catalog} /> : <NeedsHttps catalog={catalog} />}
+      </Kit>
     </I18nextProvider>
   );
 }
 
-function Started() {
+function Kit({ children }: { children: ReactNode }) {
+  // A browser lays out by this `dir`, and a phone by its own setting.
+  const direction = { dir: useIsRightToLeft() ? 'rtl' : 'ltr' };
+  return (
+    <View {...direction} style={{ flex: 1 }}>
+      <SecondTapGuard>
+        <ToastHost>
+          <HelpButton value={Help}>{children}</HelpButton>
+        </ToastHost>
+      </SecondTapGuard>
+    </View>
+  );
+}
+
+function NeedsHttps({ catalog }: { catalog: i18n }) {
+  const { t } = useTranslation();
+  useTypeface();
+  useEffect(() => void showStoredLanguage(catalog), [catalog]);
+  return (
+    <Screen title={t('common.appName')} start={null}>
+      <EmptyState icon="lock" tone="caution" title={t('common.needsHttps')} text={t('common.needsHttpsText')} />
+    </Screen>
+  );
+}
+
+function Started({ catalog }: { catalog: i18n }) {
   const { t } = useTranslation();
   const toast = useToast();
   const hasTypeface = useTypeface();
@@ -48,18 +73,20 @@ function Started() {
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
-    openServices(() => setStart({ is: 'waiting' })).then(
-      (services) => setStart({ is: 'open', services }),
-      (error: unknown) => setStart({ is: 'failed', error }),
-    );
-  }, [tries]);
+    openServices(() => void showStoredLanguage(catalog).finally(() => setStart({ is: 'waiting' })))
+      .then(async (services) => {
+        await showStoredLanguage(catalog, services.phone).catch(console.warn);
+        setStart({ is: 'open', services });
+      })
+      .catch((error: unknown) => setStart({ is: 'failed', error }));
+  }, [tries, catalog]);
   useEffect(() => {
     if (start.is !== 'open') return;
     start.services.recorder.recover().then(
-      (count) => count > 0 && toast({ text: t('record.rescued', { count }), icon: 'record' }),
-      () => toast({ text: t('microphone.saveFailedText'), icon: 'warning' }),
+      (count) => count > 0 && toast({ text: catalog.t('record.rescued', { count }), icon: 'record' }),
+      () => toast({ text: catalog.t('microphone.saveFailedText'), icon: 'warning' }),
     );
-  }, [start, t, toast]);
+  }, [start, catalog, toast]);
   useEffect(() => (start.is === 'open' ? keepInSync(start.services) : undefined), [start]);
 
   if (!hasTypeface || start.is === 'opening') return <Loading />;
@@ -74,7 +101,9 @@ function Started() {
   return (
     <ServicesContext value={start.services}>
       <QueryClientProvider client={start.services.queries}>
-        <Screens />
+        <Lock>
+          <Screens />
+        </Lock>
       </QueryClientProvider>
     </ServicesContext>
   );
@@ -82,7 +111,21 @@ function Started() {
 
 export function Screens() {
   const { ground } = usePalette();
-  return <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: ground } }} />;
+  const [isStill, setIsStill] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsStill);
+    const change = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsStill);
+    return () => change.remove();
+  }, []);
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isStill ? 'none' : 'default',
+        contentStyle: { backgroundColor: ground },
+      }}
+    />
+  );
 }
 
 /** Shown in place of a screen that threw. */

@@ -1,13 +1,37 @@
-import { Redirect } from 'expo-router';
-import { useMemo } from 'react';
+import { Redirect, useSegments } from 'expo-router';
+import { useMemo, type ComponentType } from 'react';
+import { View } from 'react-native';
 import { MembershipContext, usePresence } from '@/data';
 import { RecordingOverlay } from '@/shared/audio/RecordingOverlay';
-import { Loading } from '@/ui';
+import { HelpButton, InSidePane, Loading, useHasTwoPanes, usePalette } from '@/ui';
 import { Screens } from './AppShell';
+import { TeamHelp } from './Help';
+
+/** The list that stands beside the screens under each first part of an address, and `overview` beside any other. */
+type Panes = { overview: ComponentType } & Record<string, ComponentType>;
+
+const PANE_WIDTH = 380;
+
+function SidePane({ panes }: { panes: Panes }) {
+  const { line, ground } = usePalette();
+  const [, first = '', deeper] = useSegments() as string[];
+  const Pane = (deeper && panes[first]) || panes.overview;
+  return (
+    <View
+      role="navigation"
+      style={{ width: PANE_WIDTH, borderEndWidth: 1, borderColor: line, backgroundColor: ground }}
+    >
+      <InSidePane value>
+        <Pane />
+      </InSidePane>
+    </View>
+  );
+}
 
 /** Lets in only someone who has chosen an organization. */
-export function TeamShell() {
+export function TeamShell({ panes }: { panes: Panes }) {
   const presence = usePresence();
+  const hasTwoPanes = useHasTwoPanes();
   const me = useMemo(
     () => presence?.membership && presence.person && { ...presence.membership, person: presence.person },
     [presence],
@@ -18,9 +42,16 @@ export function TeamShell() {
   // The key drops every open screen when the phone changes hands.
   return (
     <MembershipContext value={me} key={me.memberId}>
-      <RecordingOverlay>
-        <Screens />
-      </RecordingOverlay>
+      <HelpButton value={TeamHelp}>
+        <RecordingOverlay>
+          <View style={{ flex: 1, flexDirection: 'row' }}>
+            {hasTwoPanes && <SidePane panes={panes} />}
+            <View style={{ flex: 1 }}>
+              <Screens />
+            </View>
+          </View>
+        </RecordingOverlay>
+      </HelpButton>
     </MembershipContext>
   );
 }

@@ -1,3 +1,4 @@
+import { isOnLan } from '@obt/rules';
 import type { SyncStatus } from '@obt/sync';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
@@ -13,6 +14,7 @@ import { Waiting } from './Waiting';
 
 function explain(t: TFunction, { badge, expired, connection }: SyncStatus): string | undefined {
   if (expired) return t('sync.expired');
+  if (connection === 'otherServer') return t('serverError.otherServer');
   if (connection !== 'online' && connection !== 'offline') return t(`sync.${connection}`);
   return badge === 'pending' || badge === 'offline' ? t(`sync.${badge}Text`) : undefined;
 }
@@ -31,6 +33,7 @@ export function SyncDetails() {
   const signIn = () => router.push({ pathname: '/sign-in', params: { server: person.serverUrl } });
   return (
     <Screen
+      help="sync"
       title={t('sync.title')}
       footer={
         status.expired ? (
@@ -45,6 +48,10 @@ export function SyncDetails() {
         title={t(`sync.${status.badge}Title`, { count: status.pending })}
         text={explain(t, status)}
       />
+      {isOnLan(person.serverUrl) && (
+        <Button icon="qr" label={t('account.scanServer')} onPress={() => router.push('/scan?for=server')} />
+      )}
+      {status.pending > 0 && <Button icon="carry" label={t('carry.send')} onPress={() => router.push('/carry')} />}
       <Waiting status={status} />
       {status.damaged > 0 && (
         <Banner icon="warning" tone="caution" text={t('sync.damaged', { count: status.damaged })} />

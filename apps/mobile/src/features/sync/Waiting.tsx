@@ -32,11 +32,13 @@ export function Waiting({ status }: { status: SyncStatus }) {
           moving.doneBytes,
           moving.totalBytes,
         )}
-      {status.unsentOps > 0 &&
+      {status.deliveredOps > 0 &&
+        row({ icon: 'carry', tone: 'good' }, t('carry.delivered'), t('sync.changes', { count: status.deliveredOps }))}
+      {status.unsentOps > status.deliveredOps &&
         row(
           { icon: 'checks', tone: 'caution' },
           t('sync.changesWaiting'),
-          t('sync.changes', { count: status.unsentOps }),
+          t('sync.changes', { count: status.unsentOps - status.deliveredOps }),
         )}
       {toSend.takes > 0 && row({ icon: 'pending', tone: 'caution' }, t('sync.audioWaiting'), formatAmount(t, toSend))}
       {toFetch?.takes

@@ -26,7 +26,7 @@ export function NewInvite() {
     const { token, tokenHash } = await accounts.newInviteToken();
     const inviteId = newId();
     if (await run('createInvite', { inviteId, tokenHash, ...terms })) {
-      setMade({ inviteId, link: joinLink(person.serverUrl, token) });
+      setMade({ inviteId, link: joinLink(await accounts.addressForOthers(person.serverUrl), token) });
     }
   });
 
@@ -70,7 +70,7 @@ export function NewInvite() {
         label={t('team.uses')}
         choices={MAX_USES.map((count) => ({
           value: count,
-          label: count === 1 ? t('team.onePerson') : t('team.upTo', { count }),
+          label: t('team.upTo', { count }),
         }))}
         value={maxUses}
         onChange={(value) => setValue('maxUses', value)}

@@ -28,7 +28,10 @@ export function Phones({ member }: { member: Member }) {
   const makeLink = () =>
     accounts
       .createSignInLink(me, member.id)
-      .then(({ token }) => setSheet({ link: joinLink(me.person.serverUrl, token) }), tell);
+      .then(
+        async ({ token }) => setSheet({ link: joinLink(await accounts.addressForOthers(me.person.serverUrl), token) }),
+        tell,
+      );
 
   async function revoke(id: string) {
     await run('revokePhone', { sessionId: id });

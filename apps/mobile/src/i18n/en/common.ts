@@ -30,6 +30,13 @@ export const common = {
   minutesAgo_other: '{{count}} minutes ago',
   hoursAgo_one: 'an hour ago',
   hoursAgo_other: '{{count}} hours ago',
+  decimalPoint: '.',
+  language: 'Language',
+  update: 'Update now',
+  updateReady: 'A new version of the app is ready',
+  needsHttps: 'A browser needs a secure address',
+  needsHttpsText:
+    'Browsers allow recording and storage only at an address that starts with https://, or at localhost on the computer that runs the server. On a phone, use the app and scan the QR code.',
   dateFormat: 'D MMM YYYY',
 };
 
@@ -85,6 +92,7 @@ export const reason = {
   alreadySubmitted: 'A recording has already been submitted.',
   approved: 'The passage is approved. A coordinator must reopen it first.',
   authorUnknown: "The server doesn't know you in this organization. Ask your admin.",
+  badSignature: "This came by file, and the server doesn't know the phone that signed it. Its author must sync.",
   badArguments: "This couldn't be read. Check what you entered.",
   forbidden: "Your role doesn't allow this.",
   idTaken: 'This was already saved.',
@@ -110,6 +118,8 @@ export const reason = {
 
 export const serverError = {
   unreachable: 'This needs a connection to your server. Connect and try again.',
+  otherServer: "Another server answers at your server's address. Scan your own server's QR code again.",
+  insecure: 'This address is not secure. Use https://, or a laptop on your own hotspot.',
   alreadyMember: 'That email address belongs to another member of your organization.',
   appTooOld: 'This app is too old for your server. Update the app.',
   audioDamaged: 'The recording was damaged on the way. Try again.',
@@ -128,4 +138,4 @@ export const serverError = {
   tooLarge: 'That is too large for the server.',
   tooManyTries: 'Too many tries. Wait a while, then try again.',
   unauthorized: 'Sign in again first.',
-} satisfies Record<ErrorCode | 'unreachable', string>;
+} satisfies Record<ErrorCode | 'unreachable' | 'otherServer' | 'insecure', string>;

@@ -63,7 +63,7 @@ export const progress = {
   monthFormat: 'MMM',
   waiting: 'Waiting longest',
   waitsOn: '{{step}}: {{name}}',
-  days_zero: 'Since today',
+  today: 'Since today',
   days_one: '1 day',
   days_other: '{{count}} days',
   download: 'Download as CSV',

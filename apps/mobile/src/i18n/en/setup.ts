@@ -64,6 +64,7 @@ export const setup = {
     helps: "Notes and questions: unfoldingWord's .tsv files",
     terms: 'Key terms: word articles or FIA terms, also as a .zip',
   },
+  drop: 'You can also drop files on this page.',
   chooseFiles: 'Choose files',
   template: 'Get a template sheet',
   templateName: 'passages',

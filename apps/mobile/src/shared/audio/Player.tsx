@@ -1,5 +1,5 @@
 import type { Range, Take } from '@obt/rules';
-import { audioFileId, failedWith } from '@obt/sync';
+import { audioFileId, failedWith, isRecording } from '@obt/sync';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, type GestureResponderEvent } from 'react-native';
@@ -15,7 +15,21 @@ import {
   useWaveform,
 } from '@/data';
 import { formatDuration } from '@/i18n/format';
-import { Chip, Column, IconButton, ProgressBar, Row, size, Text, usePalette, useToast, Waveform } from '@/ui';
+import {
+  BAR_TEXT_SCALE,
+  Chip,
+  Column,
+  IconButton,
+  MostTextScale,
+  ProgressBar,
+  Row,
+  size,
+  Text,
+  usePalette,
+  useToast,
+  Waveform,
+} from '@/ui';
+import { useKeys } from '../desktop';
 
 const BARS = 36;
 const BACK_MS = 5_000;
@@ -32,13 +46,15 @@ interface Props {
   range?: Range;
   /** Moments to show on the waveform. */
   marksMs?: number[];
+  /** For the keyboard's P. */
+  onPin?(positionMs: number): void;
   /** Under the waveform, given the position once it has begun to play. */
   children?(positionMs: number | undefined): ReactNode;
 }
 
-export function Player({ label, passageId, take, eager, range, marksMs = [], children }: Props) {
+export function Player({ label, passageId, take, eager, range, marksMs = [], onPin, children }: Props) {
   const { t } = useTranslation();
-  const { phone, player } = useServices();
+  const { phone, player, recorder } = useServices();
   const me = useMe();
   const toast = useToast();
   const nameOf = useNameOf();
@@ -87,6 +103,14 @@ export function Player({ label, passageId, take, eager, range, marksMs = [], chi
   }
 
   const positionMs = Math.max(0, (playback?.positionMs ?? 0) - startMs);
+  useKeys(() => {
+    // With nothing loaded, the keys belong to the screen's main recording.
+    if (isRecording(recorder.state.get()) || !(playback ?? (eager && !player.playback.get()))) return {};
+    const toggle = () => (playback?.playing ? player.pause() : play());
+    const move = (byMs: number) => playback && (() => play(Math.max(0, Math.min(durationMs - 1, positionMs + byMs))));
+    const pin = playback && onPin && (() => onPin(playback.positionMs));
+    return { ' ': toggle, k: toggle, arrowleft: move(-BACK_MS), arrowright: move(BACK_MS), p: pin };
+  });
   return (
     <Column gap="s">
       <Row style={{ direction: 'ltr' }}>
@@ -115,9 +139,11 @@ export function Player({ label, passageId, take, eager, range, marksMs = [], chi
             marks={marksMs.map((atMs) => (atMs - startMs) / durationMs).filter((share) => share >= 0 && share <= 1)}
           />
         </Pressable>
-        <Text variant="detail" quiet style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
-          {formatDuration(playback ? positionMs : durationMs)}
-        </Text>
+        <MostTextScale value={BAR_TEXT_SCALE}>
+          <Text variant="detail" quiet style={{ flexShrink: 0, fontVariant: ['tabular-nums'] }}>
+            {formatDuration(playback ? positionMs : durationMs)}
+          </Text>
+        </MostTextScale>
       </Row>
       {isElsewhere && arrived !== undefined && (
         <ProgressBar label={t('player.arriving', { label })} percent={100 * arrived} tone="river" height={6} />
@@ -143,7 +169,7 @@ function Controls({ onBack }: { onBack(): unknown }) {
   const { player } = useServices();
   const isSlow = useWatched(player.isSlow);
   return (
-    <Row>
+    <Row wrap>
       <IconButton kind="plain" icon="rewind" label={t('player.back')} onPress={onBack} />
       <Chip
         role="switch"

@@ -1,4 +1,4 @@
-import type { RecorderState, RecordingRequest } from '@obt/sync';
+import { isRecording, type RecorderState, type RecordingRequest } from '@obt/sync';
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,20 @@ import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePassage, useServices, useWatched } from '@/data';
 import { formatDuration } from '@/i18n/format';
-import { Column, columnStyle, LevelMeter, RoundButton, space, Stone, Text, usePalette } from '@/ui';
+import { nudge } from '@/platform/haptics';
+import {
+  BAR_TEXT_SCALE,
+  Column,
+  columnStyle,
+  LevelMeter,
+  MostTextScale,
+  RoundButton,
+  space,
+  Stone,
+  Text,
+  usePalette,
+} from '@/ui';
+import { useKeys } from '../desktop';
 import { Markdown } from '../Markdown';
 import { SourceText } from '../SourceText';
 import { Player } from './Player';
@@ -20,7 +33,8 @@ export function RecordingOverlay({ children }: { children: ReactNode }) {
   const { recorder, player } = useServices();
   const state = useWatched(recorder.state);
   const pathname = usePathname();
-  const isOn = state.is !== 'idle' && state.is !== 'stopped';
+  const isOn = isRecording(state);
+  const isLive = state.is === 'live';
 
   useEffect(
     () => () => {
@@ -30,6 +44,7 @@ export function RecordingOverlay({ children }: { children: ReactNode }) {
     },
     [pathname, player, recorder],
   );
+  useEffect(() => (isLive ? (nudge(), nudge) : undefined), [isLive]);
   useEffect(() => {
     if (isOn) Keyboard.dismiss();
     if (!isOn || Platform.OS !== 'android') return;
@@ -52,6 +67,8 @@ function Live({ state }: { state: Extract<RecorderState, { is: 'opening' | 'live
   const { recorder } = useServices();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const stop = () => void recorder.stop();
+  useKeys(() => ({ ' ': stop, k: stop, p: stop, escape: stop }));
   const padding = {
     paddingTop: insets.top + space.xl,
     paddingBottom: insets.bottom + space.l,
@@ -62,8 +79,10 @@ function Live({ state }: { state: Extract<RecorderState, { is: 'opening' | 'live
       style={[StyleSheet.absoluteFill, { backgroundColor: state.is === 'live' ? palette.live : palette.beforeLive }]}
     >
       <Column grow style={[columnStyle, padding]}>
-        <Meter phase={state.is} />
-        <ScrollView contentContainerStyle={{ gap: space.m }}>
+        <MostTextScale value={BAR_TEXT_SCALE}>
+          <Meter phase={state.is} />
+        </MostTextScale>
+        <ScrollView tabIndex={Platform.OS === 'web' ? 0 : undefined} contentContainerStyle={{ gap: space.m }}>
           <WithinReach request={state.request} />
         </ScrollView>
         <RoundButton
@@ -72,7 +91,7 @@ function Live({ state }: { state: Extract<RecorderState, { is: 'opening' | 'live
           icon="stop"
           label={t('record.stop')}
           disabled={state.is !== 'live'}
-          onPress={() => void recorder.stop()}
+          onPress={stop}
           style={{ alignSelf: 'center' }}
         />
       </Column>

@@ -1,0 +1,1 @@
+export { Carry as default } from '@/features/sync/Carry';

@@ -1,0 +1,31 @@
+import { interfaceLanguageOf, type InterfaceLanguage } from '@obt/rules';
+import { readPreference, THIS_PHONE, type Phone } from '@obt/sync';
+import type { i18n } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { isRightToLeft, loadLanguage } from '@/i18n';
+import { locale } from '@/platform/locale';
+import { usePreference } from './preferences';
+
+const KEY = 'language';
+
+async function show(catalog: i18n, language: InterfaceLanguage): Promise<void> {
+  await loadLanguage(catalog, language);
+  await locale.set(language, isRightToLeft(language));
+}
+
+/** The one that was chosen on this phone, or else the device's. */
+export async function showStoredLanguage(catalog: i18n, phone?: Phone): Promise<void> {
+  const chosen = phone && (await readPreference<string>(phone.db, THIS_PHONE, KEY));
+  await show(catalog, [chosen, ...locale.preferred()].map(interfaceLanguageOf).find(Boolean) ?? 'en');
+}
+
+/** `isChosen` is undefined while it loads. */
+export function useLanguage() {
+  const { i18n: catalog } = useTranslation();
+  const [chosen, store] = usePreference<string>(THIS_PHONE, KEY, '');
+  return {
+    language: catalog.language as InterfaceLanguage,
+    isChosen: chosen === undefined ? undefined : chosen !== '',
+    choose: (language: InterfaceLanguage) => store(language).then(() => show(catalog, language)),
+  };
+}

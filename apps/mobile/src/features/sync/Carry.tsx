@@ -1,0 +1,114 @@
+import { amountOf, CarryRefused, type CarryChoice, type Opened } from '@obt/sync';
+import dayjs from 'dayjs';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMe, usePassage, usePhone, useStored } from '@/data';
+import { formatAmount, formatBytes } from '@/i18n/format';
+import { largeFiles } from '@/platform/largeFiles';
+import { Facts } from '@/shared/Facts';
+import { SyncBadge } from '@/shared/SyncBadge';
+import { useProgress } from '@/shared/useProgress';
+import { Banner, Button, Choices, EmptyState, Screen, Sheet, Text, type Choice } from '@/ui';
+
+export function Carry() {
+  const { t } = useTranslation();
+  const phone = usePhone();
+  const me = useMe();
+  const { track, bar } = useProgress();
+  const { passageId = '' } = useLocalSearchParams<{ passageId?: string }>();
+  const passage = usePassage(passageId)?.passage;
+  const [what, setWhat] = useState<'passage' | 'new' | 'all'>(passageId ? 'passage' : 'new');
+  const [outcome, setOutcome] = useState<Opened | CarryRefused>();
+  const [filesMade, setFilesMade] = useState(0);
+  const choice: CarryChoice = what === 'passage' ? { passageId } : what;
+  const planned = useStored(['carry', me.memberId, choice, filesMade], () => phone.carrier.describe(me, choice));
+  const showRefusal = (error: unknown) => (error instanceof CarryRefused ? setOutcome(error) : Promise.reject(error));
+
+  async function send() {
+    // Its name says nothing of the work.
+    const file = largeFiles.create(`${dayjs().format('YYYY-MM-DD-HHmm')}-${phone.device.randomId(3)}.stones`);
+    await track(t('carry.making'), (report) => phone.carrier.write(me, choice, file.write, report)).then(
+      () => (setFilesMade(filesMade + 1), file.handOver()),
+      (error: unknown) => (file.discard(), showRefusal(error)),
+    );
+  }
+
+  async function open() {
+    const file = await largeFiles.pick();
+    if (file)
+      await track(t('carry.opening'), (report) => phone.carrier.open(file, report))
+        .then(setOutcome, showRefusal)
+        .finally(file.close);
+  }
+
+  const choices: Choice<typeof what>[] = [
+    ...(passage ? [{ value: 'passage' as const, label: passage.reference }] : []),
+    { value: 'new', label: t('carry.new') },
+    { value: 'all', label: t('carry.all') },
+  ];
+  return (
+    <Screen
+      title={t('carry.title')}
+      help="carry"
+      end={<SyncBadge />}
+      footer={
+        bar ?? (
+          <>
+            <Button kind="strong" icon="folder" label={t('carry.open')} onPress={open} />
+            <Button kind="main" icon="share" label={t('carry.send')} disabled={!planned} onPress={send} />
+          </>
+        )
+      }
+    >
+      <Banner icon="carry" text={t('carry.intro')} />
+      <Choices label={t('carry.what')} choices={choices} value={what} onChange={setWhat} grow />
+      {planned && (
+        <>
+          <Facts
+            facts={[
+              [t('sync.changesWaiting'), t('sync.changes', { count: planned.ops })],
+              [t('sync.audioWaiting'), formatAmount(t, amountOf(planned.audio))],
+              [t('carry.size'), formatBytes(t, planned.bytes)],
+            ]}
+          />
+          <Text variant="detail" quiet>
+            {t('carry.readers', { count: planned.readers })}
+          </Text>
+        </>
+      )}
+      {outcome instanceof CarryRefused ? (
+        <Sheet title={t('carry.title')} onClose={() => setOutcome(undefined)}>
+          <Banner icon="warning" tone="danger" text={t(`carry.refused.${outcome.why}`)} />
+        </Sheet>
+      ) : (
+        outcome && <Arrived opened={outcome} onClose={() => setOutcome(undefined)} />
+      )}
+    </Screen>
+  );
+}
+
+function Arrived({ opened, onClose }: { opened: Opened; onClose(): void }) {
+  const { t } = useTranslation();
+  const { senderName, ops, passages, takes, bytes, forged, lacking } = opened;
+  const isNew = ops + passages + takes > 0;
+  return (
+    <Sheet title={t('carry.from', { name: senderName })} onClose={onClose}>
+      {forged > 0 && <Banner icon="warning" tone="danger" text={t('carry.forged', { count: forged })} />}
+      {lacking > 0 && <Banner icon="warning" tone="caution" text={t('carry.lacking', { count: lacking })} />}
+      {forged + lacking === 0 && (
+        <EmptyState icon="done" tone="good" text={isNew ? undefined : t('carry.nothingNew')} />
+      )}
+      {isNew && (
+        <Facts
+          facts={[
+            [t('carry.changes'), String(ops)],
+            [t('carry.audio'), formatAmount(t, { takes, bytes })],
+            [t('carry.news'), String(passages)],
+          ]}
+        />
+      )}
+      <Button kind="main" icon="next" label={t('common.goHome')} onPress={() => (onClose(), router.dismissTo('/'))} />
+    </Sheet>
+  );
+}
