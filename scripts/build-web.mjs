@@ -28,12 +28,12 @@ function hashSources() {
   return hash.digest('hex');
 }
 
-/** Builds the browser app, unless it is up to date. */
+/** Builds the browser app, unless it is up to date, and gives its folder. */
 export async function buildWeb() {
   const target = resolve(process.env.OBT_WEB_DIR || join(app, 'dist'));
   const stamp = join(target, '.sources');
   const sources = hashSources();
-  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return;
+  if (existsSync(stamp) && readFileSync(stamp, 'utf8') === sources) return target;
   if (existsSync(target) && !existsSync(stamp))
     throw new Error(`${target} was not built here. Move it, and try again.`);
 
@@ -43,7 +43,7 @@ export async function buildWeb() {
   const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
   run(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', draft], { cwd: app, env });
 
-  // A new version waits until every tab is closed, so it never interrupts a recording.
+  // A new version waits until someone asks for it or every tab is closed, so it never interrupts a recording.
   const { generateSW } = await import('workbox-build');
   await generateSW({
     globDirectory: draft,
@@ -52,7 +52,7 @@ export async function buildWeb() {
     maximumFileSizeToCacheInBytes: 20_000_000,
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/export\?/],
+    navigateFallbackDenylist: [/^\/(export\?|health|openapi\.json)/],
     inlineWorkboxRuntime: true,
     clientsClaim: true,
     sourcemap: false,
@@ -65,4 +65,5 @@ export async function buildWeb() {
   writeFileSync(join(draft, '.sources'), sources);
   rmSync(target, { recursive: true, force: true });
   renameSync(draft, target);
+  return target;
 }

@@ -74,7 +74,7 @@ export const test = base.extend({
         'console',
         (message) =>
           message.type() === 'error' &&
-          !message.text().startsWith('Failed to load resource') &&
+          !/^(Failed to load resource|The Cross-Origin-Opener-Policy header)/.test(message.text()) &&
           faults.push(message.text()),
       );
       context.on(

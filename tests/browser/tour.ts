@@ -31,6 +31,7 @@ export async function teamForTour(server) {
   await Translator.submit(backCheck, VOICE);
   await Translator.sync();
   const leaver = await Admin.invite('translator', 'Demo Leaver With A Rather Long Name', headlessDevice());
+  await Admin.sync();
   await Admin.run('removeMember', { memberId: leaver.seat.memberId });
   await Admin.sync();
   await leaver.record(pinned, VOICE);
@@ -56,7 +57,7 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
     Translator: [
       ['home', '/'],
       ['project', `/project/${projectId}`],
-      ['keep-offline', '', tap('project.keepOffline')],
+      ['keep-offline', '', (page) => page.getByLabel(t('project.keepOffline')).click()],
       ['study', at('fresh')],
       ['record-empty', at('fresh', '?tab=record')],
       ['recording', '', (page) => press(page, t('record.record')), (page) => page.getByText('0:02').waitFor()],

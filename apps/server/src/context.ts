@@ -10,13 +10,18 @@ import type { CodeSender } from './auth/code-sender';
 import type { Db } from './db/tables';
 import type { MediaStore } from './media/store';
 
+/** Nothing that is logged holds a token, an address of a page, or anyone's words. */
+export type Log = (message: string, fields?: { level?: 'info' | 'warn' | 'error' } & Record<string, unknown>) => void;
+
 export interface AppOptions {
   db: Db;
   media: MediaStore;
   /** Without one, nobody can sign in by email. */
   codeSender: CodeSender | undefined;
   clock(): number;
-  log(line: string): void;
+  log: Log;
+  logsRequests?: boolean;
+  tls?: { cert: string; key: string };
   /** Where converted audio is kept, and the program that converts it. Without it, nothing can be exported. */
   exporting?: { folder: string; ffmpeg: string };
   /** The built browser app. */
@@ -29,6 +34,7 @@ export interface AppOptions {
 
 export interface Context extends AppOptions {
   key: Buffer;
+  verified: Map<string, { sid: string; exp: number }>;
 }
 
 export type App = FastifyInstance<

@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@obt/rules';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isBusy } from './db/open';
+import type { Log } from './context';
 
 const ANSWERS: Record<ErrorCode, [status: number, message: string]> = {
   alreadyMember: [409, 'That email address belongs to another member of the organization.'],
@@ -35,6 +35,10 @@ export class Refusal extends Error {
   }
 }
 
+/** A locked or absent database, a deadlock or a full disk: nothing is wrong with the request. */
+const isBusy = ({ code = '' }: { code?: string }) =>
+  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN)|ENOSPC|EDQUOT|ECONNREFUSED|(08|40|53|57)\w{3}$)/.test(code);
+
 function asRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (isBusy(error)) return new Refusal('busy');
@@ -43,12 +47,17 @@ function asRefusal(error: FastifyError): Refusal {
   return new Refusal(error.statusCode && error.statusCode < 500 ? 'badRequest' : 'serverError');
 }
 
-export function answerError(log: (line: string) => void) {
+export function answerError(log: Log) {
   return (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => {
     const { reason, message } = asRefusal(error);
     // The route's pattern and not its URL, which may hold a token.
     if (reason === 'serverError' || reason === 'busy')
-      log(`${request.method} ${request.routeOptions.url}: ${error.stack}`);
+      log(error.message, {
+        level: 'error',
+        method: request.method,
+        route: request.routeOptions.url,
+        stack: error.stack,
+      });
     return reply.code(ANSWERS[reason][0]).type('application/json').send({ error: reason, message });
   };
 }

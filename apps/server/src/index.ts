@@ -13,3 +13,5 @@ export { memoryMediaStore } from './media/store';
 export { loadKey } from './secrets';
 export { applyOnce } from './sync/push';
 export { verify } from './media/verify';
+export { copyTables } from './db/copy';
+export { openStorage } from './storage';

@@ -66,10 +66,18 @@ export async function writeRows<Tables extends StoreTables>(
   rows: readonly VersionedRow[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const values = rows.map((row) => [row.scope, row.table, row.id, row.version, audienceOf(row), row.data]);
+  // The data goes as a string, since PostgreSQL refuses to look inside JSON that has half of a surrogate pair.
+  const values = rows.map((row) => [
+    row.scope,
+    row.table,
+    row.id,
+    row.version,
+    audienceOf(row),
+    row.data && JSON.stringify(row.data),
+  ]);
   await sql`
     insert into records (org_id, scope, kind, id, version, audience, data)
-    select ${orgId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5
+    select ${orgId}, value ->> 0, value ->> 1, value ->> 2, cast(value ->> 3 as bigint), value ->> 4, value ->> 5
     from json_each(${JSON.stringify(values)}) where true
     on conflict (org_id, scope, kind, id)
     do update set version = excluded.version, audience = excluded.audience, data = excluded.data

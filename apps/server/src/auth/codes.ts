@@ -33,7 +33,7 @@ export async function sendCode(
     .onConflict((conflict) => conflict.column('email').doUpdateSet(fresh))
     .execute();
   await codeSender.send(email, code, language).catch((error: Error) => {
-    log(`A sign-in code could not be mailed: ${error.message}`);
+    log(`A sign-in code could not be mailed: ${error.message}`, { level: 'error' });
     throw new Refusal('mailUnavailable');
   });
 }

@@ -1,4 +1,4 @@
-import { fields, phoneKeyBody, phoneKeyId, row, serverQuery, statement, TEAM_SCOPE } from '@obt/rules';
+import { fields, phoneKeyBody, phoneKeyId, row, serverQuery, serverReply, statement, TEAM_SCOPE } from '@obt/rules';
 import { z } from 'zod';
 import type { App, Context } from '../context';
 import { changeScope } from '../db/counter';
@@ -8,7 +8,7 @@ import { callerOf, requireMember, signedIn } from './sessions';
 export function keyRoutes(app: App, context: Context): void {
   const { serverKey, sign } = identityOf(context.key);
 
-  app.get('/server', { schema: { querystring: serverQuery } }, async ({ query }) => ({
+  app.get('/server', { schema: { querystring: serverQuery, response: { 200: serverReply } } }, async ({ query }) => ({
     serverKey,
     proof: sign(statement.server(query.challenge)),
     url: context.publicUrl?.(),

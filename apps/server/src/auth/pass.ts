@@ -1,7 +1,7 @@
 import { row, TEAM_SCOPE, type Member, type Organization } from '@obt/rules';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
-import { changeScope, loadTeam } from '../db/counter';
+import { changeAccounts, changeScope, loadTeam } from '../db/counter';
 import type { Db, ServerTables } from '../db/tables';
 import { Refusal } from '../errors';
 import { hashOf } from '../secrets';
@@ -34,7 +34,7 @@ export async function rejoin({ db, key, clock }: Context, refreshToken: string, 
   if (verified?.payload.session.token_hash !== hashOf(refreshToken)) throw new Refusal('unauthorized');
   const { session, email, seats } = verified.payload;
 
-  await db.transaction().execute(async (trx) => {
+  await changeAccounts(db, async (trx) => {
     const ended = await trx.selectFrom('ended_sessions').select('id').where('id', '=', session.id).execute();
     if (ended.length > 0) throw new Refusal('unauthorized');
     // The address may have signed in anew since the restore, as another user.

@@ -1,6 +1,17 @@
-import { fields, interfaceLanguageOf, refreshBody, rejoinBody, requestCodeBody, verifyCodeBody } from '@obt/rules';
+import {
+  devicesReply,
+  fields,
+  interfaceLanguageOf,
+  refreshBody,
+  refreshReply,
+  rejoinBody,
+  requestCodeBody,
+  sessionReply,
+  verifyCodeBody,
+} from '@obt/rules';
 import { z } from 'zod';
 import type { App, Context } from '../context';
+import { changeAccounts } from '../db/counter';
 import { hashOf } from '../secrets';
 import { sendCode, spendCode } from './codes';
 import { rejoin } from './pass';
@@ -24,7 +35,7 @@ export function authRoutes(app: App, context: Context): void {
 
   async function signIn({ email, code, deviceId }: z.output<typeof verifyCodeBody>, bringSeatsOf?: string) {
     await spendCode(context, email, code);
-    return db.transaction().execute(async (trx) => {
+    return changeAccounts(db, async (trx) => {
       const userId = await userFor(trx, email);
       if (bringSeatsOf) await shareSeats(trx, bringSeatsOf, userId);
       return (await issueSession(context, trx, userId, deviceId)).reply;
@@ -36,23 +47,31 @@ export function authRoutes(app: App, context: Context): void {
     return {};
   });
 
-  app.post('/auth/verify-code', { schema: { body: verifyCodeBody } }, ({ body }) => signIn(body));
-
-  app.post('/auth/add-email', { ...guard, schema: { body: verifyCodeBody } }, (request) =>
-    signIn(request.body, callerOf(request).userId),
+  app.post('/auth/verify-code', { schema: { body: verifyCodeBody, response: { 200: sessionReply } } }, ({ body }) =>
+    signIn(body),
   );
 
-  app.post('/auth/refresh', { schema: { body: refreshBody } }, async ({ body }) => ({
+  app.post(
+    '/auth/add-email',
+    { ...guard, schema: { body: verifyCodeBody, response: { 200: sessionReply } } },
+    (request) => signIn(request.body, callerOf(request).userId),
+  );
+
+  app.post('/auth/refresh', { schema: { body: refreshBody, response: { 200: refreshReply } } }, async ({ body }) => ({
     accessToken: await refreshAccess(context, body.refreshToken),
   }));
 
-  app.post('/auth/rejoin', { bodyLimit: REJOIN_BODY_BYTES, schema: { body: rejoinBody } }, async ({ body }) => {
-    await rejoin(context, body.refreshToken, body.pass);
-    return { accessToken: await refreshAccess(context, body.refreshToken) };
-  });
+  app.post(
+    '/auth/rejoin',
+    { bodyLimit: REJOIN_BODY_BYTES, schema: { body: rejoinBody, response: { 200: refreshReply } } },
+    async ({ body }) => {
+      await rejoin(context, body.refreshToken, body.pass);
+      return { accessToken: await refreshAccess(context, body.refreshToken) };
+    },
+  );
 
   app.post('/auth/sign-out', { schema: { body: refreshBody } }, async ({ body }) => {
-    await db.transaction().execute(async (trx) => {
+    await changeAccounts(db, async (trx) => {
       const session = trx.selectFrom('sessions').select('id').where('token_hash', '=', hashOf(body.refreshToken));
       await endSessions(trx, await session.execute());
     });
@@ -60,20 +79,24 @@ export function authRoutes(app: App, context: Context): void {
   });
 
   const params = z.object({ orgId: fields.id });
-  app.get('/orgs/:orgId/devices', { ...guard, schema: { params } }, async (request) => {
-    const { orgId } = request.params;
-    await requireMember(db, callerOf(request), orgId, 'coordinate');
-    const devices = await sessionsIn(db, orgId)
-      .select([
-        'id',
-        'member_id as memberId',
-        'device_id as deviceId',
-        'created_at as signedInAt',
-        'synced_at as syncedAt',
-      ])
-      .where('seen_at', '>=', clock() - SESSION_LAPSE_MS)
-      .orderBy('created_at', 'desc')
-      .execute();
-    return { devices };
-  });
+  app.get(
+    '/orgs/:orgId/devices',
+    { ...guard, schema: { params, response: { 200: devicesReply } } },
+    async (request) => {
+      const { orgId } = request.params;
+      await requireMember(db, callerOf(request), orgId, 'coordinate');
+      const devices = await sessionsIn(db, orgId)
+        .select([
+          'id',
+          'member_id as memberId',
+          'device_id as deviceId',
+          'created_at as signedInAt',
+          'synced_at as syncedAt',
+        ])
+        .where('seen_at', '>=', clock() - SESSION_LAPSE_MS)
+        .orderBy('created_at', 'desc')
+        .execute();
+      return { devices };
+    },
+  );
 }

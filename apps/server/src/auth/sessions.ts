@@ -11,6 +11,8 @@ import { seatsOf } from './seats';
 
 const ACCESS_LIFE_MS = HOUR_MS;
 export const SESSION_LAPSE_MS = 365 * DAY_MS;
+const TOKENS_REMEMBERED = 50_000;
+export const SYNC_NOTED_EVERY_MS = 5 * MINUTE_MS;
 const REFRESH_TOKEN_LENGTH = 43;
 
 export interface Caller {
@@ -81,7 +83,7 @@ export async function resume({ db, clock }: Context, by: { id: string } | { toke
 
 /** To within five minutes, so that an idle poll seldom writes. */
 export async function noteSynced({ db, clock }: Context, { sessionId, syncedAt }: Caller): Promise<void> {
-  if (clock() - (syncedAt ?? 0) < 5 * MINUTE_MS) return;
+  if (clock() - (syncedAt ?? 0) < SYNC_NOTED_EVERY_MS) return;
   await db.updateTable('sessions').set({ synced_at: clock() }).where('id', '=', sessionId).execute();
 }
 
@@ -89,18 +91,28 @@ export async function refreshAccess(context: Context, refreshToken: string): Pro
   return signAccess(context, await resume(context, { token_hash: hashOf(refreshToken) }));
 }
 
-/** Looks the session up each time, so that revoking it takes effect at once. */
-export async function authenticate(context: Context, request: FastifyRequest): Promise<Caller> {
+/** The session that a request's access token names. A token is verified once, and remembered until it expires. */
+export async function sessionIdOf({ key, clock, verified }: Context, request: FastifyRequest): Promise<string> {
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  // The same key signs passes, which have neither claim.
-  const options = { algorithms: ['HS256'], requiredClaims: ['sid', 'exp'], currentDate: new Date(context.clock()) };
-  const verified = await jwtVerify<{ sid: string }>(token, context.key, options).catch(() => undefined);
-  if (!verified) throw new Refusal('unauthorized');
-  return resume(context, { id: verified.payload.sid });
+  let claims = verified.get(token);
+  if (!claims) {
+    // The same key signs passes, which have neither claim.
+    const options = { algorithms: ['HS256'], requiredClaims: ['sid', 'exp'], currentDate: new Date(clock()) };
+    claims = (await jwtVerify<{ sid: string; exp: number }>(token, key, options).catch(() => undefined))?.payload;
+    if (verified.size >= TOKENS_REMEMBERED) verified.clear();
+    if (claims) verified.set(token, claims);
+  }
+  if (!claims || 1000 * claims.exp <= clock()) throw new Refusal('unauthorized');
+  return claims.sid;
 }
+
+/** Looks the session up each time, so that revoking it takes effect at once. */
+export const authenticate = async (context: Context, request: FastifyRequest): Promise<Caller> =>
+  resume(context, { id: await sessionIdOf(context, request) });
 
 /** Route options that turn strangers away before their body is read, and leave the caller for `callerOf`. */
 export const signedIn = (context: Context) => ({
+  config: { isSignedIn: true },
   async onRequest(request: FastifyRequest) {
     request.setDecorator('caller', await authenticate(context, request));
   },

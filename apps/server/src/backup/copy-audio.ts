@@ -1,3 +1,4 @@
+import { buffer } from 'node:stream/consumers';
 import type { Db, Media } from '../db/tables';
 import { allMedia, inspect, keyOf } from '../media/library';
 import type { MediaStore } from '../media/store';
@@ -23,7 +24,6 @@ async function ensureCopy(media: Media, from: MediaStore, to: MediaStore): Promi
   if ((await inspect(to, media)) === 'sound') return true;
   if (!(await from.isStored(key))) return false;
   await to.discardStaged(key);
-  await to.stage(key, new Uint8Array());
-  for await (const piece of from.read(key)) await to.stage(key, piece as Uint8Array);
+  await to.stage(key, 0, await buffer(from.read(key)));
   return to.store(key, media.sha256);
 }

@@ -5,10 +5,10 @@ import { pipeline } from 'node:stream/promises';
 import { EXPORT_FORMATS, type ExportFormat, type ExportRequest } from '@obt/rules';
 import { readPassages } from '@obt/store';
 import { Option, type Command } from 'commander';
-import { convertedIn, mediaIn, openData, requireData } from '../data-folder';
 import type { Db } from '../db/tables';
 import { Refusal, UsageError } from '../errors';
 import { Converter } from '../export/converter';
+import { convertedIn, existing, openStorage } from '../storage';
 import { progress } from './progress';
 import type { Settings } from './settings';
 import { listProjects, theOne } from './teams';
@@ -46,15 +46,11 @@ export function addExportCommand(program: Command, settings: () => Settings, pri
     .option('--force', 'replace the file if it exists')
     .action(async (target: string = '.', { project: wanted, only, format, drafts = false, force }: Options) => {
       const { OBT_DATA_DIR, OBT_FFMPEG } = settings();
-      requireData(OBT_DATA_DIR);
       const { makeExport } = await import('../export/make');
       const { describeMissing } = await import('../export/about');
-      const db = await openData(OBT_DATA_DIR);
-      const converter = new Converter(
-        { db, media: mediaIn(OBT_DATA_DIR), clock: Date.now },
-        convertedIn(OBT_DATA_DIR),
-        OBT_FFMPEG,
-      );
+      const library = await openStorage(existing(settings()));
+      const { db } = library;
+      const converter = new Converter(library, convertedIn(OBT_DATA_DIR), OBT_FFMPEG);
       try {
         const { id: projectId, orgId } = theOne(await listProjects(db), wanted, 'project');
         const request = { projectId, format, drafts, ...(only && (await partNamed(db, orgId, projectId, only))) };

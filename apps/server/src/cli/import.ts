@@ -5,10 +5,11 @@ import { describe, isSkip } from '@obt/scripture';
 import type { Existing, InputFile, Plan } from '@obt/scripture/import';
 import { readContent } from '@obt/store';
 import type { Command } from 'commander';
-import { openData, requireData } from '../data-folder';
 import { UsageError } from '../errors';
+import { existing, withStorage } from '../storage';
 import { runAs } from '../sync/run-as';
 import { progress } from './progress';
+import type { Settings } from './settings';
 import { listProjects, theOne } from './teams';
 
 interface Options {
@@ -27,16 +28,12 @@ async function filesAt(path: string): Promise<InputFile[]> {
   return (await Promise.all(names.map((name) => filesAt(join(path, name))))).flat();
 }
 
-async function planFrom(
-  paths: string[],
-  project: { id: string; credits: string },
-  existing: Existing[],
-): Promise<Plan> {
+async function planFrom(paths: string[], project: { id: string; credits: string }, present: Existing[]): Promise<Plan> {
   const files = (await Promise.all(paths.map(filesAt))).flat();
   // Loaded here, so that the other commands start without them.
   const { ImportRefused, planImport } = await import('@obt/scripture/import');
   const reading = progress('Reading, in percent');
-  return planImport(files, project, existing, {
+  return planImport(files, project, present, {
     decodeText: (utf8) => new TextDecoder('utf-8', { fatal: true }).decode(utf8),
     readWorkbook: async (xlsx) => (await import('read-excel-file/universal')).default(xlsx),
     onProgress: (share) => reading(Math.round(100 * share)),
@@ -57,7 +54,7 @@ const asJson = ({ planned }: Plan) =>
 
 export function addImportCommand(
   program: Command,
-  dataDir: () => string,
+  settings: () => Settings,
   print: (line: string) => void,
   warn: (line: string) => void,
 ): void {
@@ -83,17 +80,13 @@ export function addImportCommand(
     .action(async (paths: string[], options: Options) => {
       if (options.dryRun && !options.project)
         return show(await planFrom(paths, { id: 'no-project', credits: '' }, []), options);
-      requireData(dataDir());
-      const db = await openData(dataDir());
-      try {
+      await withStorage(existing(settings()), async ({ db }) => {
         const project = theOne(await listProjects(db), options.project, 'project');
         const plan = await planFrom(paths, project, await readContent(db, project.orgId, project.id));
         const admin = project.team.all('member').find((member) => can(member, 'manage'));
         if (!admin) throw new UsageError('The organization has no admin to import as.');
         if (!options.dryRun) await runAs(db, project.orgId, admin.id, plan.calls, progress('Importing'));
         show(plan, options);
-      } finally {
-        await db.destroy();
-      }
+      });
     });
 }

@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
@@ -12,7 +14,8 @@ async function running(more = {}) {
   mkdirSync(env.OBT_WEB_DIR);
   writeFileSync(join(env.OBT_WEB_DIR, 'index.html'), '<style>body{}</style>The app');
   const log = [];
-  const server = await serve(readSettings(env), (line) => log.push(line));
+  const fields = [];
+  const server = await serve(readSettings(env), (line, more) => (log.push(line), fields.push(more)));
   onTestFinished(() => server.close().then(() => rmSync(folder, { recursive: true })));
   const obt = async (...args) => {
     const lines = [];
@@ -28,7 +31,7 @@ async function running(more = {}) {
       attempt: 'a'.repeat(21),
       displayName: 'Test Admin',
     });
-  return { env, log, url, obt, post, accept };
+  return { server, env, log, fields, url, obt, post, accept };
 }
 
 test('an operator creates organizations and signs their admins in, while the server runs', async () => {
@@ -74,4 +77,46 @@ test('a wrong setting or a taken port is named', async () => {
   await expect(serve(readSettings({ ...env, PORT: new URL(url).port }), () => {})).rejects.toThrow(
     'another program is using it',
   );
+});
+
+test('a flag wins over the environment, and a wrong one is named', async () => {
+  const { obt, env } = await running();
+  const [link] = await obt('org', 'create', 'First', '--public-url', 'https://translate.example.org/');
+  expect(link).toMatch(/^https:\/\/translate.example.org\/join\//);
+  await expect(obt('--s3-bucket', 'audio', 'verify')).rejects.toThrow(
+    '--s3-access-key-id or S3_ACCESS_KEY_ID: is needed',
+  );
+  await expect(obt('serve', '--tls-cert', 'nowhere.pem')).rejects.toThrow(/--tls-cert or OBT_TLS_CERT: .*nowhere.pem/);
+  await expect(obt('org', 'list', '--data-dir', join(env.OBT_WEB_DIR, 'index.html'))).rejects.toThrow(
+    "OBT_DATA_DIR: Can't use",
+  );
+});
+
+test('a database from a newer version is refused', async () => {
+  const { server, obt } = await running();
+  await server.db.insertInto('formats').values({ format: 99 }).execute();
+  await expect(obt('org', 'list')).rejects.toThrow('format 99');
+});
+
+test('it tells its health and its API, and logs requests without their tokens', async () => {
+  const { url, obt, accept, fields } = await running({ OBT_LOG_REQUESTS: 'true' });
+  expect(await (await fetch(`${url}/health`)).json()).toEqual({ status: 'ok' });
+  await accept((await obt('org', 'create', 'First'))[0]);
+  const { paths } = await (await fetch(`${url}/openapi.json`)).json();
+  const { requestBody, responses, security } = paths['/sync/push'].post;
+  expect(requestBody.content['application/json'].schema.required).toEqual(['ops']);
+  expect(responses[200].content['application/json'].schema.required).toContain('results');
+  expect([security, paths['/health'].get.security]).toEqual([[{ accessToken: [] }], []]);
+  expect(fields[1]).toEqual({ method: 'POST', route: '/invites/:token/accept', status: 200, ms: expect.any(Number) });
+});
+
+test('a request that is under way at shutdown is answered', async () => {
+  const { server, url } = await running();
+  const headers = { 'content-type': 'application/json', expect: '100-continue' };
+  const asking = request(`${url}/auth/refresh`, { method: 'POST', headers });
+  await once(asking, 'continue');
+  const closing = server.close();
+  asking.end(JSON.stringify({ refreshToken: 'unknown' }));
+  expect((await once(asking, 'response'))[0].resume().statusCode).toBe(401);
+  await closing;
 });

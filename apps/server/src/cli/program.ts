@@ -1,28 +1,36 @@
 import { can, fields, joinLink } from '@obt/rules';
 import { Command } from 'commander';
-import { openData } from '../data-folder';
+import manifest from '../../package.json' with { type: 'json' };
 import type { Db } from '../db/tables';
 import { UsageError } from '../errors';
 import { createOrganizationLink, createSignInLink } from '../invites/links';
+import { withStorage } from '../storage';
 import { addDataCommands } from './data-commands';
 import { addExportCommand } from './export';
 import { addImportCommand } from './import';
 import { addServeCommand } from './serve-command';
-import { publicUrlOf, readSettings } from './settings';
+import { publicUrlOf, readSettings, settingFlags } from './settings';
 import { listProjects, listTeams, theOne } from './teams';
 
 export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => void, warn = print): Command {
-  async function withData(work: (db: Db, link: (token: string) => string) => Promise<void>): Promise<void> {
-    const settings = readSettings(env);
-    const db = await openData(settings.OBT_DATA_DIR);
-    await work(db, (token) => joinLink(publicUrlOf(settings), token)).finally(() => db.destroy());
-  }
-
   const program = new Command('obt')
-    .description('The server of the oral Bible translation app.')
-    .addHelpText('after', '\nSettings come from the environment, such as PORT and OBT_DATA_DIR. See docs/server.md.');
+    .description('The server of River Stones, an app for oral Bible translation.')
+    .version(manifest.version)
+    .optionsGroup('Settings, for every command, by flag or environment variable:')
+    .addHelpText('after', '\nTo begin, run "obt serve" and open the link that it prints.');
+  const flags = settingFlags();
+  for (const [, option] of flags) program.addOption(option);
+  function settings() {
+    const given = flags.map(([name, option]) => [
+      name,
+      program.getOptionValue(option.attributeName())?.toString() ?? env[name],
+    ]);
+    return readSettings(Object.fromEntries(given));
+  }
+  const withData = (work: (db: Db, link: (token: string) => string) => Promise<void>) =>
+    withStorage(settings(), ({ db }) => work(db, (token) => joinLink(publicUrlOf(settings()), token)));
 
-  addServeCommand(program, env, print);
+  addServeCommand(program, settings, print);
 
   const org = program.command('org').description('create and list organizations');
   org
@@ -74,8 +82,8 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
       }),
     );
 
-  addImportCommand(program, () => readSettings(env).OBT_DATA_DIR, print, warn);
-  addExportCommand(program, () => readSettings(env), print);
-  addDataCommands(program, () => readSettings(env).OBT_DATA_DIR, print);
+  addImportCommand(program, settings, print, warn);
+  addExportCommand(program, settings, print);
+  addDataCommands(program, settings, print);
   return program;
 }

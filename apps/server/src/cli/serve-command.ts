@@ -1,12 +1,14 @@
 import { can, joinLink, LINK_TOKEN_LENGTH, ROLES, type Role } from '@obt/rules';
 import { Option, type Command } from 'commander';
+import pino from 'pino';
 import type { Db } from '../db/tables';
+import { UsageError } from '../errors';
 import { createFirstStartLink } from '../invites/links';
 import { hashOf, randomId } from '../secrets';
 import { runAs } from '../sync/run-as';
 import { keepShowingCode } from './lan';
 import { serve } from './serve';
-import { readSettings } from './settings';
+import type { Settings } from './settings';
 import { listTeams, theOne } from './teams';
 
 const INVITE = { validDays: 1, maxUses: 30 };
@@ -21,19 +23,21 @@ async function createInvite(db: Db, role: Role): Promise<string> {
   return token;
 }
 
-export function addServeCommand(program: Command, env: NodeJS.ProcessEnv, print: (line: string) => void): void {
+export function addServeCommand(program: Command, settingsNow: () => Settings, print: (line: string) => void): void {
   program
     .command('serve')
     .description('serve the app and its API')
-    .option('--lan', 'serve the phones on a hotspot or local network, and show a QR code for them')
-    .addOption(
-      new Option('--invite <role>', 'make that QR code an invite, good for a day')
-        .choices(ROLES)
-        .implies({ lan: true }),
-    )
-    .action(async ({ lan, invite }: { lan?: boolean; invite?: Role }) => {
-      const settings = readSettings({ ...env, ...(lan && { OBT_LAN: 'true' }) });
-      const { db, url, publicUrl, close } = await serve(settings, print);
+    .addOption(new Option('--invite <role>', 'with --lan, make the QR code an invite, good for a day').choices(ROLES))
+    .action(async ({ invite }: { invite?: Role }) => {
+      const settings = settingsNow();
+      if (invite && !settings.OBT_LAN) throw new UsageError('--invite needs --lan.');
+      const logger = pino(
+        { timestamp: pino.stdTimeFunctions.isoTime, formatters: { level: (level) => ({ level }) } },
+        { write: (line) => print(line.trimEnd()) },
+      );
+      const { db, url, publicUrl, close } = await serve(settings, (message, { level = 'info', ...fields } = {}) =>
+        logger[level](fields, message),
+      );
       for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void close());
       print(`Serving on ${url}`);
       const first = await createFirstStartLink(db);

@@ -51,3 +51,11 @@ export function changeScope(
 
 export const headOf = (db: Db, orgId: string) =>
   db.selectFrom('orgs').select(['counter', 'mark']).where('id', '=', orgId).executeTakeFirstOrThrow();
+
+/** For signing in and joining, which read and then write several tables. SQLite would run them in turn anyway. */
+export function changeAccounts<Result>(db: Db, work: (trx: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction().execute(async (trx) => {
+    await trx.updateTable('secrets').set({ name: 'key' }).where('name', '=', 'key').execute();
+    return work(trx);
+  });
+}

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
-import { exportBody, fields, type ExportReply, type ExportRequest } from '@obt/rules';
+import { exportBody, exportReply, fields, type ExportReply, type ExportRequest } from '@obt/rules';
 import contentDisposition from 'content-disposition';
 import { jwtVerify, SignJWT } from 'jose';
 import { z } from 'zod';
@@ -44,7 +44,7 @@ export function exportRoutes(app: App, context: Context): void {
     (await import('./make')).makeExport(db, converter, orgId, request, onProgress);
 
   /** Asking again gives the progress. Nothing but the converted audio is kept, so a restart loses only seconds. */
-  const schema = { params: z.object({ orgId: fields.id }), body: exportBody };
+  const schema = { params: z.object({ orgId: fields.id }), body: exportBody, response: { 200: exportReply } };
   app.post('/orgs/:orgId/exports', { ...signedIn(context), schema }, async (request): Promise<ExportReply> => {
     const { orgId } = request.params;
     const { sessionId } = callerOf(request);

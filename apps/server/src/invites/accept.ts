@@ -5,7 +5,7 @@ import { seatsOf } from '../auth/seats';
 import { issueSession, type Caller } from '../auth/sessions';
 import { seat, userFor } from '../auth/users';
 import type { Context } from '../context';
-import { changeScope } from '../db/counter';
+import { changeAccounts, changeScope } from '../db/counter';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
 import { hashOf, mac, randomId } from '../secrets';
@@ -14,7 +14,7 @@ import { openLink, type OpenLink } from './links';
 type Body = z.output<typeof acceptLinkBody>;
 
 export function acceptLink(context: Context, token: string, body: Body, caller: Caller | undefined) {
-  return context.db.transaction().execute(async (trx): Promise<z.output<typeof acceptLinkReply>> => {
+  return changeAccounts(context.db, async (trx): Promise<z.output<typeof acceptLinkReply>> => {
     const attempt_hash = hashOf(`${token} ${body.attempt} ${caller?.userId}`);
     const earlier = await trx
       .selectFrom('joins')

@@ -1,4 +1,4 @@
-import { acceptLinkBody, fields, linkReply } from '@obt/rules';
+import { acceptLinkBody, acceptLinkReply, fields, linkReply, signInLinkReply } from '@obt/rules';
 import { z } from 'zod';
 import { authenticate, callerOf, requireMember, signedIn } from '../auth/sessions';
 import type { App, Context } from '../context';
@@ -12,18 +12,25 @@ export function inviteRoutes(app: App, context: Context): void {
   const params = z.object({ token: z.string() });
 
   // Parsing keeps only the fields that a stranger may see.
-  app.get('/invites/:token', { schema: { params } }, async (request) =>
+  app.get('/invites/:token', { schema: { params, response: { 200: linkReply } } }, async (request) =>
     linkReply.parse(await openLink(db, clock(), request.params.token)),
   );
 
-  app.post('/invites/:token/accept', { schema: { params, body: acceptLinkBody } }, async (request) => {
-    const caller = request.headers.authorization ? await authenticate(context, request) : undefined;
-    return acceptLink(context, request.params.token, request.body, caller);
-  });
+  app.post(
+    '/invites/:token/accept',
+    { schema: { params, body: acceptLinkBody, response: { 200: acceptLinkReply } } },
+    async (request) => {
+      const caller = request.headers.authorization ? await authenticate(context, request) : undefined;
+      return acceptLink(context, request.params.token, request.body, caller);
+    },
+  );
 
   app.post(
     '/orgs/:orgId/members/:memberId/sign-in-link',
-    { ...signedIn(context), schema: { params: z.object({ orgId: fields.id, memberId: fields.id }) } },
+    {
+      ...signedIn(context),
+      schema: { params: z.object({ orgId: fields.id, memberId: fields.id }), response: { 200: signInLinkReply } },
+    },
     async (request) => {
       const { orgId, memberId } = request.params;
       const admin = await requireMember(db, callerOf(request), orgId, 'manage');

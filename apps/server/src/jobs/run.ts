@@ -38,7 +38,9 @@ export async function runJobs(options: Library & Pick<AppOptions, 'log'>): Promi
       const finished = db.deleteFrom('jobs').where((eb) => eb.and({ ...job, run_at: retryAt }));
       await (againAt ? schedule(db, job, againAt) : finished.execute());
     } catch (error) {
-      log(`The job ${job.kind} for take ${job.take_id} failed, and will be tried again: ${String(error)}`);
+      log(`The job ${job.kind} for take ${job.take_id} failed, and will be tried again: ${String(error)}`, {
+        level: 'warn',
+      });
     }
   }
 }
@@ -49,7 +51,7 @@ export function keepRunningJobs(options: Library & Pick<AppOptions, 'log'>): () 
   const run = () => {
     running = running
       .then(() => runJobs(options))
-      .catch((error: unknown) => options.log(`Jobs can't run: ${String(error)}`));
+      .catch((error: unknown) => options.log(`Jobs can't run: ${String(error)}`, { level: 'error' }));
   };
   const timer = setInterval(run, MINUTE_MS).unref();
   run();

@@ -1,6 +1,7 @@
 import { constants, createReadStream } from 'node:fs';
-import { appendFile, mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { pipeline } from 'node:stream/promises';
 import { sha256Of, type MediaStore } from './store';
 
 /** Forces a file or a folder to disk. Windows can't do that for a folder, nor needs to. */
@@ -34,9 +35,10 @@ export function diskMediaStore(folder: string): MediaStore {
   return {
     isStored: async (key) => (await sizeOf(storedPath(key))) !== undefined,
     stagedBytes: async (key) => (await sizeOf(stagedPath(key))) ?? 0,
-    async stage(key, piece) {
+    async stage(key, offset, piece) {
       await makeFolderFor(stagedPath(key));
-      await appendFile(stagedPath(key), piece, { mode: 0o600 });
+      const file = await open(stagedPath(key), constants.O_WRONLY | constants.O_CREAT, 0o600);
+      await pipeline([piece], file.createWriteStream({ start: offset }));
     },
     discardStaged,
     async store(key, sha256) {

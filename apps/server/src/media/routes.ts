@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import { can, canSee, fields, heldRecording, row, type Member } from '@obt/rules';
+import { can, canSee, fields, heldRecording, row, uploadReply, type Member } from '@obt/rules';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { seatsOf } from '../auth/seats';
@@ -39,11 +39,15 @@ export function mediaRoutes(app: App, context: Context): void {
 
   // Anyone who is or was a member may send any take: only the bytes that match its op's hash are stored.
   const querystring = inOrg.extend({ offset: z.coerce.number().int().min(0).default(0) });
-  app.post('/media/:takeId', { ...guard, decompress: false, schema: { params, querystring } }, async (request) => {
-    const { media } = await findOwnMedia(context.db, request, request.params.takeId, request.query.org);
-    const body = request.body instanceof Readable ? request.body.iterator({ destroyOnReturn: false }) : undefined;
-    return uploads.receive(media, request.query.offset, body ?? []);
-  });
+  app.post(
+    '/media/:takeId',
+    { ...guard, decompress: false, schema: { params, querystring, response: { 200: uploadReply } } },
+    async (request) => {
+      const { media } = await findOwnMedia(context.db, request, request.params.takeId, request.query.org);
+      const body = request.body instanceof Readable ? request.body.iterator({ destroyOnReturn: false }) : undefined;
+      return uploads.receive(media, request.query.offset, body ?? []);
+    },
+  );
 
   app.get(
     '/media/:takeId',

@@ -5,8 +5,8 @@ import { Readable } from 'node:stream';
 export interface MediaStore {
   isStored(key: string): Promise<boolean>;
   stagedBytes(key: string): Promise<number>;
-  /** Adds to the end of what is staged. */
-  stage(key: string, piece: Uint8Array): Promise<void>;
+  /** At a place no later than the end of what is staged. Two processes may write the same piece. */
+  stage(key: string, offset: number, piece: Uint8Array): Promise<void>;
   discardStaged(key: string): Promise<void>;
   /** Stores the staged file durably if it has this hash. Otherwise discards it and gives false. */
   store(key: string, sha256: string): Promise<boolean>;
@@ -29,7 +29,8 @@ export function memoryMediaStore(stored = new Map<string, Buffer>()): MediaStore
   return {
     isStored: async (key) => stored.has(key),
     stagedBytes: async (key) => stagedFile(key).length,
-    stage: async (key, piece) => void staged.set(key, Buffer.concat([stagedFile(key), piece])),
+    stage: async (key, offset, piece) =>
+      void staged.set(key, Buffer.concat([stagedFile(key).subarray(0, offset), piece])),
     discardStaged: async (key) => void staged.delete(key),
     async store(key, sha256) {
       const file = stagedFile(key);

@@ -7,6 +7,24 @@ import { ABANDONED_MS, schedule } from '../jobs/schedule';
 import { formatWitness } from '../sync/cursor';
 import { announce, inspect, keyOf, type Library } from './library';
 
+const GATHER = { bytes: 512_000, ms: 1_000 };
+
+/** Fewer and larger pieces, since a write to a bucket is a request. What came before a cut is still given. */
+async function* gathered(body: AsyncIterable<Uint8Array> | []): AsyncGenerator<Uint8Array> {
+  const pieces: Uint8Array[] = [];
+  let [bytes, since] = [0, performance.now()];
+  try {
+    for await (const piece of body) {
+      pieces.push(piece);
+      if ((bytes += piece.length) < GATHER.bytes && performance.now() - since < GATHER.ms) continue;
+      [bytes, since] = [0, performance.now()];
+      yield Buffer.concat(pieces.splice(0));
+    }
+  } finally {
+    if (pieces.length > 0) yield Buffer.concat(pieces);
+  }
+}
+
 /** Takes audio in piece by piece as it arrives, so that a request which is cut off still counts to its last byte. */
 export class Uploads {
   /** What each file is busy with. A phone's retry may overtake its own first try. */
@@ -29,7 +47,7 @@ export class Uploads {
     let reached = await this.inTurn(key, () => this.add(media, offset, new Uint8Array()));
     const reachedBefore = reached;
     try {
-      for await (const piece of body) {
+      for await (const piece of gathered(body)) {
         if (offset + piece.length > media.size) throw new Refusal('tooLarge');
         reached = await this.inTurn(key, () => this.add(media, offset, piece));
         offset += piece.length;
@@ -52,7 +70,7 @@ export class Uploads {
     if (await store.isStored(key)) return media.size;
     let staged = await store.stagedBytes(key);
     if (offset <= staged && staged < offset + piece.length) {
-      await store.stage(key, piece.subarray(staged - offset));
+      await store.stage(key, staged, piece.subarray(staged - offset));
       staged = offset + piece.length;
     }
     if (staged >= media.size && !(await store.store(key, media.sha256))) throw new Refusal('audioDamaged');

@@ -25,30 +25,33 @@ export function pull(
   size: number,
   earlier?: Earlier,
 ): Promise<PullReply> {
-  return db.transaction().execute(async (trx) => {
-    const seats = await seatsOf(trx, userId);
-    // The phone first has to rejoin and to offer its ops again, so rows would only have to be sent twice.
-    if (await isRestored(trx, seats, standpoint)) return { cursor: '', left: 0, restored: true, orgs: [] };
-    const room = { characters: size };
-    const positions: Position[] = [];
-    const orgs: PullReply['orgs'] = [];
-    for (const seat of seats) {
-      const { orgId, member } = seat;
-      const audiences = audiencesOf(member);
-      const seen = audiences.map(audienceCode);
-      const from = standpoint.since.find((position) => position.orgId === orgId);
-      // Someone who may now see more must go over the old rows again.
-      const start = from && seen.every((code) => from.seen.includes(code)) ? from.version : 0;
-      const head = await headOf(trx, orgId);
-      const position = { orgId, ...head, seen, version: member.active ? start : head.counter };
-      const rows = await readOn(trx, position, audiences, room);
-      const sent = earlier ? rows.map((row) => abridge(row, earlier, { orgId, version: start, audiences })) : rows;
-      positions.push(position);
-      orgs.push({ orgId, memberId: member.id, removed: !member.active, rows: toColumns(sent) });
-    }
-    const left = positions.reduce((sum, { version, counter }) => sum + counter - version, 0);
-    return { cursor: formatCursor(positions), left, restored: false, orgs };
-  });
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => {
+      const seats = await seatsOf(trx, userId);
+      // The phone first has to rejoin and to offer its ops again, so rows would only have to be sent twice.
+      if (await isRestored(trx, seats, standpoint)) return { cursor: '', left: 0, restored: true, orgs: [] };
+      const room = { characters: size };
+      const positions: Position[] = [];
+      const orgs: PullReply['orgs'] = [];
+      for (const seat of seats) {
+        const { orgId, member } = seat;
+        const audiences = audiencesOf(member);
+        const seen = audiences.map(audienceCode);
+        const from = standpoint.since.find((position) => position.orgId === orgId);
+        // Someone who may now see more must go over the old rows again.
+        const start = from && seen.every((code) => from.seen.includes(code)) ? from.version : 0;
+        const head = await headOf(trx, orgId);
+        const position = { orgId, ...head, seen, version: member.active ? start : head.counter };
+        const rows = await readOn(trx, position, audiences, room);
+        const sent = earlier ? rows.map((row) => abridge(row, earlier, { orgId, version: start, audiences })) : rows;
+        positions.push(position);
+        orgs.push({ orgId, memberId: member.id, removed: !member.active, rows: toColumns(sent) });
+      }
+      const left = positions.reduce((sum, { version, counter }) => sum + counter - version, 0);
+      return { cursor: formatCursor(positions), left, restored: false, orgs };
+    });
 }
 
 /** Reads while there is room, and moves `position` on. */
