@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { createOrganizationLink, createSignInLink, readSettings, serve } from '@obt/server';
 import { test as base, chromium, expect } from '@playwright/test';
 import { createInstance } from 'i18next';
+import { isolate } from '../../apps/mobile/src/i18n/direction';
 import * as english from '../../apps/mobile/src/i18n/en';
 import { speak } from '../../demo/speech';
 import { findChromium } from '../../scripts/tools.mjs';
@@ -103,7 +104,7 @@ export const test = base.extend({
 export async function wordsIn(language) {
   const file = new URL(`../../apps/mobile/src/i18n/catalogs/${language}.json`, import.meta.url);
   const translation = language === 'en' ? { ...english } : JSON.parse(readFileSync(file, 'utf8'));
-  const escape = (text) => (language === 'ar' ? `\u2068${text}\u2069` : text);
+  const escape = (text) => isolate(language, text);
   return createInstance().init({
     lng: language,
     resources: { [language]: { translation } },

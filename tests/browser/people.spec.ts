@@ -195,8 +195,8 @@ test("an admin hears and restores a removed translator's three unsent takes", as
   await syncNow(admin);
   await press(admin, 'Held work, 3 changes wait for you');
   for (let left = 3; left > 0; left--) {
-    await expect(admin.getByRole('listitem')).toHaveCount(left);
-    const first = admin.getByRole('listitem').first();
+    await expect(admin.getByRole('article')).toHaveCount(left);
+    const first = admin.getByRole('article').first();
     expect(compare(await lastPlayed(admin, () => press(first, 'Play A take')), SPEECH).likeness).toBeGreaterThan(0.9);
     await press(first, 'Restore');
   }

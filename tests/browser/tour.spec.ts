@@ -9,7 +9,7 @@ const SIZES = {
   laptop: { width: 1_280, height: 800 },
 };
 
-/** The first size of each is checked with axe too. */
+/** `npm test` goes through the first, and `npm run screenshots` through all. Each one's first size is checked with axe. */
 const LOOKS = {
   english: { sizes: ['phone', 'small', 'laptop'], language: 'en' },
   arabic: { sizes: ['small', 'phone', 'laptop'], language: 'ar' },
@@ -39,7 +39,7 @@ function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-for (const [look, { sizes, language, ...options }] of Object.entries(LOOKS)) {
+for (const [look, { sizes, language, ...options }] of Object.entries(LOOKS).slice(0, TOUR_PICTURES ? undefined : 1)) {
   test(`every screen fits, has its help button and passes axe: ${look}`, async ({ server, openDevice }) => {
     test.setTimeout(900_000);
     const t = await wordsIn(language);
@@ -65,6 +65,8 @@ for (const [look, { sizes, language, ...options }] of Object.entries(LOOKS)) {
             await expect(page.getByRole('navigation', { includeHidden: true })).toHaveCount(
               size === 'laptop' && hasPane(name, role) ? 1 : 0,
             );
+            // A pane that has just appeared is still reading its list.
+            await page.waitForTimeout(size === 'laptop' ? 400 : 0);
             mkdirSync(`${TOUR_PICTURES}/${look}-${size}`, { recursive: true });
             await page.screenshot({ path: `${TOUR_PICTURES}/${look}-${size}/${name}.png` });
           }

@@ -134,6 +134,7 @@ export async function checkWorld(world, calmDown) {
   const idsIn = (keys) => [...keys].map((key) => /(\w+)\.m4a$/.exec(key)[1]);
   const heldBefore = await takesHeldBy(handsets);
   await calmDown();
+  await host.refresh?.();
 
   deepStrictEqual(host.errors, []);
   await outboxesAreEmpty(world);

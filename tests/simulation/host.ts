@@ -11,6 +11,7 @@ export class Host {
   sqlite = new Sqlite(':memory:');
   files = new Map();
   store = memoryMediaStore(this.files);
+  canBeRestored = true;
   backups = [];
   /** Errors that no injected fault explains. */
   errors = [];
@@ -30,6 +31,11 @@ export class Host {
     };
     await migrate(this.options.db, SERVER_MIGRATIONS);
     this.app = await createApp({ ...this.options, codeSender: undefined });
+  }
+
+  async stop() {
+    await this.app.close();
+    this.sqlite.close();
   }
 
   async recover() {

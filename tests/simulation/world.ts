@@ -125,18 +125,18 @@ async function found(world, marker, [home, ...others]) {
   return { orgId, marker, passageIds, founder: { handset: home, seat: admin.seat } };
 }
 
-async function createWorld(seed, counts) {
+async function createWorld(seed, counts, host) {
   const dice = diceFor(seed);
   const count = (name) => void (counts[name] = (counts[name] ?? 0) + 1);
   // Without restores and spoilt files, stronger things must hold.
   const world = {
     dice,
     count,
-    host: new Host(),
+    host,
     takes: new Map(),
     files: [],
     daysPassed: 0,
-    hasDisasters: dice.chance(0.6),
+    hasDisasters: dice.chance(0.6) && host.canBeRestored,
   };
   world.network = new Network(world);
   world.handsets = Array.from({ length: dice.between(3, 6) }, () => new Handset(world));
@@ -184,15 +184,15 @@ async function calmDown(world) {
   network.badness = 0;
   network.meanwhile = async () => {};
   await host.verify();
-  const state = () =>
+  const state = async () =>
     JSON.stringify([
-      host.all('select * from orgs'),
+      await host.options.db.selectFrom('orgs').selectAll().orderBy('id').execute(),
       handsets.map((each) => each.all('select count(*), total(confirmed) from ops')),
     ]);
   async function syncUntilStill() {
-    for (let round = 0, before; before !== state(); round++) {
+    for (let round = 0, before; before !== (await state()); round++) {
       if (round === 40) throw new Error('Syncing never comes to rest');
-      before = state();
+      before = await state();
       await host.runJobs();
       for (const { phone } of [...handsets, ...handsets]) await phone.sync.now();
     }
@@ -207,14 +207,14 @@ async function calmDown(world) {
 }
 
 /** Throws at the first guarantee that does not hold. Adds what happened to `counts`. */
-export async function simulate(seed, counts = {}) {
-  const world = await createWorld(seed, counts);
+export async function simulate(seed, counts = {}, host = new Host()) {
+  const world = await createWorld(seed, counts, host);
   try {
     letThingsOverlap(world);
     await repeat(STEPS, () => step(world));
     await checkWorld(world, () => calmDown(world));
   } finally {
-    await world.host.app.close();
-    for (const { sqlite } of [world.host, ...world.handsets]) sqlite.close();
+    await host.stop();
+    for (const { sqlite } of world.handsets) sqlite.close();
   }
 }

@@ -23,7 +23,7 @@ const audioIn = (files) => Object.keys(files).filter((name) => /\.(mp3|m4a)$/.te
 
 /** A project whose only step is final approval. */
 async function projectOf(references, ffmpeg) {
-  const team = await teamOnDisk('record', ffmpeg);
+  const team = await teamOnDisk('record', { ffmpeg });
   const { admin, translator, coordinator, host, syncAll } = team;
   const sheet = `reference,source text\n${references.map((reference) => `"${reference.replaceAll('"', '""')}",Text`).join('\n')}`;
   const { projectId } = await admin.importProject('Test/tongue', 'Stories', sheet);

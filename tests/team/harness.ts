@@ -5,38 +5,51 @@ import {
   createApp,
   createOrganizationLink,
   createProgram,
-  diskMediaStore,
   memoryMediaStore,
   openDatabase,
+  openStorage,
+  readSettings,
   runJobs,
 } from '@obt/server';
 import { audioFileId } from '@obt/sync';
 import { onTestFinished } from 'vitest';
 import { headlessDevice } from '../../demo/headless-device';
 import { createTeam } from '../sample';
+import { freshStorage } from '../scale/services';
 
 export const SERVER_URL = 'http://localhost';
 
-/** The real server, reached without a socket, on a clock that the test moves. */
-export async function server({ file = ':memory:', media = memoryMediaStore(), exporting } = {}) {
-  const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], media, clock: () => host.now };
-  host.runJobs = () => runJobs({ ...host, log: (line) => host.log.push(line) });
-  host.start = async () => {
-    host.db = await openDatabase(file);
-    const codeSender = { send: async (email, code) => void host.mail.push({ email, code }) };
-    host.app = await createApp({
-      db: host.db,
-      media,
-      exporting,
-      codeSender,
-      clock: host.clock,
-      log: (line) => host.log.push(line),
-    });
+/** Under `npm run test:scale`, two servers on PostgreSQL and S3 take requests in turn. */
+const IS_AT_SCALE = 'TEST_POSTGRES' in process.env;
+
+async function storageFor(env) {
+  if (env || IS_AT_SCALE) {
+    const settings = readSettings(env ?? (await freshStorage()));
+    return () => openStorage(settings);
+  }
+  const media = memoryMediaStore();
+  return async () => ({ db: await openDatabase(':memory:'), media });
+}
+
+/** The real server, reached without a socket, on a clock that the test moves. Without `env` it keeps nothing on disk. */
+export async function server({ env, exporting } = {}) {
+  const host = { now: Date.UTC(2030, 0, 1), log: [], mail: [], clock: () => host.now };
+  const log = (line, fields) => host.log.push(JSON.stringify([line, fields]));
+  const codeSender = { send: async (email, code) => void host.mail.push({ email, code }) };
+  const ownStorage = await storageFor(env);
+  let apps = [];
+  host.runJobs = () => runJobs({ ...host, log });
+  host.start = async (open = ownStorage) => {
+    const { db, media } = await open();
+    const create = () => createApp({ db, media, exporting, codeSender, clock: host.clock, log });
+    apps = await Promise.all(IS_AT_SCALE ? [create(), create()] : [create()]);
+    Object.assign(host, { db, media });
   };
   host.stop = async () => {
-    await host.app.close();
+    for (const app of apps) await app.close();
     await host.db.destroy();
   };
+  Object.defineProperty(host, 'app', { get: () => apps.reverse()[0] });
   await host.start();
   onTestFinished(host.stop);
 
@@ -101,19 +114,17 @@ export function scratchFolder() {
 }
 
 /** A team whose server keeps a real data folder, with the command line that goes with it. */
-export async function teamOnDisk(next = 'record', ffmpeg = 'ffmpeg') {
+export async function teamOnDisk(next = 'record', { ffmpeg = 'ffmpeg', onSqlite = !IS_AT_SCALE } = {}) {
   const dataDir = scratchFolder();
   const file = join(dataDir, 'obt.sqlite');
-  const team = await teamAt(next, {
-    file,
-    media: diskMediaStore(join(dataDir, 'media')),
-    exporting: { folder: join(dataDir, 'converted'), ffmpeg },
-  });
+  const env = {
+    OBT_DATA_DIR: dataDir,
+    OBT_FFMPEG: ffmpeg,
+    DATABASE_URL: onSqlite ? '' : (await freshStorage()).DATABASE_URL,
+  };
+  const team = await teamAt(next, { env, exporting: { folder: join(dataDir, 'converted'), ffmpeg } });
   const lines = [];
-  const obt = (...args) =>
-    createProgram({ OBT_DATA_DIR: dataDir, OBT_FFMPEG: ffmpeg }, (line) => lines.push(line)).parseAsync(args, {
-      from: 'user',
-    });
+  const obt = (...args) => createProgram(env, (line) => lines.push(line)).parseAsync(args, { from: 'user' });
   const pathOf = (takeId, passageId = team.passageId) =>
     join(dataDir, 'media/org', team.admin.seat.orgId, 'passage', passageId, `${takeId}.m4a`);
   return { ...team, dataDir, file, obt, lines, pathOf };

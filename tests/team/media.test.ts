@@ -7,8 +7,8 @@ import { goOnline, setNetwork, statusOf, teamOnDisk } from './harness';
 const AUDIO = Buffer.from(VOICE.bytes);
 
 /** A server on disk that knows of a take and lacks its audio. */
-async function awaitingAudio() {
-  const team = await teamOnDisk();
+async function awaitingAudio(options) {
+  const team = await teamOnDisk('record', options);
   const { host, translator, passageId } = team;
   setNetwork(translator, ({ url }, deliver) => (url.includes('/media/') ? Promise.reject(new Error()) : deliver()));
   const takeId = await translator.record(passageId, VOICE);
@@ -52,7 +52,7 @@ test('a download serves ranges', async () => {
 });
 
 test('a busy database answers 503, and the phone keeps its ops and tries again', async () => {
-  const { host, file, translator, passageId, takeId } = await awaitingAudio();
+  const { host, file, translator, passageId, takeId } = await awaitingAudio({ onSqlite: true });
   const other = new Sqlite(file);
   other.exec('begin immediate');
   const statuses = [];

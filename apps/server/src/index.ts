@@ -8,7 +8,6 @@ export { SERVER_MIGRATIONS } from './db/tables';
 export { UsageError } from './errors';
 export { createFirstStartLink, createOrganizationLink, createSignInLink } from './invites/links';
 export { runJobs } from './jobs/run';
-export { diskMediaStore } from './media/disk';
 export { memoryMediaStore } from './media/store';
 export { loadKey } from './secrets';
 export { applyOnce } from './sync/push';

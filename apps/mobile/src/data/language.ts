@@ -2,7 +2,8 @@ import { interfaceLanguageOf, type InterfaceLanguage } from '@obt/rules';
 import { readPreference, THIS_PHONE, type Phone } from '@obt/sync';
 import type { i18n } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { isRightToLeft, loadLanguage } from '@/i18n';
+import { loadLanguage } from '@/i18n';
+import { isRightToLeft } from '@/i18n/direction';
 import { locale } from '@/platform/locale';
 import { usePreference } from './preferences';
 

@@ -36,5 +36,6 @@ export const useStudyAudio = (scopeId: string) =>
 export function useNameOf(): (memberId: string | null) => string {
   const { t } = useTranslation();
   const team = useTeam();
-  return (memberId) => team?.members.find(({ id }) => id === memberId)?.displayName ?? t('common.someone');
+  return (memberId) =>
+    team ? (team.members.find(({ id }) => id === memberId)?.displayName ?? t('common.someone')) : '';
 }

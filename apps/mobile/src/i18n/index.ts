@@ -10,6 +10,7 @@ import 'dayjs/locale/sw';
 import type { InterfaceLanguage } from '@obt/rules';
 import dayjs from 'dayjs';
 import { createInstance, type i18n } from 'i18next';
+import { isolate } from './direction';
 import * as en from './en';
 
 declare module 'i18next' {
@@ -28,18 +29,15 @@ const CATALOGS: Record<Exclude<InterfaceLanguage, 'en'>, () => Promise<{ default
   sw: () => import('./catalogs/sw.json'),
 };
 
-export const isRightToLeft = (language: string) => language === 'ar';
-
 export function createCatalog() {
   const catalog: i18n = createInstance({
     lng: 'en',
     resources: { en: { translation: { ...en } } },
     initAsync: false,
     // People's names and texts stay as typed: React escapes them, and nothing in them is read as a placeholder.
-    // Inside Arabic, each is isolated so that it keeps its own direction.
     interpolation: {
       skipOnVariables: true,
-      escape: (text) => (isRightToLeft(catalog.language) ? `\u2068${text}\u2069` : text),
+      escape: (text) => isolate(catalog.language, text),
     },
   });
   void catalog.init();

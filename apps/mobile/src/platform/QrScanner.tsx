@@ -18,7 +18,7 @@ export function QrScanner({ onScan, onUnavailable }: Props) {
     );
   }, []);
   return (
-    <View style={{ width: '100%', aspectRatio: 1 }}>
+    <View style={{ width: '100%', maxWidth: 400, alignSelf: 'center', aspectRatio: 1 }}>
       {ready && (
         <CameraView
           style={{ flex: 1 }}

@@ -1,7 +1,8 @@
 import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
-import { isRightToLeft } from '@/i18n';
+import { isRightToLeft } from '@/i18n/direction';
+import { inOtherScripts, type TypeStyle } from './tokens';
 
 /** How large text is, and which way it runs. */
 
@@ -24,9 +25,11 @@ export const useIsLargeText = () => useTextScale() > 1.3;
 export const useIsRightToLeft = () => isRightToLeft(useTranslation().i18n.language);
 
 /** The props that give a piece of text this type at the system's size, starting from the language's side. */
-export function useType<Type extends { fontSize: number; lineHeight: number }>(type: Type) {
+export function useType(inLatin: TypeStyle) {
+  const { language } = useTranslation().i18n;
+  const type = language === 'ar' || language === 'hi' ? inOtherScripts(inLatin) : inLatin;
   const maxFontSizeMultiplier = use(MostTextScale);
-  const isRtl = useIsRightToLeft();
+  const isRtl = isRightToLeft(language);
   // A phone scales text itself, and reads "left" as the side where lines start.
   if (startingBrowserScale === undefined)
     return { maxFontSizeMultiplier, style: [type, { textAlign: 'left' }] as TextStyle[] };

@@ -87,3 +87,13 @@ export const type = {
   caption: { fontFamily: font.heading, fontSize: 13, lineHeight: 16 },
   tag: { fontFamily: font.heading, fontSize: 15, lineHeight: 20 },
 };
+
+export type TypeStyle = (typeof type)['body'];
+
+/** Nunito has no Arabic or Devanagari, and what stands in for it would have no bold. Their marks need taller lines too. */
+export const inOtherScripts = ({ fontFamily, fontSize }: TypeStyle) =>
+  ({
+    fontWeight: fontFamily === font.heading ? '700' : '400',
+    fontSize,
+    lineHeight: Math.round(1.5 * fontSize),
+  }) as const;

@@ -25,6 +25,8 @@ const isAbsent = (error: unknown) => error instanceof S3ServiceException && erro
 
 /** An upload under way is an object for each piece, named by where it starts, so any process can go on with it. */
 export async function s3MediaStore({ name: Bucket, endpoint, region, ...credentials }: Bucket): Promise<MediaStore> {
+  // The version is pinned to one that supports Node 20, so its warning about later ones is only noise in the log.
+  process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
   const client = new S3Client({
     endpoint,
     region,

@@ -36,6 +36,7 @@ export function Home() {
   const { t } = useTranslation();
   const { member, organization } = useMe();
   const isAdmin = useCan('manage');
+  const coordinates = useCan('coordinate');
   const team = useTeam();
   const waiting = useWatched(waitingUpdate);
   const hasSidePane = useHasTwoPanes();
@@ -83,7 +84,7 @@ export function Home() {
           <Button kind="strong" icon="sync" label={t('common.update')} onPress={waiting.update} />
         </Banner>
       )}
-      {!hasSidePane && <Shortcuts />}
+      {!hasSidePane && coordinates && <Shortcuts />}
       {!hasProjects && (
         <EmptyState
           icon="book"
@@ -123,6 +124,7 @@ export function Home() {
           {!hasSidePane && <Projects team={team} />}
         </>
       )}
+      {!hasSidePane && !coordinates && <Shortcuts />}
     </Screen>
   );
 }

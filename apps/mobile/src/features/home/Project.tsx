@@ -26,23 +26,23 @@ export const Project = withProject(Passages);
 /** The list beside an open passage. */
 export function Siblings() {
   const { passageId = '' } = useGlobalSearchParams<{ passageId?: string }>();
-  const project = usePassage(passageId)?.project;
+  const view = usePassage(passageId);
   // It stays while the next passage loads, so that the list keeps its place.
-  const [shown, setShown] = useState(project);
-  if (project && project.id !== shown?.id) setShown(project);
+  const [shown, setShown] = useState(view);
+  if (view && view.project.id !== shown?.project.id) setShown(view);
   return shown ? (
     <OpenPassage value={passageId}>
-      <Passages key={shown.id} project={shown} />
+      <Passages key={shown.project.id} project={shown.project} book={shown.passage.book} />
     </OpenPassage>
   ) : null;
 }
 
-function Passages({ project }: { project: ProjectRow }) {
+function Passages({ project, ...start }: { project: ProjectRow; book?: string | null }) {
   const language = useTeam()?.languages.find(({ id }) => id === project.languageId)?.name;
   const { t } = useTranslation();
   const isAdmin = useCan('manage');
   const [{ filter, limit }, setShown] = useState<{ filter: PassageFilter; limit: number }>({
-    filter: { ...filterFrom(useLocalSearchParams()), projectId: project.id },
+    filter: { ...filterFrom(useLocalSearchParams()), ...start, projectId: project.id },
     limit: PAGE,
   });
   const passages = useList('passages', listPassages, filter, limit);

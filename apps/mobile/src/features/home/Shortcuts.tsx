@@ -29,7 +29,7 @@ export function Shortcuts() {
             stone,
             {
               flexGrow: 1,
-              flexBasis: '45%',
+              minWidth: '45%',
               flexDirection: 'row',
               alignItems: 'center',
               gap: space.s,

@@ -45,8 +45,8 @@ export function BookMap({ project, spots }: { project: Project; spots: Spot[] })
           style={{ minHeight: size.touch, justifyContent: 'center' }}
         >
           <Column gap="s">
-            <Row gap="s">
-              <Text variant="label" style={{ flex: 1 }}>
+            <Row gap="s" wrap>
+              <Text variant="label" style={{ flexGrow: 1 }}>
                 {name}
               </Text>
               <Text variant="detail" quiet>

@@ -50,8 +50,8 @@ function LanguageProgress({
   const statuses = STATUSES.filter((status) => projects.some(({ steps }) => statusesOf(steps).includes(status)));
   return (
     <Stone role="group" aria-label={language.name}>
-      <Row>
-        <Column gap="xs" grow>
+      <Row wrap>
+        <Column gap="xs" style={{ flexGrow: 1, flexShrink: 1 }}>
           <Text variant="title">{language.name}</Text>
           <Text quiet>{t('home.approvedOf', { approved, total })}</Text>
           <Text quiet>

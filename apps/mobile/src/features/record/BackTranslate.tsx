@@ -89,7 +89,7 @@ function Open({ view, draft, take }: { view: PassageView; draft: Submission; tak
     );
   }
   return (
-    <Frame view={view} header={header} footer={!work.submission && <RecordBar work={work} />}>
+    <Frame view={view} header={header} footer={!work.submission && <RecordBar view={view} work={work} />}>
       <Stone gap="s" tone="backTranslation">
         <Text variant="label">{t('record.translation')}</Text>
         <Player label={t('record.translation')} passageId={work.passageId} take={take} eager />

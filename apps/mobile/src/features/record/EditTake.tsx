@@ -72,7 +72,7 @@ function Editor({ view, take, kind }: { view: PassageView; take: Take; kind: Tra
       <RecorderNotice />
       <Text quiet>{t('record.editHint')}</Text>
       <Stone gap="s">
-        <Row gap="s" wrap>
+        <Row gap="s" wrap style={{ direction: 'ltr' }}>
           <Button
             {...marking}
             kind="record"

@@ -46,7 +46,7 @@ export function JoinTakes({ view }: { view: PassageView }) {
       <Text quiet>{t('record.joinHint')}</Text>
       {rows.map(({ take, label, chosen: isChosen }, index) => (
         <Stone key={take.id} gap="s" tone={isChosen ? 'river' : undefined}>
-          <Row gap="xs">
+          <Row gap="xs" wrap>
             <Chip
               label={label}
               icon={isChosen ? 'check' : 'add'}

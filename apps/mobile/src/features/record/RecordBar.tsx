@@ -1,10 +1,12 @@
+import type { PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePreference, useRecorder } from '@/data';
 import { RoundButton, Row, useToast } from '@/ui';
+import { useMendNote } from './useMendNote';
 import type { Work } from './work';
 
-/** Hands-free, record and submit. Coral moves from record to submit once a take is kept. */
-export function RecordBar({ work }: { work: Work }) {
+/** Hands-free, record and submit. Coral moves to submit once a take is kept. After a return, the big button mends. */
+export function RecordBar({ view, work }: { view: PassageView; work: Work }) {
   const { passageId, kind, basisId, kept, returned, pinToMend, submitCommand } = work;
   const { t } = useTranslation();
   const { memberId } = useMe();
@@ -12,9 +14,11 @@ export function RecordBar({ work }: { work: Work }) {
   const record = useRecorder();
   const toast = useToast();
   const [handsFree = false, setHandsFree] = usePreference<boolean>(memberId, 'handsFree', false);
+  const mending = useMendNote(view, work, pinToMend);
+  const recordAll = () => void record({ passageId, kind, basisId, handsFree });
   const ownKept = kept?.authorId === memberId ? kept : undefined;
   // A take that was sent back can go again, but mending it is what is asked for.
-  const isReady = ownKept && !pinToMend && !(returned && ownKept.shared);
+  const isReady = ownKept && !mending && !(returned && ownKept.shared);
 
   function submit() {
     if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
@@ -27,22 +31,38 @@ export function RecordBar({ work }: { work: Work }) {
 
   return (
     <Row gap="xs" style={{ alignItems: 'flex-start' }}>
-      <RoundButton
-        role="switch"
-        aria-checked={handsFree}
-        kind={handsFree ? 'strong' : 'plain'}
-        icon="handsFree"
-        label={t('record.handsFree')}
-        onPress={() => setHandsFree(!handsFree)}
-        style={{ flex: 1 }}
-      />
-      <RoundButton
-        large
-        kind={isReady || pinToMend ? 'strong' : 'main'}
-        icon="record"
-        label={t('record.record')}
-        onPress={() => void record({ passageId, kind, basisId, handsFree })}
-      />
+      {mending ? (
+        <>
+          <RoundButton kind="plain" icon="add" label={t('record.record')} onPress={recordAll} style={{ flex: 1 }} />
+          <RoundButton
+            large
+            kind="main"
+            icon="record"
+            label={t('record.mend')}
+            disabled={!mending.range}
+            onPress={mending.sayAgain}
+          />
+        </>
+      ) : (
+        <>
+          <RoundButton
+            role="switch"
+            aria-checked={handsFree}
+            kind={handsFree ? 'strong' : 'plain'}
+            icon="handsFree"
+            label={t('record.handsFree')}
+            onPress={() => setHandsFree(!handsFree)}
+            style={{ flex: 1 }}
+          />
+          <RoundButton
+            large
+            kind={isReady ? 'strong' : 'main'}
+            icon="record"
+            label={t('record.record')}
+            onPress={recordAll}
+          />
+        </>
+      )}
       <RoundButton
         kind={isReady ? 'main' : 'plain'}
         icon="send"

@@ -9,7 +9,7 @@ export function RecordTab({ view }: { view: PassageView }) {
   const work = workOn(view, 'draft');
   const isOpen = useCan('record') && !work.submission;
   return (
-    <PassageScreen view={view} footer={isOpen ? <RecordBar work={work} /> : undefined}>
+    <PassageScreen view={view} footer={isOpen ? <RecordBar view={view} work={work} /> : undefined}>
       <Takes view={view} work={work} />
     </PassageScreen>
   );

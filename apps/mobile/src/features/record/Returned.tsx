@@ -1,11 +1,12 @@
-import type { Response, Take } from '@obt/rules';
-import { rangeToMend, type PassageView } from '@obt/sync';
+import type { Response } from '@obt/rules';
+import type { PassageView } from '@obt/sync';
 import { useTranslation } from 'react-i18next';
-import { useCan, useCommands, useLevels, useNameOf } from '@/data';
+import { useCan, useCommands, useNameOf } from '@/data';
 import { Player } from '@/shared/audio/Player';
 import { GeneralNotes, PinnedNote, Responses, responsesOf } from '@/shared/notes/Responses';
 import { Banner, Button, Chip, Stone } from '@/ui';
-import { useMend, type Work } from './work';
+import { useMendNote } from './useMendNote';
+import type { Work } from './work';
 
 /** What the checker sent back, as a list to work through. `canMend` is false where parts are said again in another way. */
 export function Returned({ view, work, canMend = true }: { view: PassageView; work: Work; canMend?: boolean }) {
@@ -48,9 +49,7 @@ function Remedy({ view, work, note, canMend }: { view: PassageView; work: Work; 
   const tick = (done: boolean) => run('tickNote', { passageId: work.passageId, responseId: note.id, done });
   return (
     <>
-      {canMend && pinned?.kind === work.kind && !note.done && (
-        <Mend view={view} work={work} note={note} take={work.kept ?? pinned} onMended={() => tick(true)} />
-      )}
+      {canMend && pinned?.kind === work.kind && !note.done && <Mend view={view} work={work} note={note} />}
       <Chip
         icon="check"
         tone="good"
@@ -62,43 +61,17 @@ function Remedy({ view, work, note, canMend }: { view: PassageView; work: Work; 
   );
 }
 
-/** Mends the kept take and keeps the result, so that one mend after another adds up. */
-function Mend({
-  view,
-  work,
-  note,
-  take,
-  onMended,
-}: {
-  view: PassageView;
-  work: Work;
-  note: Response;
-  take: Take;
-  onMended(): Promise<unknown>;
-}) {
+function Mend({ view, work, note }: { view: PassageView; work: Work; note: Response }) {
   const { t } = useTranslation();
-  const { run } = useCommands();
-  const mend = useMend(work);
-  const levels = useLevels(take.id);
-  const pin = note.about?.pin;
-  if (!pin || take.audio.format !== 'm4a') return null;
-  const range = levels && rangeToMend(view, pin, take, levels);
-
-  async function sayAgain() {
-    const takeId = range && (await mend(take, range));
-    if (takeId && (await run('keepTake', { passageId: work.passageId, takeId }))) await onMended();
-  }
-
+  const mending = useMendNote(view, work, note);
+  if (!mending) return null;
+  const { take, range, sayAgain } = mending;
   return (
     <Stone gap="s" tone="record">
       <Player label={t('record.partToMend')} passageId={work.passageId} take={take} range={range} eager />
-      <Button
-        kind={work.pinToMend?.id === note.id ? 'main' : 'strong'}
-        icon="record"
-        label={t('record.mend')}
-        disabled={!range}
-        onPress={sayAgain}
-      />
+      {work.pinToMend?.id !== note.id && (
+        <Button kind="strong" icon="record" label={t('record.mend')} disabled={!range} onPress={sayAgain} />
+      )}
     </Stone>
   );
 }

@@ -29,12 +29,36 @@ interface Props {
   question: Question;
   listener?: number;
   answers: Answers;
+  thumbsElsewhere?: boolean;
   onChange(answers: Answers): void;
 }
 
-export function QuestionField({ view, question: { id, text, type, expected }, listener, answers, onChange }: Props) {
+export function Thumbs({
+  question: { id, text, type },
+  answers,
+  onChange,
+}: Pick<Props, 'question' | 'answers' | 'onChange'>) {
   const { t } = useTranslation();
-  const answer = (value: boolean | string) => onChange({ ...answers, [id]: value });
+  if (type !== 'yesno') return null;
+  return (
+    <Choices<boolean | string>
+      label={text}
+      hideLabel
+      grow
+      choices={[
+        { value: true, label: t('checks.yes'), icon: 'approve', tone: 'good' },
+        { value: false, label: t('checks.no'), icon: 'no', tone: 'danger' },
+      ]}
+      value={answers[id]}
+      onChange={(value) => onChange({ ...answers, [id]: value })}
+    />
+  );
+}
+
+export function QuestionField({ view, question, listener, answers, thumbsElsewhere, onChange }: Props) {
+  const { id, text, type, expected } = question;
+  const { t } = useTranslation();
+  const answer = (value: string) => onChange({ ...answers, [id]: value });
   const isOwn = view.text?.questions.some((own) => own.id === id);
   const aloud = isOwn ? topic.question(text) : topic.templateQuestion(text);
   const isRecorded = useStudyAudio(aloud.scopeId)?.length;
@@ -56,19 +80,7 @@ export function QuestionField({ view, question: { id, text, type, expected }, li
         </Text>
       </Row>
       <StudyAudio topic={aloud} label={t('checks.questionAloud')} canRecord={false} />
-      {type === 'yesno' && (
-        <Choices<boolean | string>
-          label={text}
-          hideLabel
-          grow
-          choices={[
-            { value: true, label: t('checks.yes'), icon: 'approve', tone: 'good' },
-            { value: false, label: t('checks.no'), icon: 'no', tone: 'danger' },
-          ]}
-          value={answers[id]}
-          onChange={answer}
-        />
-      )}
+      {!thumbsElsewhere && <Thumbs question={question} answers={answers} onChange={onChange} />}
       <VoiceNotes view={view} about={{ questionId: id, listener }} />
       {type === 'text' && (
         <TextField

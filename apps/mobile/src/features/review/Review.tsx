@@ -3,14 +3,14 @@ import type { PassageView } from '@obt/sync';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCommands, useMe, usePhone, usePreference } from '@/data';
-import { useNotes, type Typed } from '@/shared/notes/unsent';
+import { useNotes, useUnsentNotes, type Typed } from '@/shared/notes/unsent';
 import { Composer } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { Banner, Button, goBack, Loading, ProgressBar, Screen, Sheet, stageLook, Text, useToast } from '@/ui';
 import { Changes } from './Changes';
 import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
 import { UnsentPins } from './Pins';
-import { answersTo, QuestionField, questionsFor } from './QuestionField';
+import { answersTo, QuestionField, questionsFor, Thumbs } from './QuestionField';
 import { SideBySide } from './SideBySide';
 
 interface Subject {
@@ -49,6 +49,7 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   const { run, newId } = useCommands();
   const toast = useToast();
   const gatherNotes = useNotes(view);
+  const spoken = useUnsentNotes(view, ({ questionId }) => !!questionId);
   const [progress, save] = usePreference(me.memberId, `review ${step} ${(back ?? draft).id}`, UNBEGUN);
   const [asksWhatIsWrong, setAsksWhatIsWrong] = useState(false);
   const places = [useAudioPlace(draft.takeId), useAudioPlace((back ?? draft).takeId)];
@@ -66,6 +67,10 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   const jotter = { typed, onChange: (changed: Typed[]) => change({ typed: changed }) };
   const notes = () => gatherNotes(...typed, { text });
   const question = questions[page];
+  const isSpoken = spoken.some(
+    ({ about }) => about?.questionId === question?.id && about?.listener === (earlier.length || undefined),
+  );
+  const isAnswered = isSpoken || (answers[question?.id ?? ''] ?? '') !== '';
   const lacksAudio = places.some((place) => place === undefined || place === 'elsewhere');
 
   async function decide(outcome: ArgsOf<'decideCheck'>['outcome']) {
@@ -86,7 +91,15 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   }
 
   const footer = question ? (
-    <Button kind="main" icon="next" label={t('common.next')} onPress={() => change({ page: page + 1 })} />
+    <>
+      <Thumbs question={question} answers={answers} onChange={(given) => change({ answers: given })} />
+      <Button
+        kind={isAnswered ? 'main' : 'plain'}
+        icon="next"
+        label={t('common.next')}
+        onPress={() => change({ page: page + 1 })}
+      />
+    </>
   ) : (
     <>
       <Button kind="caution" icon="returned" label={t('checks.return')} disabled={lacksAudio} onPress={sendBack} />
@@ -134,6 +147,7 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
           question={question}
           listener={earlier.length || undefined}
           answers={answers}
+          thumbsElsewhere
           onChange={(given) => change({ answers: given })}
         />
       )}

@@ -37,19 +37,19 @@ function StepsOf({ project }: { project: Project }) {
         const label = t(`step.${step}`);
         return (
           <Stone key={step} gap="xs" role="group" aria-label={label}>
-            <Row>
+            <Row wrap>
               <Pebble {...stageLook(step)} size={44} lit />
-              <Text variant="label" style={{ flex: 1 }}>
+              <Text variant="label" style={{ flexGrow: 1 }}>
                 {label}
               </Text>
               <IconButton icon="trash" label={t('setup.dropStep', { label })} onPress={() => setSteps(without(step))} />
             </Row>
-            <Row gap="xs">
+            <Row gap="xs" wrap>
               <Button
                 icon="question"
                 label={t('setup.stepQuestions')}
                 onPress={() => router.push(`/setup/questions?projectId=${project.id}&step=${step}`)}
-                style={{ flex: 1 }}
+                style={{ flexGrow: 1 }}
               />
               <IconButton
                 icon="up"

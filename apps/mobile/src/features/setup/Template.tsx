@@ -55,8 +55,8 @@ function QuestionsOf({ project }: { project: Project }) {
         return (
           <Stone key={question.id} gap="s" role="group" aria-label={label}>
             <Text variant="label">{question.text}</Text>
-            <Row gap="xs">
-              <Row grow>
+            <Row gap="xs" wrap>
+              <Row style={{ flexGrow: 1 }}>
                 <Tag
                   icon={question.type === 'yesno' ? 'approve' : 'reply'}
                   label={t(`setup.answerType.${question.type}`)}

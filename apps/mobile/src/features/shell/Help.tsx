@@ -27,7 +27,7 @@ export function Help({ topic, recorded }: { topic: HelpTopic; recorded?: Recorde
   const shape = { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' } as const;
   return (
     <Tap label={t(isOn ? 'help.stop' : 'help.button')} onPress={press} style={shape}>
-      <Pebble icon={isOn ? 'stop' : 'loud'} size={size.touch - 10} lit />
+      <Pebble icon={isOn ? 'stop' : 'question'} size={size.touch - 10} lit />
     </Tap>
   );
 }

@@ -23,7 +23,7 @@ export function HeldWork() {
         const scope = scopeOf(op);
         const args = { opId: op.id, scopeId: scope === TEAM_SCOPE ? undefined : scope };
         return (
-          <Stone key={op.id} role="listitem">
+          <Stone key={op.id} role="article">
             <Byline authorId={op.memberId} createdAt={heldAt} />
             <OpSummary op={op} />
             <Text variant="detail" quiet>
