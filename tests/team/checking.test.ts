@@ -11,7 +11,7 @@ import {
 import { describe, expect, test } from 'vitest';
 import { toTake } from '../../demo/speech';
 import { THREE_SENTENCES, VOICE, withPauses } from '../sample';
-import { DAY_MS, goOffline, goOnline, teamAt } from './harness';
+import { setNetwork, DAY_MS, goOffline, goOnline, teamAt } from './harness';
 
 const DRAFT = toTake(withPauses(THREE_SENTENCES));
 
@@ -110,6 +110,24 @@ describe("a project's steps", () => {
     }
     await advance('done', passageIds[1]);
     expect((await admin.view(passageIds[1])).passage.status).toBe('approved');
+  });
+
+  test('a change that still waits keeps showing on a passage that the server sends meanwhile', async () => {
+    const { admin, coordinator, reviewer, projectId, passageId } = await teamAt('recordBackTranslation');
+    await admin.invite('reviewer', 'Test Sharer', admin.phone);
+    await coordinator.run('assignPassage', { passageId, work: 'review', memberId: reviewer.seat.memberId });
+    await coordinator.sync();
+    setNetwork(admin, async ({ url }, deliver) =>
+      url.includes('/sync/push')
+        ? { status: 400, body: Buffer.from('{"error":"badRequest","message":""}') }
+        : deliver(),
+    );
+    await admin.run('setSteps', { projectId, steps: ['peer', 'consultant'] });
+    await admin.sync();
+    expect((await admin.view(passageId)).passage).toMatchObject({
+      reviewerId: reviewer.seat.memberId,
+      next: 'consultantCheck',
+    });
   });
 });
 

@@ -4,44 +4,18 @@ import { MicrophoneError, Phone, Recorder, tryMicrophone } from '@obt/sync';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { speak, toAdts } from '../../demo/speech';
+import { FRAME_MS, ROOM_DB, scriptedMicrophone } from '../microphone';
 import { VOICE } from '../sample';
 import { hear, teamAt } from './harness';
 
 const FRAMES = new FrameScanner().push(
   toAdts(speak('In the beginning was the word, and the word went on for a good while.')),
 );
-const FRAME_MS = 1024 / 48;
-const ROOM_DB = -60;
-
-/** A microphone that gives what the test tells it to, and writes it to a file as a phone does. */
-function scriptedMicrophone() {
-  const microphone = { meter: 'peak', file: [], frames: 0, ms: 0, isDenied: async () => false };
-  return Object.assign(microphone, {
-    async open(listener) {
-      await listener.onFile('file');
-      Object.assign(microphone, { listener, file: [], frames: 0, ms: 0 });
-      return { close: async () => {} };
-    },
-    readFile: async (_, fromByte) => concatBytes(microphone.file).subarray(fromByte),
-    removeFile: async () => void (microphone.file = []),
-    async give(durationMs, speech = true) {
-      for (const endMs = microphone.ms + durationMs; microphone.ms < endMs; microphone.ms += 50) {
-        while ((microphone.frames + 1) * FRAME_MS <= microphone.ms + 50) {
-          const frame = FRAMES[microphone.frames++ % FRAMES.length];
-          microphone.file.push(frame);
-          microphone.listener.onBytes(frame);
-        }
-        microphone.listener.onLevel(speech && microphone.ms % 500 < 350 ? -20 : ROOM_DB);
-        if (microphone.ms % 200 === 0) await new Promise(setImmediate);
-      }
-    },
-  });
-}
 
 async function studio() {
   const team = await teamAt();
   const { translator, passageId } = team;
-  const microphone = scriptedMicrophone();
+  const microphone = scriptedMicrophone(FRAMES);
   const around = { free: 1e9, playing: false };
   team.translator.phone.device.freeBytes = async () => around.free;
   const equipment = { microphone, isPlaying: () => around.playing };
@@ -223,7 +197,7 @@ test('an interruption keeps what was said, and a busy microphone makes no take',
 });
 
 test('the microphone check reports format, promptness and levels, and keeps no file', async () => {
-  const microphone = scriptedMicrophone();
+  const microphone = scriptedMicrophone(FRAMES);
   const trial = await tryMicrophone(microphone, () => microphone.ms, { onLevel() {}, onInterrupted() {} });
   await microphone.give(3_000, false);
   await microphone.give(7_000);

@@ -207,6 +207,20 @@ test("when an author's phone is gone, a teammate's gives the take back, and what
   expect(await hear(admin, passageId, take)).toEqual(VOICE.bytes);
 });
 
+test("an author who comes back after an admin let a teammate's copy in is not refused", async () => {
+  const { host, admin, translator, reviewer, passageId, advance, disaster } = await backedUp();
+  await advance('recordBackTranslation');
+  await disaster();
+  for (let month = 0; month < 3; month++) {
+    await syncInTurn(3, reviewer, admin);
+    host.now += 30 * DAY_MS;
+  }
+  const rescued = (await readHeldOps(admin.phone.db, admin.seat)).find(({ why }) => why === 'rescued');
+  await admin.run('restoreHeld', { scopeId: passageId, opId: rescued.id });
+  await syncInTurn(3, admin, translator);
+  expect(await statusOf(translator)).toMatchObject({ badge: 'synced', unreadNotices: 0 });
+});
+
 test('a take made under a role that a restore forgot is held for an admin, and its refusal outlives signing out', async () => {
   const { host, admin, reviewer, passageId, pathOf, disaster } = await backedUp();
   await admin.run('setRoles', { memberId: reviewer.seat.memberId, roles: ['translator'] });

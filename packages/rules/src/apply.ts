@@ -1,5 +1,6 @@
-import { hold, refuse, wait, type Command, type Outcome } from './command';
+import { accept, hold, refuse, wait, type Command, type Outcome } from './command';
 import { commands } from './commands';
+import { recordingOf } from './commands/takes';
 import { OP_FORMAT, type Op, type OpResult } from './op';
 import { can, rolesAllow } from './permissions';
 import { row, type Row, type Scope } from './scope';
@@ -46,7 +47,15 @@ function decide(op: Op, place: Place, restorers: string[]): Outcome {
 
   const runAsAuthor = (other: Op) => decide(other, place, [...restorers, op.id]);
   const outcome = command.run({ ...place, op, actor, runAsAuthor }, args.data);
-  return overwrites(outcome, place.scope) ? refuse('idTaken') : outcome;
+  if (!overwrites(outcome, place.scope)) return outcome;
+  return wasRescued(op, place.scope) ? accept() : refuse('idTaken');
+}
+
+/** A teammate's copy of this very recording got here first, and an admin let it in. */
+function wasRescued(op: Op, scope: Scope): boolean {
+  const told = recordingOf(op);
+  const take = scope.get('take', told?.takeId);
+  return take?.authorId === op.memberId && take.audio.sha256 === told?.audio.sha256;
 }
 
 function overwrites({ writes }: Outcome, scope: Scope): boolean {

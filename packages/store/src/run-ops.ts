@@ -19,7 +19,7 @@ export interface Runner {
 }
 
 /** The only ops that reach past their own scope. A held one of the team's may be about steps too. */
-const changesSteps = (op: Op) =>
+export const changesSteps = (op: Op) =>
   op.command === 'setSteps' || (op.command === 'restoreHeld' && scopeOf(op) === TEAM_SCOPE);
 
 async function passagesUnderWay<Tables extends StoreTables>(

@@ -1,5 +1,5 @@
 import { TEAM_SCOPE, type Op, type ScopedRow } from '@obt/rules';
-import { anyOf, runnerFor, writeRows } from '@obt/store';
+import { anyOf, changesSteps, runnerFor, writeRows } from '@obt/store';
 import { sql, type RawBuilder } from 'kysely';
 import type { PhoneDb } from './tables';
 
@@ -37,6 +37,7 @@ export async function rebuild(
   touched: ReadonlySet<string> | 'all',
   changeConfirmed: () => Promise<void>,
 ): Promise<ReadonlySet<string> | 'all'> {
+  if (touched !== 'all' && (await waitsToChangeSteps(trx, orgId))) return rebuild(trx, orgId, 'all', changeConfirmed);
   const readsTeam = touched !== 'all' && touched.has(TEAM_SCOPE);
   const before = readsTeam && (await whatCommandsRead(trx, orgId));
   await replay(trx, orgId, touched, changeConfirmed);
@@ -44,6 +45,13 @@ export async function rebuild(
   if (!readsTeam || before === (await whatCommandsRead(trx, orgId))) return touched;
   await replay(trx, orgId, 'all', async () => {});
   return 'all';
+}
+
+/** Such an op covers passages outside its own scope. */
+async function waitsToChangeSteps(trx: PhoneDb, orgId: string): Promise<boolean> {
+  const waiting = trx.selectFrom('ops').select('op').where('confirmed', '=', 0).where('org_id', '=', orgId);
+  const ofTeam = await waiting.where('scope', '=', TEAM_SCOPE).execute();
+  return ofTeam.some(({ op }) => changesSteps(JSON.parse(op) as Op));
 }
 
 async function whatCommandsRead(trx: PhoneDb, orgId: string): Promise<string> {
