@@ -1,6 +1,7 @@
 import { networkInterfaces } from 'node:os';
-import { isOnLan } from '@obt/rules';
+import { isOnLan, joinLink } from '@obt/rules';
 import QRCode from 'qrcode';
+import type { Offer } from './offer';
 
 const VIRTUAL = /^(docker|br-|veth|virbr|vmnet|vbox|vEthernet|tun|tap|utun)/;
 const LOOK_AGAIN_MS = 5_000;
@@ -15,21 +16,23 @@ export function lanUrl(port: number, interfaces = networkInterfaces()): string |
     .find((url) => isOnLan(url) && !url.includes('//169.254.'));
 }
 
-/** Shows a QR code now, and again whenever the address changes. */
+/** Shows a QR code now, and again whenever the address or the offer changes, until the result is called. */
 export async function keepShowingCode(
   urlNow: () => string | undefined,
-  linkAt: (url: string) => { link: string; caption: string },
+  offerNow: () => Promise<Offer>,
   print: (line: string) => void,
-): Promise<void> {
+): Promise<() => void> {
   let shown: string | undefined | null = null;
   async function show() {
+    const { token, caption } = await offerNow();
     const url = urlNow();
-    if (url === shown) return;
-    shown = url;
-    if (!url) return print('This computer is on no local network. Join the hotspot, and the QR code will appear.');
-    const { link, caption } = linkAt(url);
+    const link = url && token ? joinLink(url, token) : url;
+    if (link === shown) return;
+    shown = link;
+    if (!link) return print('This computer is on no local network. Join the hotspot, and the QR code will appear.');
     print(`${await QRCode.toString(link, { type: 'terminal', small: true })}\n${caption}\n\n  ${link}\n`);
   }
   await show();
-  setInterval(() => void show(), LOOK_AGAIN_MS).unref();
+  const timer = setInterval(() => void show().catch((error: Error) => print(error.message)), LOOK_AGAIN_MS).unref();
+  return () => clearInterval(timer);
 }

@@ -4,6 +4,8 @@ import { request } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { createFirstStartLink } from '../invites/links';
+import { offerer } from './offer';
 import { createProgram } from './program';
 import { serve } from './serve';
 import { readSettings } from './settings';
@@ -46,6 +48,24 @@ test('an operator creates organizations and signs their admins in, while the ser
   expect(await (await accept(link)).json()).toMatchObject({ orgId });
 });
 
+test("the laptop's QR code becomes the invite once the first link is spent", async () => {
+  const { server, url, obt, accept, post } = await running();
+  const first = await createFirstStartLink(server.db);
+  const offerNow = offerer(server.db, first, { invite: 'translator' });
+  const opens = async (offer) => (await fetch(`${url}/invites/${(await offer()).token}`)).json();
+  expect(await opens(offerNow)).toMatchObject({ kind: 'newOrganization' });
+  const body = { deviceId: 'test-device', attempt: 'a'.repeat(21), displayName: 'Test Admin', orgName: 'First' };
+  await post(`/invites/${first}/accept`, body);
+  expect(await opens(offerNow)).toEqual({ kind: 'invite', orgName: 'First', role: 'translator' });
+  expect(await offerNow()).toEqual(await offerNow());
+
+  await accept((await obt('org', 'create', 'Second'))[0]);
+  await expect(offerer(server.db, undefined, { invite: 'reviewer' })()).rejects.toThrow('More than one');
+  expect(await opens(offerer(server.db, undefined, { invite: 'reviewer', org: 'Second' }))).toMatchObject({
+    orgName: 'Second',
+  });
+});
+
 test('codes are printed only while nobody else can reach the server', async () => {
   const local = await running();
   await local.post('/auth/request-code', { email: 'test@example.org' });
@@ -73,6 +93,8 @@ test('a wrong setting or a taken port is named', async () => {
   expect(() => readSettings({ PORT: 'eighty' })).toThrow('PORT: must be a number');
   expect(() => readSettings({ OBT_PUBLIC_URL: 'example.org/obt' })).toThrow('OBT_PUBLIC_URL');
   expect(() => readSettings({ OBT_SMTP_URL: 'smtp://mail.example.org' })).toThrow('OBT_MAIL_FROM');
+  const [OBT_TLS_CERT, OBT_TLS_KEY] = [import.meta.filename, import.meta.filename];
+  expect(() => readSettings({ OBT_LAN: 'true', OBT_TLS_CERT, OBT_TLS_KEY })).toThrow('OBT_PUBLIC_URL: is needed');
   const { env, url } = await running();
   await expect(serve(readSettings({ ...env, PORT: new URL(url).port }), () => {})).rejects.toThrow(
     'another program is using it',

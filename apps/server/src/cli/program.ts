@@ -16,6 +16,7 @@ export function createProgram(env: NodeJS.ProcessEnv, print: (line: string) => v
   const program = new Command('obt')
     .description('The server of River Stones, an app for oral Bible translation.')
     .version(manifest.version)
+    .configureHelp({ showGlobalOptions: true })
     .optionsGroup('Settings, for every command, by flag or environment variable:')
     .addHelpText('after', '\nTo begin, run "obt serve" and open the link that it prints.');
   const flags = settingFlags();

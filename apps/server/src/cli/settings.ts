@@ -69,6 +69,13 @@ const schema = z
     for (const [needed, given] of NEEDED_WITH)
       if (env[given] && !env[needed])
         context.addIssue({ code: 'custom', path: [needed], message: `is needed with ${given}` });
+    // The address that --lan finds is plain HTTP, and no certificate would name it.
+    if (env.OBT_LAN && env.OBT_TLS_CERT && !env.OBT_PUBLIC_URL)
+      context.addIssue({
+        code: 'custom',
+        path: ['OBT_PUBLIC_URL'],
+        message: 'is needed with OBT_LAN and OBT_TLS_CERT',
+      });
   })
   .transform((env) => ({ ...env, OBT_HOST: env.OBT_HOST ?? (env.OBT_LAN ? '0.0.0.0' : '127.0.0.1') }));
 

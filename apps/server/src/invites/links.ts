@@ -16,7 +16,8 @@ async function createLink(db: Db, link: Pick<LinkRow, 'kind' | 'expires_at'> & P
   return token;
 }
 
-const hasOrganization = async (db: Db) => (await db.selectFrom('orgs').select('id').limit(1).execute()).length > 0;
+export const hasOrganization = async (db: Db) =>
+  (await db.selectFrom('orgs').select('id').limit(1).execute()).length > 0;
 
 /** Undefined once there is an organization. */
 export async function createFirstStartLink(db: Db): Promise<string | undefined> {
