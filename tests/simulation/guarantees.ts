@@ -10,10 +10,10 @@ const recordsOn = (machine, where = 'true', ...parameters) =>
 const opsOn = (host) =>
   host.all('select * from ops').map(({ op, result }) => ({ ...JSON.parse(op), result: JSON.parse(result) }));
 
-async function takesHeldBy(handsets) {
+async function takesHeldBy(handsets, where = 'true') {
   const held = [];
   for (const handset of handsets) {
-    for (const { org_id, take_id } of handset.all('select * from audio where not unusable')) {
+    for (const { org_id, take_id } of handset.all(`select * from audio where not unusable and (${where})`)) {
       ok(await handset.disk.files.read(audioFileId(org_id, take_id)), `A phone lists ${take_id} and lacks its file`);
       held.push(take_id);
     }
@@ -132,7 +132,8 @@ function nothingCrossed({ host, orgs, network, handsets }) {
 export async function checkWorld(world, calmDown) {
   const { host, handsets, takes, hasDisasters } = world;
   const idsIn = (keys) => [...keys].map((key) => /(\w+)\.m4a$/.exec(key)[1]);
-  const heldBefore = await takesHeldBy(handsets);
+  // Audio that a kill kept a sign-out from removing has been given up already.
+  const heldBefore = await takesHeldBy(handsets, 'not on_server or org_id in (select org_id from seats)');
   await calmDown();
   await host.refresh?.();
 

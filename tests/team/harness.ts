@@ -94,7 +94,7 @@ export async function server({ env, exporting } = {}) {
 
 export const refreshTokenOf = ({ phone, seat }) => phone.device.secrets.get(`refresh.${seat.userId}`);
 
-async function accessTokenOf(host, actor) {
+export async function accessTokenOf(host, actor) {
   const payload = { refreshToken: await refreshTokenOf(actor) };
   return (await host.app.inject({ method: 'POST', url: '/auth/refresh', payload })).json().accessToken;
 }

@@ -124,6 +124,19 @@ test('sign-out is blocked while work is unsent, and then leaves nothing behind',
     .toEqual([]);
 });
 
+test('audio that a failed write left behind at sign-out goes with the next sync', async () => {
+  const { translator, passageId } = await teamAt();
+  const takeId = await translator.record(passageId, VOICE);
+  await translator.sync();
+  const { device, accounts } = translator.phone;
+  const { files } = device;
+  device.files = { ...files, remove: () => Promise.reject(new Error('disk')) };
+  await expect(accounts.signOut(translator.seat.userId)).rejects.toThrow('disk');
+  device.files = files;
+  await translator.sync();
+  expect(await storedAudio(translator, takeId)).toBeUndefined();
+});
+
 test('a revoked phone wipes nothing, and sends its work once its person signs in again', async () => {
   const { admin, translator, passageId } = await teamAt();
   const { memberId } = translator.seat;

@@ -1,7 +1,7 @@
 import type { SyncStatus } from '@obt/sync';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useMe, useSyncStatus } from '@/data';
+import { useMe, usePhone, useSyncStatus, useWatched } from '@/data';
 import { Icon, radius, size, space, Tap, Text, usePalette, type Look } from '@/ui';
 
 export const BADGE_LOOK: Record<SyncStatus['badge'], Look> = {
@@ -11,15 +11,21 @@ export const BADGE_LOOK: Record<SyncStatus['badge'], Look> = {
   error: { icon: 'warning', tone: 'danger' },
 };
 
+const ARRIVING: Look = { icon: 'download', tone: 'river' };
+
 export function SyncBadge() {
   const { t } = useTranslation();
   const status = useSyncStatus(useMe().userId);
+  const arriving = useWatched(usePhone().sync.arriving);
   const { tones } = usePalette();
   if (!status) return null;
-  const { icon, tone } = BADGE_LOOK[status.badge];
+  // A phone that is still taking in the team's records is not synced yet.
+  const percent = status.badge === 'synced' && arriving ? Math.floor(100 * (1 - arriving.left / arriving.total)) : null;
+  const { icon, tone } = percent === null ? BADGE_LOOK[status.badge] : ARRIVING;
   const { soft, strong } = tones[tone];
   const shape = { minHeight: size.touch - space.xs, minWidth: size.touch, maxWidth: 92, borderRadius: radius.field };
-  const state = t(`sync.${status.badge}`, { count: status.pending });
+  const state =
+    percent !== null ? t('progress.percent', { percent }) : t(`sync.${status.badge}`, { count: status.pending });
   return (
     <Tap
       label={t('sync.badgeLabel', { state })}

@@ -18,13 +18,22 @@ export async function dropUnseenRows(trx: PhoneDb, orgId: string): Promise<void>
   await trx.deleteFrom('records').where('org_id', '=', orgId).where('audience', 'not in', anyOf(audiences)).execute();
 }
 
+const tidied = new WeakSet<Device>();
+
 /** Removes audio that was emptied from the trash, and audio that the server has and nobody here may see any more. */
 export async function dropUnseenAudio(device: Device): Promise<void> {
+  tidied.delete(device);
   await removeAudio(device, sql`${ofItsTake('purged')} or (on_server and ${ofItsTake('id')} is null)`);
   await device.db
     .deleteFrom('download_parts')
     .where(({ selectFrom }) => sql`org_id not in ${selectFrom('seats').select('org_id')}`)
     .execute();
+  tidied.add(device);
+}
+
+/** Does it again if a kill or a failed write may have cut it short. */
+export async function finishDroppingAudio(device: Device): Promise<void> {
+  if (!tidied.has(device)) await dropUnseenAudio(device);
 }
 
 /** A member's own unsent audio, and any of their teammates' that came in a file or that the server is asking for. */

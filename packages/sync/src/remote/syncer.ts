@@ -1,4 +1,4 @@
-import { dropUnseenAudio, forgetSeats } from '../local/forget';
+import { finishDroppingAudio, forgetSeats } from '../local/forget';
 import type { Parts } from '../parts';
 import { listLiveSeats } from '../views/people';
 import { Watched } from '../watched';
@@ -26,7 +26,6 @@ export class Syncer {
   private recordFailures = new Map<string, unknown>();
   private audioFailure: unknown;
   private failuresInARow = { records: 0, audio: 0 };
-  private hasTidied = false;
   private isAutomatic = false;
   private cancelTimer: (() => void) | undefined;
 
@@ -84,6 +83,7 @@ export class Syncer {
     this.cancelTimer?.();
     let anyGotThrough = false;
     try {
+      await finishDroppingAudio(this.parts.device);
       this.recordFailures = await exchangeRecords(this.parts, (left) =>
         this.arriving.set(left > 0 ? { left, total: Math.max(left, this.arriving.get()?.total ?? 0) } : null),
       );
@@ -102,9 +102,6 @@ export class Syncer {
 
   private async syncAudio(): Promise<void> {
     try {
-      // A kill may have cut a removal short.
-      if (!this.hasTidied) await dropUnseenAudio(this.parts.device);
-      this.hasTidied = true;
       await this.transfers.moveAll().finally(() => this.wipeRemoved());
       this.audioFailure = undefined;
       this.failuresInARow.audio = 0;
