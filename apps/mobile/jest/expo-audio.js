@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { concatBytes, FrameScanner, readM4a, durationMsOf } from '@obt/audio';
 import { Platform } from 'react-native';
+import { askingSystem } from './app-state';
 import { disk, Paths } from './expo-file-system';
 
 /** Behaves as expo-audio's AudioRecorder.kt, AudioRecorder.swift and AudioModule read, on a phone that tests control. */
@@ -35,7 +36,7 @@ export const getRecordingPermissionsAsync = async () => ({
   granted: phone.permission === 'granted',
   canAskAgain: phone.permission !== 'denied',
 });
-export const requestRecordingPermissionsAsync = getRecordingPermissionsAsync;
+export const requestRecordingPermissionsAsync = askingSystem(getRecordingPermissionsAsync);
 
 export async function setAudioModeAsync(mode) {
   phone.mode = mode;

@@ -1,9 +1,12 @@
 import { useEffect } from 'react';
+import { askingSystem } from './app-state';
 
 /** The text of the QR code that is held up to the camera. */
 export const inView = { code: undefined };
 
-export const Camera = { requestCameraPermissionsAsync: async () => ({ granted: true }) };
+const granted = async () => ({ granted: true });
+
+export const Camera = { getCameraPermissionsAsync: granted, requestCameraPermissionsAsync: askingSystem(granted) };
 
 export function CameraView({ onBarcodeScanned }) {
   useEffect(() => {

@@ -3,7 +3,7 @@ import { disk } from './expo-file-system';
 
 const uri = 'file:///cache/picked';
 
-export const offerFile = (text) => disk.files.set(uri, new Uint8Array(Buffer.from(text)));
+export const offerFile = (content) => disk.files.set(uri, new Uint8Array(Buffer.from(content)));
 
 export const getDocumentAsync = async () =>
   disk.files.has(uri) ? { canceled: false, assets: [{ name: 'passages.csv', uri }] } : { canceled: true, assets: null };

@@ -1,63 +1,111 @@
-/** Files by address. As on a phone, a missing file or folder is an error. */
-export const disk = { files: new Map(), folders: new Set(['file:///cache']) };
+import { Buffer } from 'node:buffer';
+
+/** Files by address. Where the Kotlin and the Swift of expo-file-system differ, it refuses what either does. */
+export const disk = { files: new Map(), folders: new Set(['file:///cache', 'file:///documents']) };
 
 export const Paths = {
   document: { uri: 'file:///documents' },
   cache: { uri: 'file:///cache' },
   availableDiskSpace: 1e10,
 };
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', WriteOnly: 'w' };
 
-const address = (parts) => parts.map((part) => part.uri ?? part).join('/');
-
-export class Directory {
+class Path {
   constructor(...parts) {
-    this.uri = address(parts);
+    this.uri = parts.map((part) => part.uri ?? part).join('/');
   }
-  create() {
-    disk.folders.add(this.uri);
+  checkCanCreate(mayExist) {
+    if (!disk.folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error(`No folder for ${this.uri}`);
+    if (this.exists && !mayExist) throw new Error(`${this.uri} already exists`);
   }
 }
 
-export class File {
-  constructor(...parts) {
-    this.uri = address(parts);
+export class Directory extends Path {
+  get exists() {
+    return disk.folders.has(this.uri);
   }
+  create({ idempotent } = {}) {
+    this.checkCanCreate(idempotent);
+    disk.folders.add(this.uri);
+  }
+  delete() {
+    if (!disk.folders.delete(this.uri)) throw new Error(`No folder at ${this.uri}`);
+    for (const uri of disk.files.keys()) if (uri.startsWith(`${this.uri}/`)) disk.files.delete(uri);
+  }
+}
+
+export class File extends Path {
   get exists() {
     return disk.files.has(this.uri);
   }
   get size() {
-    return disk.files.get(this.uri)?.length ?? 0;
+    return disk.files.get(this.uri)?.length ?? null;
   }
   content() {
     if (!this.exists) throw new Error(`No file at ${this.uri}`);
     return disk.files.get(this.uri);
   }
-  create() {
-    if (!disk.folders.has(this.uri.replace(/\/[^/]*$/, ''))) throw new Error(`No folder for ${this.uri}`);
+  /** Another app's `content:` file can be read and copied, and no more. */
+  checkIsOwn() {
+    if (this.uri.startsWith('content:')) throw new Error(`Not supported for ${this.uri}`);
+    this.content();
+  }
+  create({ overwrite } = {}) {
+    this.checkCanCreate(overwrite);
     disk.files.set(this.uri, new Uint8Array());
   }
-  write(bytes) {
-    this.content();
-    disk.files.set(this.uri, bytes.slice());
+  write(content) {
+    this.checkCanCreate(true);
+    disk.files.set(this.uri, new Uint8Array(Buffer.from(content)));
   }
   async bytes() {
     return this.content().slice();
   }
-  async move(target) {
-    disk.files.set(target.uri, this.content());
+  async copy(target, { overwrite } = {}) {
+    target.checkCanCreate(overwrite);
+    // `copyFileViaChannel` takes a pipe's length of zero at its word.
+    disk.files.set(target.uri, this.uri.startsWith('content://pipe/') ? new Uint8Array() : this.content());
+  }
+  async move(target, options) {
+    this.checkIsOwn();
+    await this.copy(target, options);
     this.delete();
+    this.uri = target.uri;
   }
   delete() {
-    this.content();
+    this.checkIsOwn();
     disk.files.delete(this.uri);
   }
-  open() {
-    const handle = {
-      offset: 0,
-      close() {},
-      readBytes: (length) => this.content().slice(handle.offset, (handle.offset += length)),
-    };
-    return handle;
+  open(mode) {
+    this.checkIsOwn();
+    return new FileHandle(this, mode);
+  }
+}
+
+class FileHandle {
+  offset = 0;
+
+  constructor(file, mode) {
+    Object.assign(this, { file, mode });
+  }
+  checkMode(mode) {
+    if (this.mode !== mode) throw new Error(`The handle is ${this.mode}, not ${mode}`);
+  }
+  readBytes(length) {
+    this.checkMode(FileMode.ReadOnly);
+    const bytes = this.file.content().slice(this.offset, this.offset + length);
+    this.offset += bytes.length;
+    return bytes;
+  }
+  writeBytes(bytes) {
+    this.checkMode(FileMode.WriteOnly);
+    const before = this.file.content();
+    this.file.write(
+      Buffer.concat([before.subarray(0, this.offset), bytes, before.subarray(this.offset + bytes.length)]),
+    );
+    this.offset += bytes.length;
+  }
+  close() {
+    this.mode = 'closed';
   }
 }

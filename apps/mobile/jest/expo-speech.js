@@ -1,7 +1,20 @@
+import { Platform } from 'react-native';
+import { phone } from './expo-audio';
+
+/** What could be heard, on a phone whose silent switch is on. */
 export const spoken = [];
-export const getAvailableVoicesAsync = async () => [
-  { identifier: 'sw-ke-x-network', language: 'sw-KE' },
-  { identifier: 'sw-ke-x-local', language: 'sw-KE' },
-];
-export const speak = (text, { voice, onDone }) => (spoken.push({ text, voice }), onDone());
+export const engine = { isBroken: false };
+
+export async function getAvailableVoicesAsync() {
+  if (engine.isBroken) throw new Error('Unable to get voices');
+  const names = Platform.OS === 'android' ? ['sw-ke-x-network', 'sw-ke-x-local'] : ['novelty', 'chosen'];
+  return names.map((identifier) => ({ identifier, language: 'sw-KE' }));
+}
+
+export function speak(text, { voice, language, onDone }) {
+  if (Platform.OS === 'android') spoken.push({ text, voice });
+  else if (phone.mode.playsInSilentMode) spoken.push({ text, voice: voice ?? (language === 'sw-KE' && 'chosen') });
+  onDone();
+}
+
 export const stop = async () => {};

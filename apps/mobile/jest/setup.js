@@ -1,4 +1,5 @@
 import { timeoutManager } from '@tanstack/react-query';
+import './app-state';
 import { fetch } from './fetch';
 
 // Otherwise it dials a development server, and hangs.

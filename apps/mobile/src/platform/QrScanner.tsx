@@ -1,6 +1,7 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { obtainPermission } from './permission';
 import { system } from './system';
 
 interface Props {
@@ -12,8 +13,9 @@ export function QrScanner({ onScan, onUnavailable }: Props) {
   const [ready, setReady] = useState(false);
   const giveUp = useEffectEvent(onUnavailable);
   useEffect(() => {
-    Promise.all([Camera.requestCameraPermissionsAsync(), system.prepareScanner()]).then(
-      ([{ granted }]) => (granted ? setReady(true) : giveUp('denied')),
+    const permission = obtainPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync);
+    Promise.all([permission, system.prepareScanner()]).then(
+      ([granted]) => (granted ? setReady(true) : giveUp('denied')),
       () => giveUp('missing'),
     );
   }, []);

@@ -1,7 +1,17 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { LargeFiles } from './types';
+import type { LargeFiles, OpenFile } from './types';
+
+/** Closing deletes the file. */
+export function openCopy(copy: File): OpenFile {
+  const handle = copy.open(FileMode.ReadOnly);
+  return {
+    size: copy.size,
+    read: async (start, length) => ((handle.offset = start), handle.readBytes(length)),
+    close: () => (handle.close(), copy.delete()),
+  };
+}
 
 export const largeFiles: LargeFiles = {
   create(name) {
@@ -20,13 +30,6 @@ export const largeFiles: LargeFiles = {
   },
   async pick() {
     const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
-    if (!asset) return undefined;
-    const file = new File(asset.uri);
-    const handle = file.open(FileMode.ReadOnly);
-    return {
-      size: file.size,
-      read: async (start, length) => ((handle.offset = start), handle.readBytes(length)),
-      close: () => (handle.close(), file.delete()),
-    };
+    return asset && openCopy(new File(asset.uri));
   },
 };

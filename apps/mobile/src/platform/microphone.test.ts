@@ -1,9 +1,11 @@
 import { concatBytes, FrameScanner } from '@obt/audio';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { setAppState } from '../../jest/app-state';
 import { phone, resetPhone } from '../../jest/expo-audio';
 import { disk } from '../../jest/expo-file-system';
 import { wakeLocks } from '../../jest/expo-keep-awake';
 import { microphone } from './microphone';
+import { onFrontChange } from './network';
 import { Player } from './player';
 
 beforeEach(() => {
@@ -57,7 +59,7 @@ test('levels keep to the audio when the clock drifts and JavaScript stalls', asy
 test.each([
   ['a phone call', () => (phone.isOnCall = true), 1_100],
   ['a file that stops growing', () => (phone.isStalled = true), 4_500],
-  ['leaving the front', () => AppState.addEventListener.mock.calls[0][1]('background'), 0],
+  ['leaving the front', () => setAppState('background'), 0],
   ['the recorder failing', () => phone.recorders[0].emit({ isFinished: true, hasError: true }), 0],
 ])('%s interrupts it, and what was said is delivered', async (_, happen, withinMs) => {
   const heard = await open();
@@ -68,6 +70,14 @@ test.each([
   expect(heard.interruptedAt).toBeGreaterThanOrEqual(5_000);
   await heard.close();
   expect(new FrameScanner().push(concatBytes(heard.pieces)).length).toBeGreaterThanOrEqual(234);
+});
+
+test('with the permission granted, opening never takes the app from the front, which would lock it', async () => {
+  const changes = [];
+  const stopWatching = onFrontChange((inFront) => changes.push(inFront));
+  await (await open()).close();
+  stopWatching();
+  expect(changes).toEqual([]);
 });
 
 test('a denied or busy microphone says so', async () => {

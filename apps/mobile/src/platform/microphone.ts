@@ -13,6 +13,7 @@ import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { keepAwake } from './keepAwake';
 import { onFrontChange } from './network';
+import { obtainPermission } from './permission';
 import { AUDIO_MODE } from './track';
 
 const isAndroid = () => Platform.OS === 'android';
@@ -117,7 +118,8 @@ export const microphone: Microphone = {
   },
 
   async open(listener) {
-    if (!(await requestRecordingPermissionsAsync()).granted) throw new MicrophoneError('denied');
+    if (!(await obtainPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
+      throw new MicrophoneError('denied');
     const { recorder, fileUri } = await start(listener).catch(() => Promise.reject(new MicrophoneError('busy')));
     const follower = follow(recorder, fileUri, listener);
     const failures = recorder.addListener(

@@ -1,5 +1,5 @@
 import type { InputFile, Readers } from '@obt/scripture/import';
-import type { Device, Source } from '@obt/sync';
+import type { Device, Source, Watched } from '@obt/sync';
 import type { Kysely } from 'kysely';
 
 /** Each capability is `x.ts` for phones and `x.web.ts` for the browser, behind one type from here. */
@@ -85,10 +85,19 @@ export interface Desktop {
   isSecure: boolean;
 }
 
+export type OpenFile = Source & { close(): void };
+
 /** Carry files, which may be larger than memory. */
 export interface LargeFiles {
   /** `handOver` ends it: a download in the browser, and the share sheet on a phone. */
   create(name: string): { write(bytes: Uint8Array): void; handOver(): Promise<void>; discard(): void };
   /** Undefined if the person chose none. */
-  pick(): Promise<(Source & { close(): void }) | undefined>;
+  pick(): Promise<OpenFile | undefined>;
+}
+
+/** A file that was tapped in another app, such as a chat, to be opened by this one. */
+export interface Incoming {
+  /** Its address, until it is taken. */
+  waiting: Watched<string | undefined>;
+  take(): Promise<OpenFile> | undefined;
 }

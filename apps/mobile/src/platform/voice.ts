@@ -1,18 +1,26 @@
+import { setAudioModeAsync } from 'expo-audio';
 import { getAvailableVoicesAsync, speak, stop } from 'expo-speech';
+import { Platform } from 'react-native';
+import { AUDIO_MODE } from './track';
 import type { Voice } from './types';
 
 export const voice: Voice = {
   async say(text, language) {
     // Android still calls Indonesian "in". Its voices that send the text to a server are named so.
     const codes = language === 'id' ? ['id', 'in'] : [language];
-    const found = (await getAvailableVoicesAsync()).find(
+    // Some of Android's engines throw when they have no voices.
+    const found = (await getAvailableVoicesAsync().catch(() => [])).find(
       (each) => codes.includes(each.language.split(/[-_]/)[0] ?? '') && !each.identifier.endsWith('-network'),
     );
     if (!found) return false;
     await stop();
+    // iOS speaks through the app's audio session, which the silent switch mutes until a mode is set.
+    await setAudioModeAsync(AUDIO_MODE);
+    // iOS lists its novelty voices among the others, and given a language takes the one that the person chose.
+    const choice = Platform.OS === 'ios' ? { language: found.language } : { voice: found.identifier };
     return new Promise((resolve) => {
       const ended = () => resolve(true);
-      speak(text, { voice: found.identifier, onDone: ended, onStopped: ended, onError: () => resolve(false) });
+      speak(text, { ...choice, onDone: ended, onStopped: ended, onError: () => resolve(false) });
     });
   },
   stop: () => void stop(),

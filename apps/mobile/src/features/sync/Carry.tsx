@@ -1,15 +1,17 @@
 import { amountOf, CarryRefused, type CarryChoice, type Opened } from '@obt/sync';
 import dayjs from 'dayjs';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { use, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMe, usePassage, usePhone, useStored } from '@/data';
+import { useMe, usePassage, usePhone, useStored, useWatched } from '@/data';
 import { formatAmount, formatBytes } from '@/i18n/format';
+import { incoming } from '@/platform/incoming';
 import { largeFiles } from '@/platform/largeFiles';
+import type { OpenFile } from '@/platform/types';
 import { Facts } from '@/shared/Facts';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { useProgress } from '@/shared/useProgress';
-import { Banner, Button, Choices, EmptyState, Screen, Sheet, Text, type Choice } from '@/ui';
+import { Banner, Button, Choices, EmptyState, IsCovered, Screen, Sheet, Text, useToast, type Choice } from '@/ui';
 
 export function Carry() {
   const { t } = useTranslation();
@@ -34,13 +36,18 @@ export function Carry() {
     );
   }
 
-  async function open() {
+  const open = (coming: OpenFile | Promise<OpenFile>) =>
+    track(t('carry.opening'), async (report) => {
+      const file = await coming;
+      return phone.carrier.open(file, report).finally(file.close);
+    }).then(setOutcome, showRefusal);
+
+  async function pick() {
     const file = await largeFiles.pick();
-    if (file)
-      await track(t('carry.opening'), (report) => phone.carrier.open(file, report))
-        .then(setOutcome, showRefusal)
-        .finally(file.close);
+    if (file) await open(file);
   }
+
+  useIncomingFile(open, !bar);
 
   const choices: Choice<typeof what>[] = [
     ...(passage ? [{ value: 'passage' as const, label: passage.reference }] : []),
@@ -55,7 +62,7 @@ export function Carry() {
       footer={
         bar ?? (
           <>
-            <Button kind="strong" icon="folder" label={t('carry.open')} onPress={open} />
+            <Button kind="strong" icon="folder" label={t('carry.open')} onPress={pick} />
             <Button kind="main" icon="share" label={t('carry.send')} disabled={!planned} onPress={send} />
           </>
         )
@@ -86,6 +93,20 @@ export function Carry() {
       )}
     </Screen>
   );
+}
+
+/** Opens a file that was tapped in another app, once this screen is in view and free. */
+function useIncomingFile(open: (file: Promise<OpenFile>) => Promise<void>, isFree: boolean) {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const waiting = useWatched(incoming.waiting);
+  const isCovered = use(IsCovered);
+  const isReady = useIsFocused() && !isCovered && isFree;
+  const take = useEffectEvent(() => {
+    const file = incoming.take();
+    if (file) open(file).catch(() => toast({ text: t('common.saveFailed'), icon: 'warning' }));
+  });
+  useEffect(() => (waiting && isReady ? take() : undefined), [waiting, isReady]);
 }
 
 function Arrived({ opened, onClose }: { opened: Opened; onClose(): void }) {
