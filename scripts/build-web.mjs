@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { brotliCompressSync, constants } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress } from 'node:zlib';
 import { root, run } from './run.mjs';
 
 const app = join(root, 'apps/mobile');
@@ -17,6 +18,7 @@ function hashSources() {
   const settings = [
     join(root, 'package-lock.json'),
     join(app, 'app.json'),
+    join(app, 'babel.config.js'),
     join(app, 'metro.config.js'),
     join(app, 'sqlite-copying-blobs.js'),
     import.meta.filename,
@@ -58,10 +60,10 @@ export async function buildWeb() {
     sourcemap: false,
     swDest: join(draft, 'sw.js'),
   });
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
-  for (const file of filesIn(draft).filter((name) => /\.(js|wasm|ttf)$/.test(name))) {
-    writeFileSync(`${file}.br`, brotliCompressSync(readFileSync(file), { params }));
-  }
+  const large = filesIn(draft).filter((name) => /\.(js|wasm|ttf)$/.test(name));
+  await Promise.all(
+    large.map(async (file) => writeFileSync(`${file}.br`, await promisify(brotliCompress)(readFileSync(file)))),
+  );
   writeFileSync(join(draft, '.sources'), sources);
   rmSync(target, { recursive: true, force: true });
   renameSync(draft, target);

@@ -116,7 +116,6 @@ const pushResult = opResultSchema.and(z.object({ receipt }));
 export type PushResult = z.infer<typeof pushResult>;
 /** One result for each op, in order, then what a pull from `since` would give. */
 export const pushReply = pullReply.extend({ results: z.array(pushResult) });
-export type PushReply = z.infer<typeof pushReply>;
 
 /**
  * How much of a take the server has. `stored` means checked, and safe on its disk. The `witness` that comes with it

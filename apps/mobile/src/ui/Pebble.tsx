@@ -7,7 +7,7 @@ import { usePalette } from './theme';
 import type { ToneName } from './tokens';
 
 /** A stone in a box of 100 by 100. */
-export const PEBBLE = 'M53 3C79 3 98 21 98 49C98 79 77 97 47 97C20 97 2 80 2 54C2 24 24 3 53 3Z';
+const PEBBLE = 'M53 3C79 3 98 21 98 49C98 79 77 97 47 97C20 97 2 80 2 54C2 24 24 3 53 3Z';
 
 export function PebbleShape({ fill, size, children }: { fill: string; size: number; children: ReactNode }) {
   return (

@@ -14,7 +14,7 @@ export const BAR_TEXT_SCALE = 1.25;
 const browserScale = () => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 const startingBrowserScale = Platform.OS === 'web' ? browserScale() : undefined;
 
-export function useTextScale(): number {
+function useTextScale(): number {
   const { fontScale } = useWindowDimensions();
   return Math.min(use(MostTextScale), startingBrowserScale ?? fontScale);
 }

@@ -4,7 +4,7 @@ import type { Db, ServerTables } from '../db/tables';
 
 export type Job = Pick<ServerTables['jobs'], 'kind' | 'org_id' | 'take_id'>;
 
-export const TRASH_MS = 30 * DAY_MS;
+const TRASH_MS = 30 * DAY_MS;
 /** Three of a team's monthly visits to town. */
 export const ABANDONED_MS = 90 * DAY_MS;
 
