@@ -1,12 +1,12 @@
 import { concatBytes, FrameScanner, readM4a, soundFromAdts } from '@obt/audio';
 import { MAX_TAKE_MS } from '@obt/rules';
-import { MicrophoneError, Phone, Recorder, tryMicrophone } from '@obt/sync';
+import { audioFileId, MicrophoneError, Phone, Recorder, tryMicrophone } from '@obt/sync';
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { speak, toAdts } from '../../demo/speech';
 import { FRAME_MS, ROOM_DB, scriptedMicrophone } from '../microphone';
 import { VOICE } from '../sample';
-import { hear, teamAt } from './harness';
+import { hear, storedAudio, teamAt } from './harness';
 
 const FRAMES = new FrameScanner().push(
   toAdts(speak('In the beginning was the word, and the word went on for a good while.')),
@@ -66,6 +66,19 @@ test.each([
   expect([await relaunch(), await relaunch()]).toEqual([1, 0]);
   const [{ audio }] = await takes();
   expect(3_150 - audio.durationMs).toBeLessThanOrEqual(mayLoseMs + FRAME_MS);
+});
+
+test("a power cut that empties a new take's file loses nothing, and the spare copy goes in time", async () => {
+  const { translator, passageId } = await teamAt();
+  const { device } = translator.phone;
+  device.files.settleMs = 90_000;
+  const takeId = await translator.record(passageId, VOICE);
+  await device.files.write(audioFileId(translator.seat.orgId, takeId), new Uint8Array(VOICE.bytes.length));
+  device.timers.clear();
+  await Phone.open(device);
+  expect(new Uint8Array(await storedAudio(translator, takeId))).toEqual(VOICE.bytes);
+  for (const { run } of device.timers) run();
+  await expect.poll(() => device.db.selectFrom('spares').select('take_id').execute()).toEqual([]);
 });
 
 test('whichever write a kill falls before, each frame of speech ends up in exactly one take', async () => {

@@ -15,6 +15,8 @@ export interface Request {
 export interface Device {
   db: Kysely<PhoneTables>;
   files: {
+    /** Where a write can't be forced to disk: how long the system may take to put it there. */
+    settleMs?: number;
     /** Writes the file whole or not at all. */
     write(fileId: string, bytes: Uint8Array): Promise<void>;
     read(fileId: string): Promise<Uint8Array | undefined>;

@@ -14,6 +14,8 @@ const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVIC
 export const storage: Storage = {
   openDatabase: () => openDatabase('pragma journal_mode = wal'),
   files: {
+    // expo-file-system has no fsync, and Linux writes a file out within about half a minute.
+    settleMs: 90_000,
     async write(fileId, bytes) {
       takesFolder().create({ idempotent: true, intermediates: true });
       const partial = fileOf(fileId, 'part');

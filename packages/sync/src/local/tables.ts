@@ -63,6 +63,8 @@ export interface PhoneTables extends StoreTables {
     passed_on: Generated<Bit>;
   };
   download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
+  /** A new recording's copy, until its file has surely reached the disk. */
+  spares: { org_id: string; take_id: string; bytes: Uint8Array };
   /** A run of the microphone that has not all become takes. Its audio before `done_ms` is dealt with. */
   sittings: {
     id: string;
@@ -145,6 +147,7 @@ export const PHONE_MIGRATIONS: Migration[] = [
     `create table download_parts (
       org_id text not null, take_id text not null, start integer not null, bytes blob not null,
       primary key (org_id, take_id, start))`,
+    `create table spares (org_id text not null, take_id text not null, bytes blob not null)`,
     `create table sittings (
       id text primary key, member_id text not null, request text not null, file_uri text, read_bytes integer not null,
       done_ms real not null, finished integer not null)`,
