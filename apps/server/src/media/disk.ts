@@ -1,5 +1,5 @@
-import { constants, createReadStream } from 'node:fs';
-import { mkdir, open, rename, rm, stat } from 'node:fs/promises';
+import { constants, createReadStream, statSync } from 'node:fs';
+import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { sha256Of, type MediaStore } from './store';
@@ -11,11 +11,8 @@ export async function syncToDisk(path: string, kind: 'file' | 'folder'): Promise
   await file.sync().finally(() => file.close());
 }
 
-const sizeOf = (path: string) =>
-  stat(path).then(
-    ({ size }) => size,
-    (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? undefined : Promise.reject(error)),
-  );
+/** Synchronous, since a transaction asks: in the thread pool it would hold SQLite while other uploads reach the disk. */
+const sizeOf = (path: string) => statSync(path, { throwIfNoEntry: false })?.size;
 
 export function diskMediaStore(folder: string): MediaStore {
   const root = resolve(folder);
@@ -33,8 +30,8 @@ export function diskMediaStore(folder: string): MediaStore {
   }
 
   return {
-    isStored: async (key) => (await sizeOf(storedPath(key))) !== undefined,
-    stagedBytes: async (key) => (await sizeOf(stagedPath(key))) ?? 0,
+    isStored: async (key) => sizeOf(storedPath(key)) !== undefined,
+    stagedBytes: async (key) => sizeOf(stagedPath(key)) ?? 0,
     async stage(key, offset, piece) {
       await makeFolderFor(stagedPath(key));
       const file = await open(stagedPath(key), constants.O_WRONLY | constants.O_CREAT, 0o600);

@@ -1,27 +1,54 @@
+import { setImmediate } from 'node:timers/promises';
 import type { PullReply } from '@obt/rules';
+import { anyOf } from '@obt/store';
 import { SYNC_NOTED_EVERY_MS } from '../auth/sessions';
 import type { Context } from '../context';
+import type { Db } from '../db/tables';
 import { audienceCode, type Standpoint } from './cursor';
 
-/** Nearly every request is a poll that finds nothing new. One query, compiled once, answers those. */
-export function idleAnswerer({ db, clock }: Context) {
+/** Reads where a session's organizations stand, in one query for all that ask in the same turn of the event loop. */
+function headReader(db: Db) {
   const query = db
     .selectFrom('sessions')
     .innerJoin('seats', 'seats.user_id', 'sessions.user_id')
     .innerJoin('orgs', 'orgs.id', 'org_id')
-    .select(['org_id', 'member_id', 'counter', 'mark', 'synced_at'])
-    .where('sessions.id', '=', '')
+    .select(['sessions.id', 'org_id', 'member_id', 'counter', 'mark', 'synced_at'])
+    .where('sessions.id', 'in', anyOf<string>([]))
     .compile();
+  let asking: string[] = [];
+  let answer: ReturnType<typeof readSoon> | undefined;
+
+  async function readSoon() {
+    await setImmediate();
+    // Whoever asks from here on gets a later query, so that no answer is older than its question.
+    const parameters = [JSON.stringify(asking)];
+    [asking, answer] = [[], undefined];
+    const { rows } = await db.executeQuery({ ...query, parameters } as typeof query);
+    const bySession = new Map<string, typeof rows>();
+    for (const row of rows) bySession.set(row.id, [...(bySession.get(row.id) ?? []), row]);
+    return bySession;
+  }
+
+  return async (sessionId: string) => {
+    asking.push(sessionId);
+    return (await (answer ??= readSoon())).get(sessionId) ?? [];
+  };
+}
+
+/** Nearly every request is a poll that finds nothing new. This answers those without a transaction. */
+export function idleAnswerer({ db, clock }: Context) {
+  const headsOf = headReader(db);
 
   /** Undefined unless the phone is exactly up to date. Any change to a member moves their organization's counter. */
   return async (sessionId: string, cursor: string, { since, saw }: Standpoint): Promise<PullReply | undefined> => {
-    const { rows } = await db.executeQuery({ ...query, parameters: [sessionId] } as typeof query);
+    if (saw.length > 0 || since.length === 0) return undefined;
+    const rows = await headsOf(sessionId);
     const isCurrent = ({ org_id, member_id, counter, mark, synced_at }: (typeof rows)[number]) => {
       const at = since.find(({ orgId }) => orgId === org_id);
       const isSame = at?.version === counter && at.counter === counter && at.mark === mark;
       return isSame && at.seen.includes(audienceCode(member_id)) && clock() - (synced_at ?? 0) < SYNC_NOTED_EVERY_MS;
     };
-    if (saw.length > 0 || rows.length === 0 || rows.length !== since.length || !rows.every(isCurrent)) return undefined;
+    if (rows.length !== since.length || !rows.every(isCurrent)) return undefined;
     const orgs = rows.map(({ org_id, member_id }) => ({
       orgId: org_id,
       memberId: member_id,

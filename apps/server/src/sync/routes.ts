@@ -3,12 +3,14 @@ import { callerOf, noteSynced, resume, sessionIdOf, signedIn } from '../auth/ses
 import type { App, Context } from '../context';
 import { parseStandpoint } from './cursor';
 import { idleAnswerer } from './idle';
+import { pagePacer } from './pacing';
 import { pull } from './pull';
 import { push } from './push';
 
 export function syncRoutes(app: App, context: Context): void {
   const guard = signedIn(context);
   const answerIfIdle = idleAnswerer(context);
+  const paced = pagePacer();
 
   app.get(
     '/sync/pull',
@@ -19,7 +21,7 @@ export function syncRoutes(app: App, context: Context): void {
       const idle = await answerIfIdle(id, request.query.since ?? '', standpoint);
       if (idle) return idle;
       const caller = await resume(context, { id });
-      const page = await pull(context.db, caller.userId, standpoint, request.query.size);
+      const page = await paced(standpoint, () => pull(context.db, caller.userId, standpoint, request.query.size));
       // A phone pulls only once it has nothing more to push.
       if (page.left === 0 && !page.restored) await noteSynced(context, caller);
       return page;
@@ -33,7 +35,8 @@ export function syncRoutes(app: App, context: Context): void {
       const { userId } = callerOf(request);
       const standpoint = parseStandpoint(request.body);
       const { results, earlier } = await push(context, userId, standpoint, request.body.ops);
-      return { results, ...(await pull(context.db, userId, standpoint, request.body.size, earlier)) };
+      const page = await paced(standpoint, () => pull(context.db, userId, standpoint, request.body.size, earlier));
+      return { results, ...page };
     },
   );
 }
