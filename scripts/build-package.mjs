@@ -3,7 +3,8 @@ import { existsSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { root, run } from './run.mjs';
 
-const { npm_command: command, INIT_CWD: startedIn = root } = process.env;
+const command = process.env.npm_command;
+const startedIn = process.env.INIT_CWD ?? root;
 const isForOthers = command === 'pack' || command === 'publish' || relative(root, startedIn).startsWith('..');
 
 if (isForOthers && !process.env.OBT_IS_BUILDING) {

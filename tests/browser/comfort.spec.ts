@@ -144,6 +144,7 @@ test.describe(() => {
     await press(page, 'Stop');
     await expect(button(page, 'Keep')).toBeVisible();
     await press(page, 'Back');
+    await expect(badge(page)).toHaveText('synced');
     await Promise.all([page.waitForEvent('load'), press(page, 'Update now')]);
     await expect(badge(page)).toHaveText('synced');
     await expect(button(page, 'Update now')).toBeHidden();

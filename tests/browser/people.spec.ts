@@ -47,9 +47,9 @@ test("acceptance 1: scanning a reviewer's QR invite joins, and Home shows only r
 
   const page = await openDevice({ args: [`--use-file-for-fake-video-capture=${video}`] });
   await page.goto('/');
+  await choose(page, 'English');
   await enterCode(page, server, 'New.Reviewer@example.org');
   await expect(shown(page, 'You are not in an organization yet')).toBeVisible();
-  await choose(page, 'English');
   await press(page, 'Scan an invite');
   await expect(shown(page, 'Test Organization')).toBeVisible();
   await expect(shown(page, 'Reviewer')).toBeVisible();

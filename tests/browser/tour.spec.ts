@@ -20,7 +20,7 @@ const LOOKS = {
     args: ['--blink-settings=defaultFontSize=32'],
   },
 };
-const { TOUR_PICTURES } = process.env;
+const TOUR_PICTURES = process.env.TOUR_PICTURES;
 
 /** Text and controls that reach past the window's sides, or out of the control that holds them. */
 function findClipped() {

@@ -2,6 +2,8 @@ import { Workbox } from 'workbox-window';
 import { asInputFile } from './browserFile';
 import type { Desktop } from './types';
 
+const UPDATE_PATIENCE_MS = 3_000;
+
 function listen<Name extends keyof WindowEventMap>(name: Name, listener: (event: WindowEventMap[Name]) => void) {
   addEventListener(name, listener, true);
   return () => removeEventListener(name, listener, true);
@@ -33,6 +35,8 @@ export const desktop: Desktop = {
       onUpdate(() => {
         workbox.addEventListener('controlling', () => location.reload());
         workbox.messageSkipWaiting();
+        // The browser holds the new worker back while the old one is busy with this page's requests.
+        setTimeout(() => location.reload(), UPDATE_PATIENCE_MS);
       }),
     );
     workbox.register().catch(console.warn);

@@ -4,7 +4,7 @@ import type { IconName } from './icons';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 import { usePalette } from './theme';
-import { radius, size, space, type ToneName } from './tokens';
+import { size, space, type ToneName } from './tokens';
 
 interface ChipProps {
   label: string;

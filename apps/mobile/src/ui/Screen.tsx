@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { use, type ReactNode } from 'react';
+import { createElement, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,7 +52,7 @@ export function Screen({
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const Help = use(HelpButton);
+  const helpButton = use(HelpButton);
   const isAside = use(InSidePane);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
@@ -76,7 +76,7 @@ export function Screen({
                 ) : null}
               </View>
               {!isAside && end}
-              {!isAside && <Help topic={help} />}
+              {!isAside && createElement(helpButton, { topic: help })}
             </Row>
             {header}
           </Column>
