@@ -1,7 +1,7 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder';
 import { AdtsOutputFormat, AudioSample, AudioSampleSource, NullTarget, Output } from 'mediabunny';
 
-// This module is over 2 MB, so it is loaded only when someone records, and nothing else may import mediabunny.
+// This module is over 2 MB, so it is loaded only where someone can record, and nothing else may import mediabunny.
 registerAacEncoder();
 
 /** Makes the same ADTS frames that a phone's recorder writes. */

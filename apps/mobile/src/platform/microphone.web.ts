@@ -52,6 +52,8 @@ async function capture(stream: MediaStream, context: AudioContext, listener: Mic
 export const microphone: Microphone = {
   meter: 'peak',
 
+  prepare: () => void import('./browserEncoder').catch(() => {}),
+
   isDenied: () =>
     navigator.permissions.query({ name: 'microphone' }).then(
       ({ state }) => state === 'denied',

@@ -1,10 +1,12 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions, type TextStyle } from 'react-native';
 import { isRightToLeft } from '@/i18n/direction';
 import { inOtherScripts, type TypeStyle } from './tokens';
 
 /** How large text is, and which way it runs. */
+
+/** Every piece of text and every icon reads it, and `useTranslation` costs too much for that. */
+export const ShownLanguage = createContext('en');
 
 /** Bars that stay on the screen limit their text's growth, or at 200% they would leave no room for the content. */
 export const MostTextScale = createContext(2);
@@ -22,11 +24,11 @@ function useTextScale(): number {
 /** With large text, things that stand side by side are stacked. */
 export const useIsLargeText = () => useTextScale() > 1.3;
 
-export const useIsRightToLeft = () => isRightToLeft(useTranslation().i18n.language);
+export const useIsRightToLeft = () => isRightToLeft(use(ShownLanguage));
 
 /** The props that give a piece of text this type at the system's size, starting from the language's side. */
 export function useType(inLatin: TypeStyle) {
-  const { language } = useTranslation().i18n;
+  const language = use(ShownLanguage);
   const type = language === 'ar' || language === 'hi' ? inOtherScripts(inLatin) : inLatin;
   const maxFontSizeMultiplier = use(MostTextScale);
   const isRtl = isRightToLeft(language);

@@ -22,6 +22,8 @@ export interface MicrophoneListener {
 export interface Microphone {
   meter: Meter;
   /** Never asks the user. */
+  /** Loads what `open` will need, so that it is quick. */
+  prepare?(): void;
   isDenied(): Promise<boolean>;
   /** Resolves once it is live, or throws `MicrophoneError`. `close` delivers the last bytes before it resolves. */
   open(listener: MicrophoneListener): Promise<{ close(): Promise<void> }>;

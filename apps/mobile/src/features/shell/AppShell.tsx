@@ -7,6 +7,7 @@ import { I18nextProvider, useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { keepInSync, openServices, ServicesContext, showStoredLanguage, waitingUpdate, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
+import { isRightToLeft } from '@/i18n/direction';
 import { desktop } from '@/platform/desktop';
 import {
   Button,
@@ -15,9 +16,9 @@ import {
   Loading,
   Screen,
   SecondTapGuard,
+  ShownLanguage,
   Text,
   ToastHost,
-  useIsRightToLeft,
   usePalette,
   useToast,
   useTypeface,
@@ -41,15 +42,18 @@ export function AppShell() {
 }
 
 function Kit({ children }: { children: ReactNode }) {
+  const { language } = useTranslation().i18n;
   // A browser lays out by this `dir`, and a phone by its own setting.
-  const direction = { dir: useIsRightToLeft() ? 'rtl' : 'ltr' };
+  const direction = { dir: isRightToLeft(language) ? 'rtl' : 'ltr' };
   return (
     <View {...direction} style={{ flex: 1 }}>
-      <SecondTapGuard>
-        <ToastHost>
-          <HelpButton value={Help}>{children}</HelpButton>
-        </ToastHost>
-      </SecondTapGuard>
+      <ShownLanguage value={language}>
+        <SecondTapGuard>
+          <ToastHost>
+            <HelpButton value={Help}>{children}</HelpButton>
+          </ToastHost>
+        </SecondTapGuard>
+      </ShownLanguage>
     </View>
   );
 }

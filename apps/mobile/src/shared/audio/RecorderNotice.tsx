@@ -41,6 +41,7 @@ export function RecorderNotice() {
     queryFn: foresee,
     staleTime: 0,
   });
+  useEffect(() => microphone.prepare?.(), []);
   // The person may be coming back from the settings.
   useEffect(() => onFrontChange((inFront) => inFront && void refetch()), [refetch]);
   const cause = state.is === 'stopped' ? state.cause : foreseen;
