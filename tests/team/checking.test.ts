@@ -6,6 +6,7 @@ import {
   rangeToMend,
   readTakeLevels,
   spliceTakes,
+  tallyPassages,
   whole,
 } from '@obt/sync';
 import { describe, expect, test } from 'vitest';
@@ -165,4 +166,21 @@ test('a wait is counted from when its step became the next, whatever else touche
     { id: passageIds[2], since: began },
     { id: passageIds[0], since: began + DAY_MS },
   ]);
+});
+
+test('the counts follow passages as they move, are archived and leave the phone', async () => {
+  const { admin, coordinator, projectId, passageIds } = await teamAt('peerReview');
+  const counts = async () =>
+    Object.fromEntries(
+      (await tallyPassages(admin.phone.db, admin.seat)).map((row) => [row.status, [row.passages, row.durationMs]]),
+    );
+  const submitted = [1, Math.round(VOICE.durationMs)];
+  expect(await counts()).toEqual({ notStarted: [3, 0], submitted });
+  await admin.importFiles(projectId, { 'more.csv': 'reference\nJonah 4:1' });
+  expect(await counts()).toEqual({ notStarted: [4, 0], submitted });
+  await admin.run('archivePassage', { passageId: passageIds[0], archived: true });
+  await admin.sync();
+  expect(await counts()).toEqual({ notStarted: [4, 0] });
+  await coordinator.phone.accounts.signOut(coordinator.seat.userId);
+  expect(await tallyPassages(coordinator.phone.db, coordinator.seat)).toEqual([]);
 });

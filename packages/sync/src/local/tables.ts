@@ -63,6 +63,8 @@ export interface PhoneTables extends StoreTables {
     passed_on: Generated<Bit>;
   };
   download_parts: { org_id: string; take_id: string; start: number; bytes: Uint8Array };
+  /** Counts of `passage_list`, kept by triggers. */
+  tallies: { org_id: string; project_id: string; status: Status; passages: number; duration_ms: number };
   /** A new recording's copy, until its file has surely reached the disk. */
   spares: { org_id: string; take_id: string; bytes: Uint8Array };
   /** A run of the microphone that has not all become takes. Its audio before `done_ms` is dealt with. */
@@ -119,6 +121,13 @@ const LIST = `
     new.data ->> 'recordedBy', new.data ->> 'backTranslatedBy', new.data ->> 'updatedAt'
   where new.data is not null;`;
 
+const tally = (row: string, sign: number) => `
+  insert into tallies values (${row}.org_id, ${row}.project_id, ${row}.status, ${sign}, ${sign} * ${row}.duration_ms)
+  on conflict do update set passages = passages + excluded.passages, duration_ms = duration_ms + excluded.duration_ms;`;
+
+/** Returned or assigned. A query must say it in these words to use their index. */
+export const IS_SINGLED_OUT = '(returned or coalesce(assignee_id, back_translator_id, reviewer_id) is not null)';
+
 export const PHONE_MIGRATIONS: Migration[] = [
   [
     RECORDS_TABLE,
@@ -160,9 +169,17 @@ export const PHONE_MIGRATIONS: Migration[] = [
       flagged integer not null, assignee_id text, back_translator_id text, reviewer_id text,
       since integer not null, duration_ms integer not null, recorded_by text not null,
       back_translated_by text not null, updated_at integer not null, primary key (org_id, id)) without rowid`,
-    `create index passages_in_order on passage_list (org_id, project_id, archived, sort_order, book)`,
+    `create index passages_in_order on passage_list (org_id, project_id, archived, sort_order, book, status)`,
     `create index passages_by_status on passage_list (org_id, archived, project_id, status, updated_at)`,
     `create index passages_by_next on passage_list (org_id, next, status, sort_order)`,
+    `create index passages_begun_first on passage_list (org_id, status = 'notStarted', sort_order, next)`,
+    `create index singled_out_passages on passage_list (org_id, next) where ${IS_SINGLED_OUT}`,
+    `create index flagged_passages on passage_list (org_id, sort_order) where flagged`,
+    `create table tallies (
+      org_id text not null, project_id text not null, status text not null, passages integer not null,
+      duration_ms integer not null, primary key (org_id, project_id, status)) without rowid`,
+    `create trigger count_in after insert on passage_list when not new.archived begin ${tally('new', 1)} end`,
+    `create trigger count_out after delete on passage_list when not old.archived begin ${tally('old', -1)} end`,
     `create trigger list_new after insert on records when new.kind = 'passage' begin ${LIST} end`,
     `create trigger list_changed after update on records when new.kind = 'passage' begin ${UNLIST} ${LIST} end`,
     `create trigger list_gone after delete on records when old.kind = 'passage' begin ${UNLIST} end`,

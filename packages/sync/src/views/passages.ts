@@ -11,7 +11,7 @@ import {
 import { anyOf, readContent } from '@obt/store';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Seat } from '../device';
-import type { PhoneDb, PhoneTables } from '../local/tables';
+import { IS_SINGLED_OUT, type PhoneDb, type PhoneTables } from '../local/tables';
 import { membersAt } from './scopes';
 
 type List = SelectQueryBuilder<PhoneTables, 'passage_list', object>;
@@ -90,16 +90,14 @@ export interface Tally {
 }
 
 export function tallyPassages(db: PhoneDb, seat: Seat): Promise<Tally[]> {
-  return listOf(db, seat)
-    .select(({ fn }) => [
-      'project_id as projectId',
-      'status',
-      fn.countAll<number>().as('passages'),
-      fn.sum<number>('duration_ms').as('durationMs'),
-      fn.max('updated_at').as('updatedAt'),
-    ])
-    .where('archived', '=', 0)
-    .groupBy(['project_id', 'status'])
+  const updatedAt = sql<number>`(
+    select max(updated_at) from passage_list
+    where (org_id, archived, project_id, status) = (tallies.org_id, 0, tallies.project_id, tallies.status))`;
+  return db
+    .selectFrom('tallies')
+    .select(['project_id as projectId', 'status', 'passages', 'duration_ms as durationMs', updatedAt.as('updatedAt')])
+    .where('org_id', '=', seat.orgId)
+    .where('passages', '>', 0)
     .execute();
 }
 
@@ -125,11 +123,11 @@ export function inWork(db: PhoneDb, seat: Seat): List {
 }
 
 /** The member's roles own the step, it is not assigned to another, and it is no review of their own voice. */
-export function awaiting(db: PhoneDb, seat: Seat, member: Member, members: Member[]): List {
+export function awaiting(db: PhoneDb, seat: Seat, member: Member, members: Member[], next = sql`next`): List {
   const inPerson = anyOf(can(member, 'coordinate') ? ['communityCheck', 'consultantCheck'] : []);
   const isOwnReview = sql`next in ${anyOf(ASSIGNMENTS.review.steps)} and instr(${VOICES}, ${JSON.stringify(member.id)})`;
   return inWork(db, seat)
-    .where('next', 'in', anyOf(stepsOwnedBy(member)))
+    .where(next, 'in', anyOf(stepsOwnedBy(member)))
     .where(
       sql<boolean>`(next in ${inPerson} or (coalesce(${assignee(members)}, ${member.id}) = ${member.id} and not (${isOwnReview})))`,
     );
@@ -140,15 +138,30 @@ export async function listNextSteps(db: PhoneDb, seat: Seat, limit: number): Pro
   const members = await membersAt(db, seat);
   const member = members.find(({ id }) => id === seat.memberId);
   if (!member) return [];
-  const list = awaiting(db, seat, member, members)
-    .orderBy('returned', 'desc')
-    .orderBy(sql`${assignee(members)} is not ${member.id}`)
-    .orderBy(sql`status = 'notStarted'`)
-    .orderBy('sort_order');
-  return passagesIn(db, seat, list.limit(limit));
+  const begunFirst = (list: List) =>
+    list
+      .orderBy(sql`status = 'notStarted'`)
+      .orderBy('sort_order')
+      .limit(limit);
+  const ranked = (list: List) =>
+    begunFirst(list.orderBy('returned', 'desc').orderBy(sql`${assignee(members)} is not ${member.id}`));
+  // Ranking a whole Bible is slow. The best are among two short lists that indexes give; `+` keeps SQLite off another index.
+  const indexed = sql<string>`(
+    select id from passage_list indexed by singled_out_passages where org_id = ${seat.orgId} and ${sql.raw(IS_SINGLED_OUT)})`;
+  const singledOut = ranked(awaiting(db, seat, member, members, sql`+next`).where('id', 'in', indexed));
+  const earliest = begunFirst(awaiting(db, seat, member, members, sql`+next`));
+  const best = sql<string>`(select id from ${singledOut.select('id')} union select id from ${earliest.select('id')})`;
+  return passagesIn(db, seat, ranked(listOf(db, seat).where('id', 'in', best)));
 }
 
 export function listFlagged(db: PhoneDb, seat: Seat, limit: number, projectIds?: string[]): Promise<Passage[]> {
   const list = inWork(db, seat).$if(!!projectIds, (query) => query.where('project_id', 'in', anyOf(projectIds ?? [])));
-  return passagesIn(db, seat, list.where('flagged', '=', 1).orderBy('sort_order').limit(limit));
+  return passagesIn(
+    db,
+    seat,
+    list
+      .where(sql<boolean>`flagged`)
+      .orderBy('sort_order')
+      .limit(limit),
+  );
 }
