@@ -55,7 +55,9 @@ function decide(op: Op, place: Place, restorers: string[]): Outcome {
 function wasRescued(op: Op, scope: Scope): boolean {
   const told = recordingOf(op);
   const take = scope.get('take', told?.takeId);
-  return take?.authorId === op.memberId && take.audio.sha256 === told?.audio.sha256;
+  return (
+    take?.authorId === op.memberId && take.audio.sha256 === told?.audio.sha256 && take.audio.size === told.audio.size
+  );
 }
 
 function overwrites({ writes }: Outcome, scope: Scope): boolean {
