@@ -247,3 +247,24 @@ test("a phone's rows, audio and waiting ops come through an upgrade, and an olde
   await reviewer.sync();
   expect(await hear(reviewer, passageId, (await reviewer.view(passageId)).takes[0])).toEqual(VOICE.bytes);
 });
+
+test('a phone that is offline reads no more of a long outbox than of a short one', async () => {
+  const { admin, projectId } = await teamAt();
+  goOffline(admin);
+  const { device } = admin.phone;
+  const { db } = device;
+  async function queriesInRound(stories) {
+    const rows = Array.from({ length: stories }, (_, index) => `Story ${index}`);
+    await admin.importFiles(projectId, { 'more.csv': ['reference', ...rows].join('\n') });
+    let queries = 0;
+    device.db = db.withPlugin({
+      transformQuery: ({ node }) => (queries++, node),
+      transformResult: async ({ result }) => result,
+    });
+    await admin.sync();
+    device.db = db;
+    return queries;
+  }
+  const few = await queriesInRound(2);
+  expect(await queriesInRound(600)).toBe(few);
+});

@@ -48,6 +48,8 @@ export async function exchangeRecords(parts: Parts, onPage: OnPage): Promise<Map
     if ((await attempt(pusher, () => exchange(parts, pusher, ops, onPage))) === 'restored')
       return exchangeRecords(parts, onPage);
     lastPusher = pusher;
+    // Offline, reading on through a long outbox would only slow the screens.
+    if (failures.size === people.length) break;
   }
   for (const person of people) {
     if (person === lastPusher || !live(person.user_id)) continue;
