@@ -57,6 +57,19 @@ test('retries wait 5 s, 30 s, 2 min and then 10 min, and polling is every 20 s',
   expect(waits).toEqual([5, 30, 120, 600, 600, 20]);
 });
 
+test('a change goes up by itself a moment later, or at once if the app leaves the front', async () => {
+  const { translator, passageId } = await teamAt();
+  const { sync, device } = translator.phone;
+  sync.start();
+  await sync.now();
+  await translator.record(passageId, VOICE);
+  [...device.timers].find(({ delayMs }) => delayMs === 500).run();
+  await expect.poll(async () => (await statusOf(translator)).badge).toBe('synced');
+  await translator.record(passageId, VOICE);
+  await sync.stop();
+  expect((await statusOf(translator)).badge).toBe('synced');
+});
+
 test.each([
   ['a captive portal', answer(200, '<html>Buy a voucher</html>'), 'pending'],
   ["a proxy's 401", answer(401, 'Unauthorized'), 'pending'],

@@ -1,4 +1,3 @@
-import { timeoutManager } from '@tanstack/react-query';
 import './app-state';
 import { fetch } from './fetch';
 
@@ -16,12 +15,11 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
-// The query cache's five-minute timers would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (run, delayMs) => setTimeout(run, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
-
 global.fetch = fetch;
+
+// The app's long timers, such as the query cache's, must not keep Jest waiting at the end.
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (work, delayMs, ...rest) => {
+  const timer = startTimer(work, delayMs, ...rest);
+  return delayMs >= 60_000 ? timer.unref() : timer;
+};

@@ -10,7 +10,14 @@ export type { Connection } from './remote/syncer';
 export * from './views/passages';
 export { readPresence, type Current, type Membership, type Person, type Presence } from './views/people';
 export { readHeldOps, readPassage, readStudyAudio, readTeam, type PassageView, type Team } from './views/scopes';
-export { listNotices, readAudioPlace, type AudioPlace, type Notice, type SyncStatus } from './views/status';
+export {
+  listNotices,
+  readAudioPlaces,
+  type AudioPlace,
+  type Notice,
+  type SyncStatus,
+  type TakeKey,
+} from './views/status';
 export { tryMicrophone, type MicrophoneReport } from './recording/check';
 export { readTakeLevels, spliceTakes, whole, type Part } from './recording/editing';
 export * from './recording/microphone';

@@ -1,5 +1,5 @@
 import type { ArgsOf, CommandCall, CommandName } from '@obt/rules';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { useToast } from '@/ui';
 import { useMe } from './presence';
 import { useServices } from './services';

@@ -1,9 +1,9 @@
 import { interfaceLanguageOf, type InterfaceLanguage } from '@obt/rules';
 import { readPreference, THIS_PHONE, type Phone } from '@obt/sync';
 import type { i18n } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { loadLanguage } from '@/i18n';
 import { isRightToLeft } from '@/i18n/direction';
+import { useTranslation } from '@/i18n/words';
 import { locale } from '@/platform/locale';
 import { usePreference } from './preferences';
 
@@ -22,11 +22,11 @@ export async function showStoredLanguage(catalog: i18n, phone?: Phone): Promise<
 
 /** `isChosen` is undefined while it loads. */
 export function useLanguage() {
-  const { i18n: catalog } = useTranslation();
+  const { catalog, language } = useTranslation();
   const [chosen, store] = usePreference<string>(THIS_PHONE, KEY, '');
   return {
-    language: catalog.language as InterfaceLanguage,
+    language,
     isChosen: chosen === undefined ? undefined : chosen !== '',
-    choose: (language: InterfaceLanguage) => store(language).then(() => show(catalog, language)),
+    choose: (wanted: InterfaceLanguage) => store(wanted).then(() => show(catalog, wanted)),
   };
 }

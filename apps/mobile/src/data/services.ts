@@ -1,17 +1,20 @@
-import { SCOPE_PREFIX, TEAM_SCOPE } from '@obt/rules';
-import { Phone, Recorder, Watched, type Change } from '@obt/sync';
-import { QueryClient } from '@tanstack/react-query';
+import { Phone, readAudioPlaces, Recorder, Watched, type AudioPlace, type TakeKey } from '@obt/sync';
+import type { QueryClient } from '@tanstack/react-query';
+import DataLoader from 'dataloader';
 import { createContext, use } from 'react';
 import { background } from '@/platform/background';
 import { openDevice } from '@/platform/device';
 import { microphone } from '@/platform/microphone';
 import { onConnectionChange, onFrontChange } from '@/platform/network';
 import { Player } from '@/platform/player';
+import { queriesFollowing } from './queries';
 
 /** What lives for as long as the app does. */
 export interface Services {
   phone: Phone;
   queries: QueryClient;
+  /** One read for all the takes on a screen. */
+  audioPlaces: DataLoader<TakeKey, AudioPlace>;
   player: Player;
   recorder: Recorder;
   close(): void;
@@ -44,36 +47,20 @@ export async function syncInBackground(): Promise<void> {
 
 export async function openServices(onWaiting: () => void): Promise<Services> {
   const { phone, giveBack } = await borrowPhone(onWaiting);
-  // Queries read this phone's database, which says when it has changed and needs no network.
-  const defaults = { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true } as const;
-  const queries = new QueryClient({ defaultOptions: { queries: defaults } });
-  phone.changes.subscribe((change) => void queries.invalidateQueries({ predicate: (q) => isHit(q.queryKey, change) }));
+  const queries = queriesFollowing(phone.changes);
+  const audioPlaces = new DataLoader((takes: readonly TakeKey[]) => readAudioPlaces(phone.db, takes), { cache: false });
   const player = new Player();
   const isPlaying = () => player.playback.get()?.playing ?? false;
   const recorder = new Recorder(phone, { microphone, isPlaying });
-  return { phone, queries, player, recorder, close: giveBack };
+  return { phone, queries, audioPlaces, player, recorder, close: giveBack };
 }
 
-/** Stands in a query key for "any passage". */
-export const ALL_PASSAGES = 'passages';
-
-/** A gloss can arrive after the passages that have its term. */
-const hasGlosses = (scopes: Iterable<string>) => [...scopes].some((id) => id.startsWith(SCOPE_PREFIX.gloss));
-
-function isHit([type, orgId, scope]: readonly unknown[], change: Change): boolean {
-  if (change.type !== 'rows') return type === change.type;
-  const touches = (id: unknown) => change.scopes === 'all' || change.scopes.has(String(id));
-  if (type === 'people') return touches(TEAM_SCOPE);
-  return (
-    type === 'rows' &&
-    orgId === change.orgId &&
-    (scope === ALL_PASSAGES || touches(scope) || touches(TEAM_SCOPE) || hasGlosses(change.scopes))
-  );
-}
+/** The first screen has the database and the thread to itself for this long. */
+const FIRST_SCREEN_MS = 1_000;
 
 /** Syncs while the app is in front, and when the system allows it otherwise. Returns the function that ends it. */
 export function keepInSync({ phone: { sync }, close }: Services): () => void {
-  sync.start();
+  const starting = setTimeout(() => sync.start(), FIRST_SCREEN_MS);
   background.schedule().catch(console.warn);
   const listeners = [
     onConnectionChange(() => void sync.now()),
@@ -81,6 +68,7 @@ export function keepInSync({ phone: { sync }, close }: Services): () => void {
   ];
   return () => {
     for (const stopListening of listeners) stopListening();
+    clearTimeout(starting);
     void sync.stop();
     close();
   };

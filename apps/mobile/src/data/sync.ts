@@ -1,8 +1,8 @@
-import { listNotices, readAudioPlace, ServerError, type PhoneDb } from '@obt/sync';
+import { listNotices, ServerError, type PhoneDb } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import type { TFunction } from 'i18next';
 import { useMe } from './presence';
-import { usePhone } from './services';
+import { usePhone, useServices } from './services';
 
 const NOTICES_SHOWN = 50;
 
@@ -25,9 +25,9 @@ export function useStored<Result>(key: unknown[], read: (db: PhoneDb) => Promise
 }
 
 export function useAudioPlace(takeId: string) {
-  const { db } = usePhone();
+  const { audioPlaces } = useServices();
   const { orgId } = useMe();
-  return useQuery({ queryKey: ['sync', 'audio', orgId, takeId], queryFn: () => readAudioPlace(db, orgId, takeId) })
+  return useQuery({ queryKey: ['sync', 'audio', orgId, takeId], queryFn: () => audioPlaces.load({ orgId, takeId }) })
     .data;
 }
 

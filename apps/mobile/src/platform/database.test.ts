@@ -1,6 +1,18 @@
 import { sql } from 'kysely';
 import { openDatabase } from './database';
 
+test('a statement runs afresh each time, also after it has failed', async () => {
+  const db = await openDatabase('pragma journal_mode = wal');
+  await sql`create table names (name text primary key)`.execute(db);
+  const add = (name) => db.insertInto('names').values({ name }).execute();
+  const list = () => db.selectFrom('names').selectAll().execute();
+  await add('a');
+  expect(await list()).toEqual([{ name: 'a' }]);
+  await expect(add('a')).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_PRIMARYKEY' });
+  await add('b');
+  expect(await list()).toEqual([{ name: 'a' }, { name: 'b' }]);
+});
+
 test('a write made while another transaction is open outlives its rollback', async () => {
   const db = await openDatabase('pragma journal_mode = wal');
   await sql`create table notes (bytes blob)`.execute(db);

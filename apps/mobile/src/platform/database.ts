@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import {
   CompiledQuery,
   Kysely,
@@ -9,19 +9,34 @@ import {
   type Driver,
 } from 'kysely';
 
+/** Keeps each statement for its next run, since preparing and finalizing it are each a trip to another thread. */
+function connectTo(database: SQLiteDatabase): DatabaseConnection {
+  const kept = new Map<string, SQLiteStatement>();
+  return {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
+      const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+      kept.delete(sql);
+      try {
+        const rows = await (await statement.executeAsync<Row>(parameters as SQLiteBindValue[])).getAllAsync();
+        // A statement holds its last values in memory, and audio is too large for that.
+        if (!parameters.some((value) => value instanceof Uint8Array)) kept.set(sql, statement);
+        return { rows };
+      } finally {
+        if (!kept.has(sql)) await statement.finalizeAsync();
+      }
+    },
+    streamQuery() {
+      throw new Error('expo-sqlite has no streaming');
+    },
+  };
+}
+
 /**
  * One connection, lent to one caller at a time. With expo-sqlite's own transactions, a write made while another is open
  * joins it, and vanishes if that one rolls back.
  */
 function driverFor(database: SQLiteDatabase): Driver {
-  const connection: DatabaseConnection = {
-    executeQuery: async <Row>({ sql, parameters }: CompiledQuery) => ({
-      rows: await database.getAllAsync<Row>(sql, parameters as SQLiteBindValue[]),
-    }),
-    streamQuery() {
-      throw new Error('expo-sqlite has no streaming');
-    },
-  };
+  const connection = connectTo(database);
   const run = (sql: string) => async () => void (await connection.executeQuery(CompiledQuery.raw(sql)));
   let free = Promise.resolve();
   let release = () => {};

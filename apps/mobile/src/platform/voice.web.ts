@@ -1,15 +1,25 @@
 import type { Voice } from './types';
 
 const { speechSynthesis } = globalThis as Partial<typeof globalThis>;
-// A browser begins to load its voices when first asked for them.
-speechSynthesis?.getVoices();
+const VOICES_PATIENCE_MS = 1_000;
+
+/** A browser begins to load its voices when first asked for them. */
+async function listVoices(): Promise<SpeechSynthesisVoice[]> {
+  if (speechSynthesis?.getVoices().length === 0) {
+    await new Promise((resolve) => {
+      speechSynthesis.addEventListener('voiceschanged', resolve, { once: true });
+      setTimeout(resolve, VOICES_PATIENCE_MS);
+    });
+  }
+  return speechSynthesis?.getVoices() ?? [];
+}
 
 export const voice: Voice = {
   async say(text, language) {
     // Other voices send the text to the browser's maker.
-    const found = speechSynthesis
-      ?.getVoices()
-      .find(({ lang, localService }) => localService && lang.split(/[-_]/)[0] === language);
+    const found = (await listVoices()).find(
+      ({ lang, localService }) => localService && lang.split(/[-_]/)[0] === language,
+    );
     if (!found) return false;
     speechSynthesis?.cancel();
     return new Promise((resolve) => {

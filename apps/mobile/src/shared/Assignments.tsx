@@ -1,7 +1,7 @@
 import { ASSIGNMENTS, can, type Assignment, type Project } from '@obt/rules';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNameOf, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { ListRow, Pebble, Sheet } from '@/ui';
 import { MemberAvatar } from './MemberAvatar';
 

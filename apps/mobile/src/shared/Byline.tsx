@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { useNameOf } from '@/data';
 import { formatWhen } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Row, Text } from '@/ui';
 import { MemberAvatar } from './MemberAvatar';
 

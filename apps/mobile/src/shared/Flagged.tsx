@@ -1,7 +1,7 @@
 import { listFlagged } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useCan, useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { ListRow, Pebble, Section } from '@/ui';
 import { passageHref } from './nextStep';
 

@@ -1,8 +1,8 @@
 import type { KeyTerm } from '@obt/rules';
 import { topic } from '@obt/scripture';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices, useWatched } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Sheet, Stone, Text } from '@/ui';
 import { StudyAudio } from './audio/StudyAudio';
 import { Markdown } from './Markdown';

@@ -1,7 +1,7 @@
 import { INTERFACE_LANGUAGES, type InterfaceLanguage } from '@obt/rules';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Choices, ListRow, Pebble, Sheet } from '@/ui';
 
 /** Each in its own script. */

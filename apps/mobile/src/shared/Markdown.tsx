@@ -1,8 +1,8 @@
 import { textDirection } from '@obt/scripture';
 import { Lexer, type MarkedToken, type Token } from 'marked';
 import { useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Text as Span } from 'react-native';
+import { useTranslation } from '@/i18n/words';
 import { Button, Column, Row, space, Text, type as typeStyles, usePalette } from '@/ui';
 import { directionOf } from './direction';
 

@@ -1,5 +1,5 @@
 import type { Missing } from '@obt/rules';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Text } from '@/ui';
 
 const MOST_NAMED = 12;

@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fields } from '@obt/rules';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
+import { useTranslation } from '@/i18n/words';
 import { Button, FormField, Sheet } from '@/ui';
 
 interface Props {

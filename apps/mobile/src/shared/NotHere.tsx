@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Button, EmptyState, Screen } from '@/ui';
 
 export function NotHere() {

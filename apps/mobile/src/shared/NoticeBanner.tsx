@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useNotices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button } from '@/ui';
 
 /** Tells of changes that lost to a teammate's or were turned down: all of them, or one passage's. */

@@ -1,7 +1,7 @@
 import { commands, recordingOf, scopeOf, type CommandName, type Op } from '@obt/rules';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { usePassage } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Text } from '@/ui';
 import { Player } from './audio/Player';
 

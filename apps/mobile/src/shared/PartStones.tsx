@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Icon, radius, Row, size, Tap, Text, usePalette } from '@/ui';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { PassageView } from '@obt/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCan, useMe } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button, Row, Screen, STAGE_OF_NEXT, STATUS_LOOK, StepPath, Stone, Tabs, Tag, Text } from '@/ui';
 import { nextStepHref } from './nextStep';
 import { NoticeBanner } from './NoticeBanner';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Sheet, TextField } from '@/ui';
 
 const PIN_LENGTH = 4;

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useMe, useSyncStatus } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Button } from '@/ui';
 
 /** Offered while the server can't be reached. */

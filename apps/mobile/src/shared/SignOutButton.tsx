@@ -1,7 +1,7 @@
 import type { Person } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePhone, useSyncStatus } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button, Sheet, Text, useToast } from '@/ui';
 
 export function SignOutButton({ person }: { person: Person }) {

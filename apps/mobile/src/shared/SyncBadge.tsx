@@ -1,7 +1,7 @@
 import type { SyncStatus } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useMe, usePhone, useSyncStatus, useWatched } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Icon, radius, size, space, Tap, Text, usePalette, type Look } from '@/ui';
 
 export const BADGE_LOOK: Record<SyncStatus['badge'], Look> = {

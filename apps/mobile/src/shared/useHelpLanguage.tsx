@@ -1,6 +1,6 @@
 import { HELP_LANGUAGE_KEY, readHelpLanguage } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useList, useMe, usePhone, usePreference, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Choices } from '@/ui';
 
 /** The language of a member's spoken help, and where there are several, the control that chooses it. */

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { createElement, use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
+import { useTranslation } from '@/i18n/words';
 import { IconButton } from './Button';
 import { HelpButton, InSidePane, type HelpTopic } from './frame';
 import { Column, Row } from './layout';

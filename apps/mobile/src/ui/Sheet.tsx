@@ -1,7 +1,7 @@
 import { use, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/i18n/words';
 import { IconButton } from './Button';
 import { IsCovered } from './frame';
 import { BAR_TEXT_SCALE, MostTextScale } from './reading';

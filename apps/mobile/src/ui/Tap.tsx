@@ -1,5 +1,4 @@
 import { use, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   type GestureResponderEvent,
@@ -7,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useTranslation } from '@/i18n/words';
 import { SecondTapContext } from './SecondTap';
 import { useToast } from './Toast';
 
@@ -39,10 +39,9 @@ export function Tap({ label, onPress, style, children, disabled, ...rest }: TapP
     } catch (error) {
       console.error(error);
       toast({ text: t('common.saveFailed'), icon: 'warning' });
-    } finally {
-      isRunning.current = false;
-      setBusy(false);
     }
+    isRunning.current = false;
+    setBusy(false);
   }
 
   return (

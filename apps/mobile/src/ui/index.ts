@@ -21,7 +21,7 @@ export { Tag } from './Tag';
 export { Tap } from './Tap';
 export { Text } from './Text';
 export { FormField, TextField } from './TextField';
-export { usePalette } from './theme';
+export { Theme, usePalette } from './theme';
 export { useTypeface } from './typeface';
 export { ToastHost, useToast } from './Toast';
 export { radius, size, space, type, type ToneName } from './tokens';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import Svg, { Ellipse } from 'react-native-svg';
+import { useTranslation } from '@/i18n/words';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
 import { Column, Row, Stone } from './layout';

@@ -8,6 +8,8 @@ import { Lane } from './lane';
 import type { Transfers } from './transfers';
 
 const POLL_MS = 20_000;
+/** The screen shows a change before the work of sending it begins, and a quick run of changes goes as one. */
+const AFTER_WRITE_MS = 500;
 const RETRY_MS = [5_000, 30_000, 120_000, 600_000];
 /** One bad answer is bad luck; this many in a row is worth showing. */
 const FAILURES_TO_SHOW = 3;
@@ -28,6 +30,7 @@ export class Syncer {
   private failuresInARow = { records: 0, audio: 0 };
   private isAutomatic = false;
   private cancelTimer: (() => void) | undefined;
+  private cancelAfterWrite: (() => void) | undefined;
 
   constructor(
     private readonly parts: Parts,
@@ -51,6 +54,7 @@ export class Syncer {
   async stop(): Promise<void> {
     this.isAutomatic = false;
     this.cancelTimer?.();
+    if (this.cancelAfterWrite) void this.records.run();
     await this.records.idle();
     await this.audio.idle();
   }
@@ -61,7 +65,8 @@ export class Syncer {
   }
 
   afterWrite(): void {
-    if (this.isAutomatic) void this.records.run();
+    if (this.isAutomatic)
+      this.cancelAfterWrite ??= this.parts.device.clock.after(AFTER_WRITE_MS, () => void this.records.run());
   }
 
   /** Records only, for when someone is waiting on the screen. */
@@ -81,6 +86,8 @@ export class Syncer {
 
   private async syncRecords(): Promise<void> {
     this.cancelTimer?.();
+    this.cancelAfterWrite?.();
+    this.cancelAfterWrite = undefined;
     let anyGotThrough = false;
     try {
       await finishDroppingAudio(this.parts.device);

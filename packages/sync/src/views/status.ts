@@ -1,7 +1,6 @@
 import type { Op, OpResult } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
-import { readAudio } from '../local/audio';
 import { opsInCareOf, unsentAudioOf } from '../local/forget';
 import type { PhoneDb } from '../local/tables';
 import type { Connection } from '../remote/syncer';
@@ -108,8 +107,22 @@ export async function markRead(db: PhoneDb, opIds: string[]): Promise<void> {
 /** `onPhone` is safe here and not yet sent; `sent` is here and on the server. */
 export type AudioPlace = 'onPhone' | 'sent' | 'elsewhere';
 
-export async function readAudioPlace(db: PhoneDb, orgId: string, takeId: string): Promise<AudioPlace> {
-  const found = await readAudio(db, { org_id: orgId, take_id: takeId });
-  if (!found) return 'elsewhere';
-  return found.on_server ? 'sent' : 'onPhone';
+export interface TakeKey {
+  orgId: string;
+  takeId: string;
+}
+
+export async function readAudioPlaces(db: PhoneDb, takes: readonly TakeKey[]): Promise<AudioPlace[]> {
+  const here = await db
+    .selectFrom('audio')
+    .select(['org_id', 'take_id', 'on_server'])
+    .where('org_id', 'in', anyOf(takes.map(({ orgId }) => orgId)))
+    .where('take_id', 'in', anyOf(takes.map(({ takeId }) => takeId)))
+    .where('unusable', '=', 0)
+    .execute();
+  return takes.map(({ orgId, takeId }) => {
+    const found = here.find(({ org_id, take_id }) => org_id === orgId && take_id === takeId);
+    if (!found) return 'elsewhere';
+    return found.on_server ? 'sent' : 'onPhone';
+  });
 }

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { fields } from '@obt/rules';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { serverErrorText, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { serverAddress } from '@/shared/links';
 import { Banner, Button, FormField, Screen } from '@/ui';
 
@@ -23,7 +23,7 @@ interface Props {
 
 /** Asks for an email address, has a code sent to it, and asks for the code. */
 export function CodeForm({ title, serverUrl, canGoBack, intro, after, onCode }: Props) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { accounts } = usePhone();
   const [sentTo, setSentTo] = useState<Address>();
   const [problem, setProblem] = useState<string>();
@@ -42,7 +42,7 @@ export function CodeForm({ title, serverUrl, canGoBack, intro, after, onCode }: 
   }
   const send = addressForm.handleSubmit((to) =>
     attempt(async () => {
-      await accounts.requestCode(to.server, to.email, i18n.language);
+      await accounts.requestCode(to.server, to.email, language);
       codeForm.reset();
       setSentTo(to);
     }),

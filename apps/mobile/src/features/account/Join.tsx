@@ -1,8 +1,8 @@
 import { failedWith } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { serverErrorText, usePhone, usePresence } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { serverAddress } from '@/shared/links';
 import { Button, EmptyState, Loading, Screen } from '@/ui';

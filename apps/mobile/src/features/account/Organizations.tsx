@@ -1,6 +1,6 @@
 import { Redirect, router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { usePhone, usePresence } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { SignOutButton } from '@/shared/SignOutButton';
 import { Button, EmptyState, ListRow, Loading, Pebble, Screen } from '@/ui';
 import { useEnter } from './enter';

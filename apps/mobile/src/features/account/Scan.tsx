@@ -1,8 +1,8 @@
 import { isOnLan } from '@obt/rules';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { serverErrorText, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { QrScanner } from '@/platform/QrScanner';
 import { parseJoinLink } from '@/shared/links';

@@ -1,7 +1,7 @@
 import { DEFAULT_STEPS } from '@obt/rules';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useLanguage, useMe, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { LanguageRow, Languages } from '@/shared/Languages';
 import { Banner, Button, Column, EmptyState, goBack, Loading, Screen, StepPath, Text, useToast } from '@/ui';

@@ -1,9 +1,9 @@
 import type { ExportFormat, ExportRequest } from '@obt/rules';
 import { failedWith } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { serverErrorText, useMe, usePhone } from '@/data';
 import { formatBytes } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { MissingList } from '@/shared/MissingList';
 import { Banner, Button, ProgressBar, Sheet, Text } from '@/ui';

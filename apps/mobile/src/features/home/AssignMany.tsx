@@ -1,8 +1,8 @@
 import type { Assignment, Project } from '@obt/rules';
 import { listPassageIds, type PassageFilter } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { assignmentsIn, Candidates } from '@/shared/Assignments';
 import { chapterName } from '@/shared/books';
 import { useProgress } from '@/shared/useProgress';

@@ -1,9 +1,9 @@
 import { statusesOf, type Project as ProjectRow, type Status } from '@obt/rules';
 import { listBooks, type PassageFilter } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useCan, useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { bookName, chapterName } from '@/shared/books';
 import { Chip, Choices, Sheet, space, STATUS_LOOK } from '@/ui';
 import { AssignMany } from './AssignMany';

@@ -1,8 +1,8 @@
 import { KEEP_OFFLINE_KEY, readLackingAmount } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMe, usePhone, usePreference, useStored } from '@/data';
 import { formatAmount } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button, Chip, Sheet, Text } from '@/ui';
 
 export function KeepOffline({ projectId }: { projectId: string }) {

@@ -1,7 +1,7 @@
 import { tallyPassages, type Team } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useList, useMe, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { sumTallies } from '@/shared/tally';
 import { ListRow, Pebble, ProgressBar, Screen, Section, Text } from '@/ui';
 import { Shortcuts } from './Shortcuts';

@@ -1,7 +1,7 @@
 import { can } from '@obt/rules';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useMe } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Pebble, Row, space, Tap, Text, useStoneStyle } from '@/ui';
 
 const SHORTCUTS = [

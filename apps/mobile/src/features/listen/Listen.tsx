@@ -1,9 +1,9 @@
 import { listKeptTakes } from '@obt/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useList, useServices, useWatched } from '@/data';
 import { formatDuration } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { bookName, chapterName } from '@/shared/books';
 import { filterFrom, listenHref } from '@/shared/places';
 import { ShareButton } from '@/shared/ShareButton';

@@ -1,7 +1,7 @@
 import type { Spot } from '@obt/sync';
 import dayjs from 'dayjs';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '@/i18n/words';
 import { Column, MostTextScale, radius, Row, Stone, Text, usePalette } from '@/ui';
 
 const MONTHS = 6;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useMe, usePhone, usePreference, useTeam } from '@/data';
 import { formatWhen } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Avatar, ListRow, Section, Tag, Text } from '@/ui';
 
 const LONG_AGO_MS = 14 * 86_400_000;

@@ -1,9 +1,9 @@
 import { STATUSES, statusesOf, type Language, type Project } from '@obt/rules';
 import { tallyPassages, type Tally } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useList, useTeam } from '@/data';
 import { formatNumber, formatWhen } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { sumTallies } from '@/shared/tally';
 import { Button, Column, EmptyState, Loading, Pebble, ProgressBar, Row, Screen, STATUS_LOOK, Stone, Text } from '@/ui';

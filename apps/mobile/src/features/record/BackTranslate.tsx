@@ -1,8 +1,8 @@
 import type { Submission, Take } from '@obt/rules';
 import { backParts, type PassageView } from '@obt/sync';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLevels, useMe } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { NoticeBanner } from '@/shared/NoticeBanner';
 import { SyncBadge } from '@/shared/SyncBadge';

@@ -4,8 +4,8 @@ import { chapterOf, formatSpan, splitVerses, verseLabel, type Span } from '@obt/
 import { audioFileId, type PassageView } from '@obt/sync';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useLevels, useMe, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { directionOf } from '@/shared/direction';
 import { loadImporter } from '@/shared/importer';

@@ -1,8 +1,8 @@
 import type { Submission, Take } from '@obt/rules';
 import { audioFileId, type BackPart, type PassageView } from '@obt/sync';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, useRecorder, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { FaultTag } from '@/shared/audio/FaultTag';
 import { Player } from '@/shared/audio/Player';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';

@@ -1,6 +1,6 @@
 import type { PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePreference, useRecorder } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { RoundButton, Row, useToast } from '@/ui';
 import { useMendNote } from './useMendNote';
 import type { Work } from './work';

@@ -1,7 +1,7 @@
 import type { Response } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useNameOf } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { GeneralNotes, PinnedNote, Responses, responsesOf } from '@/shared/notes/Responses';
 import { Banner, Button, Chip, Stone } from '@/ui';

@@ -1,7 +1,7 @@
 import type { Take } from '@obt/rules';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCan, useCommands, useMe, useNameOf } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { FaultTag } from '@/shared/audio/FaultTag';
 import { Player } from '@/shared/audio/Player';
 import { passageHref } from '@/shared/nextStep';

@@ -1,8 +1,8 @@
 import { canWithdraw, type Take } from '@obt/rules';
 import { whole, type PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { passageHref } from '@/shared/nextStep';
 import { SendPassage } from '@/shared/SendPassage';

@@ -2,8 +2,8 @@ import { FormatsDiffer } from '@obt/audio';
 import { foldedTakeIds, takesOfKind, type Range, type Take, type TranslationKind } from '@obt/rules';
 import { spanOf } from '@obt/scripture';
 import { readPassage, spliceTakes, whole, type Part, type PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { serverErrorText, useMe, usePhone, useRecorder, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { pinsOf } from '@/shared/notes/Responses';
 import { useToast } from '@/ui';
 

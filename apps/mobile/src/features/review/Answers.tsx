@@ -1,6 +1,6 @@
 import type { Check } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Responses, responsesOf } from '@/shared/notes/Responses';
 import { Column, Icon, Row, Text, usePalette } from '@/ui';
 

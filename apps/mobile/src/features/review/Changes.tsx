@@ -1,7 +1,7 @@
 import { changesBetween, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useWaveform } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { PinnedNote, pinsOf } from '@/shared/notes/Responses';
 import { Column, Fold, Stone, Tag, usePalette, Waveform } from '@/ui';

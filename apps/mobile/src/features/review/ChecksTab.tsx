@@ -1,8 +1,8 @@
 import { ASSIGNMENTS, can, canReview, stepToReview } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { AssignmentRow, assignmentsIn } from '@/shared/Assignments';
 import { passageHref } from '@/shared/nextStep';
 import { PassageScreen } from '@/shared/PassageScreen';

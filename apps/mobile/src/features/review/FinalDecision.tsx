@@ -1,8 +1,8 @@
 import type { ArgsOf, Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCommands, useMe, usePreference } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { useNotes, type Typed } from '@/shared/notes/unsent';
 import { Composer } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';

@@ -2,7 +2,7 @@ import { isIndependent, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { router } from 'expo-router';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { SourceAudio } from '@/shared/audio/SourceAudio';
 import { passageHref } from '@/shared/nextStep';
 import { SourceText } from '@/shared/SourceText';

@@ -1,8 +1,8 @@
 import { canReview, isRemark, stepToReview, type Answers, type ArgsOf, type Step, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAudioPlace, useCommands, useMe, usePhone, usePreference } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { useNotes, useUnsentNotes, type Typed } from '@/shared/notes/unsent';
 import { Composer } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';
@@ -70,7 +70,7 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   const isSpoken = spoken.some(
     ({ about }) => about?.questionId === question?.id && about?.listener === (earlier.length || undefined),
   );
-  const isAnswered = isSpoken || (answers[question?.id ?? ''] ?? '') !== '';
+  const isAnswered = isSpoken || (question && (answers[question.id] ?? '') !== '');
   const lacksAudio = places.some((place) => place === undefined || place === 'elsewhere');
 
   async function decide(outcome: ArgsOf<'decideCheck'>['outcome']) {

@@ -1,7 +1,7 @@
 import type { Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { MAX_NOTE_LENGTH } from '@/shared/notes/unsent';
 import { PartStones } from '@/shared/PartStones';
 import { Fold, Row, Stone, TextField } from '@/ui';

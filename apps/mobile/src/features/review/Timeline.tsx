@@ -1,9 +1,9 @@
 import type { Check, Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCan, useCommands } from '@/data';
 import { formatDate } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { Byline } from '@/shared/Byline';
 import { Reply } from '@/shared/notes/Reply';

@@ -1,7 +1,7 @@
 import type { MicrophoneReport } from '@obt/sync';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { useThresholdDb } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { Facts } from '@/shared/Facts';
 import { MicrophoneBanner } from '@/shared/audio/RecorderNotice';

@@ -1,7 +1,7 @@
 import { PROMPTS, topic } from '@obt/scripture';
 import { promptScopes, readStudyAudio } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { RecorderNotice } from '@/shared/audio/RecorderNotice';
 import { StudyAudio } from '@/shared/audio/StudyAudio';
 import { SyncBadge } from '@/shared/SyncBadge';

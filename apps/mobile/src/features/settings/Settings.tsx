@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCan, useLockOnReturn, useMe, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Facts } from '@/shared/Facts';
 import { LanguageRow } from '@/shared/Languages';
 import { PinSheet } from '@/shared/PinSheet';

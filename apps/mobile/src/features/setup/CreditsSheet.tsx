@@ -1,7 +1,7 @@
 import { fields, type Project } from '@obt/rules';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Button, Sheet, TextField } from '@/ui';
 
 export function CreditsSheet({ project, onClose }: { project: Project; onClose(): void }) {

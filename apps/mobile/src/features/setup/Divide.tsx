@@ -3,8 +3,8 @@ import { formatSpan } from '@obt/scripture';
 import { listContent } from '@obt/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { loadImporter } from '@/shared/importer';
 import { Button, ListRow, Sheet, useToast } from '@/ui';
 

@@ -1,5 +1,5 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { FormField } from '@/ui';
 
 interface Props<Values extends FieldValues, Output> {

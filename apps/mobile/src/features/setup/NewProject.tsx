@@ -3,9 +3,9 @@ import { DEFAULT_STEPS, fields, type CommandCall, type Language, type Project } 
 import { listContent } from '@obt/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCommands, useMe, usePhone, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { loadImporter } from '@/shared/importer';
 import { useProgress } from '@/shared/useProgress';
 import { Banner, Button, Choices, FormField, Loading, Screen } from '@/ui';

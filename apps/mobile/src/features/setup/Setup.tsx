@@ -3,8 +3,8 @@ import { commands, type Language } from '@obt/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Button, Column, EmptyState, IconButton, ListRow, Loading, Pebble, Row, Screen, Sheet, Text } from '@/ui';
 import { LanguageFields } from './LanguageFields';
 

@@ -1,8 +1,8 @@
 import { STEPS, type Project, type Step } from '@obt/rules';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { withProject } from '@/shared/withProject';
 import { Button, goBack, IconButton, Pebble, Row, Screen, stageLook, StepPath, Stone, Text, useToast } from '@/ui';
 

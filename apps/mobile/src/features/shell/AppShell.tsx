@@ -1,13 +1,12 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { i18n } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
-import { I18nextProvider, useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { keepInSync, openServices, ServicesContext, showStoredLanguage, waitingUpdate, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
 import { isRightToLeft } from '@/i18n/direction';
+import { useTranslation, Words } from '@/i18n/words';
 import { desktop } from '@/platform/desktop';
 import {
   Button,
@@ -16,8 +15,8 @@ import {
   Loading,
   Screen,
   SecondTapGuard,
-  ShownLanguage,
   Text,
+  Theme,
   ToastHost,
   usePalette,
   useToast,
@@ -32,34 +31,34 @@ export function AppShell() {
   const [catalog] = useState(createCatalog);
   useEffect(() => desktop.install((update) => waitingUpdate.set({ update })), []);
   return (
-    <I18nextProvider i18n={catalog}>
+    <Words catalog={catalog}>
       <Kit>
         <StatusBar style="auto" />
-        {desktop.isSecure ? <Started catalog={catalog} /> : <NeedsHttps catalog={catalog} />}
+        {desktop.isSecure ? <Started /> : <NeedsHttps />}
       </Kit>
-    </I18nextProvider>
+    </Words>
   );
 }
 
 function Kit({ children }: { children: ReactNode }) {
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation();
   // A browser lays out by this `dir`, and a phone by its own setting.
   const direction = { dir: isRightToLeft(language) ? 'rtl' : 'ltr' };
   return (
     <View {...direction} style={{ flex: 1 }}>
-      <ShownLanguage value={language}>
+      <Theme>
         <SecondTapGuard>
           <ToastHost>
             <HelpButton value={Help}>{children}</HelpButton>
           </ToastHost>
         </SecondTapGuard>
-      </ShownLanguage>
+      </Theme>
     </View>
   );
 }
 
-function NeedsHttps({ catalog }: { catalog: i18n }) {
-  const { t } = useTranslation();
+function NeedsHttps() {
+  const { t, catalog } = useTranslation();
   useTypeface();
   useEffect(() => void showStoredLanguage(catalog), [catalog]);
   return (
@@ -69,8 +68,8 @@ function NeedsHttps({ catalog }: { catalog: i18n }) {
   );
 }
 
-function Started({ catalog }: { catalog: i18n }) {
-  const { t } = useTranslation();
+function Started() {
+  const { t, catalog } = useTranslation();
   const toast = useToast();
   const hasTypeface = useTypeface();
   const [start, setStart] = useState<Start>({ is: 'opening' });

@@ -1,7 +1,7 @@
 import { audioFileId, readPrompt, ServerError } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMe, usePlayback, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { useVoice } from '@/shared/useVoice';
 import { Pebble, size, Tap, type HelpTopic } from '@/ui';
 

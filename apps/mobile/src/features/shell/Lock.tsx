@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useLockOnReturn, usePresence, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { onFrontChange } from '@/platform/network';
 import { PinField } from '@/shared/PinSheet';
 import { Button, EmptyState, IsCovered, Screen } from '@/ui';

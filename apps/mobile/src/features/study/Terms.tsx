@@ -2,8 +2,8 @@ import type { KeyTerm } from '@obt/rules';
 import { topic } from '@obt/scripture';
 import { readStudyAudio } from '@obt/sync';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Gloss } from '@/shared/Gloss';
 import { Button, Row, Section } from '@/ui';
 

@@ -2,9 +2,9 @@ import { amountOf, CarryRefused, type CarryChoice, type Opened } from '@obt/sync
 import dayjs from 'dayjs';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { use, useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMe, usePassage, usePhone, useStored, useWatched } from '@/data';
 import { formatAmount, formatBytes } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { incoming } from '@/platform/incoming';
 import { largeFiles } from '@/platform/largeFiles';
 import type { OpenFile } from '@/platform/types';

@@ -1,7 +1,7 @@
 import { scopeOf, TEAM_SCOPE } from '@obt/rules';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { useNotices, usePhone } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { passageHref } from '@/shared/nextStep';
 import { OpSummary } from '@/shared/OpSummary';
 import { Banner, Button, Section, Stone } from '@/ui';

@@ -1,8 +1,8 @@
 import { readSpareAmount, THIS_PHONE, WIFI_ONLY_KEY } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { usePhone, usePreference, useStored } from '@/data';
 import { formatAmount, formatBytes } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { Button, ListRow, Pebble, Section, Sheet, SwitchRow, Text, useToast } from '@/ui';
 

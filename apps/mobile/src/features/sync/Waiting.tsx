@@ -1,7 +1,7 @@
 import { amountOf, listTransfers, type SyncStatus } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { usePhone, useStored, useWatched } from '@/data';
 import { formatAmount, formatBytes } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { ListRow, Pebble, ProgressBar, Stone, Text, type Look } from '@/ui';
 
 /** What has still to move, in the order that it will. */

@@ -1,7 +1,7 @@
 import { recordingOf, scopeOf, TEAM_SCOPE } from '@obt/rules';
 import { readHeldOps } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useList } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { OpSummary } from '@/shared/OpSummary';
 import { Byline } from '@/shared/Byline';
 import { SyncBadge } from '@/shared/SyncBadge';

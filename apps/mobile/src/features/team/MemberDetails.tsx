@@ -1,8 +1,8 @@
 import { ROLES, type Role } from '@obt/rules';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { NameSheet } from '@/shared/NameSheet';
 import { NotHere } from '@/shared/NotHere';
 import {

@@ -1,9 +1,9 @@
 import { readHeldOps, type Team } from '@obt/sync';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useList, useMe, useTeam } from '@/data';
 import { formatDate } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { SyncBadge } from '@/shared/SyncBadge';
 import {
   Avatar,

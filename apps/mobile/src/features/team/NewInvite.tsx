@@ -1,8 +1,8 @@
 import { joinLink, ROLES, type Role } from '@obt/rules';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePhone, useTeam } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button, Choices, ROLE_LOOK, Row, Screen, Tag, Text } from '@/ui';
 import { ShareButton, SharedLink } from './SharedLink';
 

@@ -1,9 +1,9 @@
 import { joinLink, type Member } from '@obt/rules';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { serverErrorText, useCommands, useMe, usePhone } from '@/data';
 import { formatDate, formatWhen } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Banner, Button, IconButton, ListRow, Pebble, Section, Sheet, Text, useToast } from '@/ui';
 import { ShareButton, SharedLink } from './SharedLink';
 

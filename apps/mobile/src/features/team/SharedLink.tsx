@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { Button, QrCode, Text, useToast } from '@/ui';
 

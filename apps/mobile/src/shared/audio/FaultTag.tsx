@@ -1,5 +1,5 @@
 import type { SoundFault } from '@obt/rules';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { Tag, type IconName } from '@/ui';
 
 const ICONS: Record<SoundFault, IconName> = {

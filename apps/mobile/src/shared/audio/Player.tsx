@@ -1,7 +1,6 @@
 import type { Range, Take } from '@obt/rules';
 import { audioFileId, failedWith, isRecording } from '@obt/sync';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, type GestureResponderEvent } from 'react-native';
 import {
   serverErrorText,
@@ -15,6 +14,7 @@ import {
   useWaveform,
 } from '@/data';
 import { formatDuration } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import {
   BAR_TEXT_SCALE,
   Chip,

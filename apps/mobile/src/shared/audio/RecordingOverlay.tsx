@@ -1,11 +1,11 @@
 import { isRecording, type RecorderState, type RecordingRequest } from '@obt/sync';
 import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePassage, useServices, useWatched } from '@/data';
 import { formatDuration } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { nudge } from '@/platform/haptics';
 import {
   BAR_TEXT_SCALE,

@@ -1,6 +1,6 @@
 import { chapterTopics, topic } from '@obt/scripture';
 import type { PassageView } from '@obt/sync';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/i18n/words';
 import { StudyAudio } from './StudyAudio';
 
 /** The passage's own audio, and that of the chapters that it lies in. */

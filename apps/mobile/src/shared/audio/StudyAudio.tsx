@@ -1,6 +1,6 @@
 import type { Topic } from '@obt/scripture';
-import { useTranslation } from 'react-i18next';
 import { useCan, useCommands, useMe, usePhone, useRecorder, useStudyAudio } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { system } from '@/platform/system';
 import { Button, Column, IconButton, Row, Stone, Text, useToast } from '@/ui';
 import { MemberAvatar } from '../MemberAvatar';

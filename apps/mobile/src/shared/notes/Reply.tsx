@@ -1,7 +1,7 @@
 import type { PassageView } from '@obt/sync';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useMe, usePreference } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Button, useToast } from '@/ui';
 import { useNotes } from './unsent';
 import { Composer } from './VoiceNotes';

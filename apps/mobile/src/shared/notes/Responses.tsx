@@ -1,9 +1,9 @@
 import type { About, Response } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNameOf } from '@/data';
 import { formatDuration } from '@/i18n/format';
+import { useTranslation } from '@/i18n/words';
 import { Column, Row, space, Tag, Text, usePalette } from '@/ui';
 import { Player } from '../audio/Player';
 import { Byline } from '../Byline';

@@ -1,8 +1,8 @@
 import type { About, Take } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useCommands, useRecorder, useServices } from '@/data';
+import { useTranslation } from '@/i18n/words';
 import { Column, IconButton, RoundButton, Row, Stone, Text, TextField, useToast } from '@/ui';
 import { FaultTag } from '../audio/FaultTag';
 import { Player } from '../audio/Player';
