@@ -21,6 +21,7 @@ import {
   startRecording,
   type,
 } from './journey';
+import { opened } from './native-sqlite';
 
 test('a take is recorded offline, submitted, and returned by voice by a second person on the phone', async () => {
   await openRecordTab();
@@ -104,6 +105,20 @@ test('with the app closed, the background task sends what waits, but on mobile d
   network.type = 'WIFI';
   await wake();
   expect(takesOnServer()).toHaveLength(1);
+});
+
+test('when Android remakes the screens in mid-take, the take is saved once, on the one connection', async () => {
+  await openRecordTab();
+  await startRecording();
+  const connections = opened.length;
+  screen.unmount();
+  launch();
+  await press(/Jonah 1:1-3/);
+  await press('Record', 'tab');
+  await sees('Take 1');
+  await sees('synced');
+  expect(screen.queryByText('Take 2')).toBeNull();
+  expect(opened.length).toBe(connections);
 });
 
 test('Sign in takes a typed server address, an email address and its code', async () => {

@@ -8,6 +8,7 @@ import { ExpoRoot } from 'expo-router';
 // Not from the testing library's index, which would replace expo-linking.
 import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 import '../src/background';
+import { forgetCore } from '../src/platform/core';
 import { resetPhone } from './expo-audio';
 import { inView } from './expo-camera';
 import { offerFile } from './expo-document-picker';
@@ -50,6 +51,7 @@ const STORES = [databases, keychain, disk.files];
 
 /** Returns the function that goes back to the phone in use until now. Close the app first. */
 export function takeNewPhone() {
+  forgetCore();
   const kept = STORES.map((store) => [...store]);
   for (const store of STORES) store.clear();
   return () => {

@@ -1,13 +1,27 @@
 import { Buffer } from 'node:buffer';
 import Sqlite from 'better-sqlite3';
+import { Platform } from 'react-native';
 
 /** expo-sqlite's native half, over real SQLite. Databases last, by path, until a test clears them. */
 export const databases = new Map();
 
+export const opened = [];
+
 class NativeDatabase {
-  constructor(path) {
+  constructor(path, { useNewConnection }) {
     if (!databases.has(path)) databases.set(path, new Sqlite(':memory:'));
-    this.sqlite = databases.get(path);
+    const sqlite = databases.get(path);
+    const earlier = useNewConnection ? undefined : opened.find(({ connection }) => connection.sqlite === sqlite);
+    this.connection = earlier?.connection ?? { sqlite };
+    opened.push(this);
+  }
+  get sqlite() {
+    if (!this.connection.sqlite) throw new Error('java.lang.NullPointerException');
+    return this.connection.sqlite;
+  }
+  /** What collecting it as garbage does. NativeDatabase.kt frees the connection, whoever else has it. */
+  release() {
+    if (Platform.OS === 'android') this.connection.sqlite = undefined;
   }
   async initAsync() {}
   async closeAsync() {}

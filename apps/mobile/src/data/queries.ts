@@ -1,5 +1,5 @@
 import { SCOPE_PREFIX, TEAM_SCOPE } from '@obt/rules';
-import type { Change, Phone } from '@obt/sync';
+import type { Change } from '@obt/sync';
 import { QueryClient, type Query } from '@tanstack/react-query';
 
 /** Stands in a query key for "any passage". */
@@ -20,17 +20,17 @@ function isHit([type, orgId, scope]: readonly unknown[], change: Change): boolea
 }
 
 /** Queries read this phone's database, which says when it has changed and needs no network. */
-export function queriesFollowing(changes: Pick<Phone['changes'], 'subscribe'>): QueryClient {
+export function createQueries(): QueryClient {
   const defaults = { networkMode: 'always', staleTime: Infinity, retry: false, throwOnError: true } as const;
-  const queries = new QueryClient({ defaultOptions: { queries: defaults } });
-  changes.subscribe((change) => {
-    const predicate = ({ queryKey }: Query) => isHit(queryKey, change);
-    // A read under way may have missed the change, and only a watched one that has older data is started again.
-    for (const query of queries.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' })) {
-      const readAgain = () => queries.invalidateQueries({ queryKey: query.queryKey, exact: true });
-      if (query.state.data === undefined || !query.isActive()) void query.promise?.then(readAgain, readAgain);
-    }
-    void queries.invalidateQueries({ predicate });
-  });
-  return queries;
+  return new QueryClient({ defaultOptions: { queries: defaults } });
+}
+
+export function readAgainAfter(change: Change, queries: QueryClient): void {
+  const predicate = ({ queryKey }: Query) => isHit(queryKey, change);
+  // A read under way may have missed the change, and only a watched one that has older data is started again.
+  for (const query of queries.getQueryCache().findAll({ predicate, fetchStatus: 'fetching' })) {
+    const readAgain = () => queries.invalidateQueries({ queryKey: query.queryKey, exact: true });
+    if (query.state.data === undefined || !query.isActive()) void query.promise?.then(readAgain, readAgain);
+  }
+  void queries.invalidateQueries({ predicate });
 }

@@ -1,22 +1,17 @@
-import { Phone, readAudioPlaces, Recorder, Watched, type AudioPlace, type TakeKey } from '@obt/sync';
+import { readAudioPlaces, Watched, type AudioPlace, type TakeKey } from '@obt/sync';
 import type { QueryClient } from '@tanstack/react-query';
 import DataLoader from 'dataloader';
 import { createContext, use } from 'react';
 import { background } from '@/platform/background';
-import { openDevice } from '@/platform/device';
-import { microphone } from '@/platform/microphone';
+import { openCore, type Core } from '@/platform/core';
 import { onConnectionChange, onFrontChange } from '@/platform/network';
-import { Player } from '@/platform/player';
-import { queriesFollowing } from './queries';
+import { createQueries, readAgainAfter } from './queries';
 
-/** What lives for as long as the app does. */
-export interface Services {
-  phone: Phone;
+/** What lives for as long as the screens do. */
+export interface Services extends Core {
   queries: QueryClient;
   /** One read for all the takes on a screen. */
   audioPlaces: DataLoader<TakeKey, AudioPlace>;
-  player: Player;
-  recorder: Recorder;
   close(): void;
 }
 
@@ -30,29 +25,14 @@ export function useServices(): Services {
 
 export const usePhone = () => useServices().phone;
 
-let shared: { opening: Promise<Phone>; borrowers: number } | undefined;
-
-/** The screens and a background task can run at once, and must not each sync the same database. */
-async function borrowPhone(onWaiting: () => void): Promise<{ phone: Phone; giveBack(): void }> {
-  const borrowed = (shared ??= { opening: openDevice(onWaiting).then((device) => Phone.open(device)), borrowers: 0 });
-  borrowed.borrowers += 1;
-  const giveBack = () => void (--borrowed.borrowers === 0 && (shared = undefined));
-  return { phone: await borrowed.opening.catch((error: unknown) => (giveBack(), Promise.reject(error))), giveBack };
-}
-
-export async function syncInBackground(): Promise<void> {
-  const { phone, giveBack } = await borrowPhone(() => {});
-  await phone.sync.now().finally(giveBack);
-}
+export const syncInBackground = async () => (await openCore()).phone.sync.now();
 
 export async function openServices(onWaiting: () => void): Promise<Services> {
-  const { phone, giveBack } = await borrowPhone(onWaiting);
-  const queries = queriesFollowing(phone.changes);
-  const audioPlaces = new DataLoader((takes: readonly TakeKey[]) => readAudioPlaces(phone.db, takes), { cache: false });
-  const player = new Player();
-  const isPlaying = () => player.playback.get()?.playing ?? false;
-  const recorder = new Recorder(phone, { microphone, isPlaying });
-  return { phone, queries, audioPlaces, player, recorder, close: giveBack };
+  const core = await openCore(onWaiting);
+  const { db, changes } = core.phone;
+  const queries = createQueries();
+  const audioPlaces = new DataLoader((takes: readonly TakeKey[]) => readAudioPlaces(db, takes), { cache: false });
+  return { ...core, queries, audioPlaces, close: changes.subscribe((change) => readAgainAfter(change, queries)) };
 }
 
 /** The first screen has the database and the thread to itself for this long. */

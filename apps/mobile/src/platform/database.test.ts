@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
+import { opened } from '../../jest/native-sqlite';
 import { openDatabase } from './database';
+import { storage } from './storage';
 
 test('a statement runs afresh each time, also after it has failed', async () => {
   const db = await openDatabase('pragma journal_mode = wal');
@@ -30,4 +32,11 @@ test('a write made while another transaction is open outlives its rollback', asy
   await expect(failing).rejects.toThrow('rolled back');
   await meanwhile;
   expect(await db.selectFrom('notes').selectAll().execute()).toEqual([{ bytes: Uint8Array.of(2) }]);
+});
+
+test('a database opened again after a failed start outlives the first one', async () => {
+  await storage.openDatabase();
+  const db = await storage.openDatabase();
+  opened.at(-2).release();
+  expect((await sql`select 1 as one`.execute(db)).rows).toEqual([{ one: 1 }]);
 });

@@ -1,4 +1,10 @@
-import { openDatabaseAsync, type SQLiteBindValue, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import {
+  openDatabaseAsync,
+  type SQLiteBindValue,
+  type SQLiteDatabase,
+  type SQLiteOpenOptions,
+  type SQLiteStatement,
+} from 'expo-sqlite';
 import {
   CompiledQuery,
   Kysely,
@@ -59,8 +65,8 @@ function driverFor(database: SQLiteDatabase): Driver {
   };
 }
 
-export async function openDatabase<Tables>(pragmas: string): Promise<Kysely<Tables>> {
-  const database = await openDatabaseAsync('obt.db');
+export async function openDatabase<Tables>(pragmas: string, options?: SQLiteOpenOptions): Promise<Kysely<Tables>> {
+  const database = await openDatabaseAsync('obt.db', options);
   // A commit must outlive a flat battery, and what is wiped must not linger in free pages.
   await database.execAsync(
     `${pragmas}; pragma synchronous = full; pragma secure_delete = fast; pragma temp_store = memory`,

@@ -12,7 +12,8 @@ const takeFile = (fileId: string) => fileOf(fileId, fileOf(fileId, 'mp3').exists
 const keychain = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const storage: Storage = {
-  openDatabase: () => openDatabase('pragma journal_mode = wal'),
+  // Android would share the connection of a start that failed, and free it when that one is collected as garbage.
+  openDatabase: () => openDatabase('pragma journal_mode = wal', { useNewConnection: true }),
   files: {
     // expo-file-system has no fsync, and Linux writes a file out within about half a minute.
     settleMs: 90_000,
