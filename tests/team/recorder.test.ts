@@ -129,9 +129,12 @@ test('a file that holds no frames is kept whole, marked unplayable, and cannot b
   ).rejects.toThrow('unplayable');
 });
 
-test('on a full disk nothing is lost, and trying again makes the take', async () => {
+test.each([
+  ['trying again', ({ recorder }) => expect(recorder.recover()).resolves.toBe(1)],
+  ['waiting', ({ timers }) => [...timers].forEach(({ run }) => run())],
+])('on a full disk nothing is lost, and %s makes the take once there is room', async (_, retry) => {
   const { microphone, recorder, translator, start, sounds } = await studio();
-  const { files } = translator.phone.device;
+  const { files, timers } = translator.phone.device;
   const { write } = files;
   await start();
   await microphone.give(2_000);
@@ -140,8 +143,32 @@ test('on a full disk nothing is lost, and trying again makes the take', async ()
   await recorder.stop();
   expect([recorder.state.get().cause, await sounds()]).toEqual(['saveFailed', []]);
   files.write = write;
-  expect(await recorder.recover()).toBe(1);
+  await retry({ recorder, timers });
+  await expect.poll(recorder.state.get).toEqual({ is: 'idle' });
   expect(await sounds()).toMatchObject([{ data: spoken }]);
+});
+
+test('a rescue that fails holds up no other, leaves no file, and is tried again by itself', async () => {
+  const { microphone, translator, passageId, takes, leftovers } = await studio();
+  const { phone, seat } = translator;
+  const newRecorder = () => new Recorder(phone, { microphone, isPlaying: () => false });
+  for (const killed of [newRecorder(), newRecorder()]) {
+    void killed.record({ seat, passageId, kind: 'draft' });
+    await expect.poll(() => killed.state.get().is, { interval: 1 }).toBe('live');
+    await microphone.give(2_100);
+  }
+
+  const { files, timers } = phone.device;
+  const { write } = files;
+  let cutShort;
+  files.write = (fileId, bytes) => write(fileId, (cutShort ??= fileId) === fileId ? bytes.subarray(0, 100) : bytes);
+  timers.clear();
+  await expect(newRecorder().recover()).rejects.toThrow('did not read back');
+  expect([(await takes()).length, await files.read(cutShort)]).toEqual([1, undefined]);
+
+  for (const { run } of [...timers]) run();
+  await expect.poll(leftovers).toEqual([]);
+  expect(await takes()).toHaveLength(2);
 });
 
 test('hands-free saves each stretch as it goes, holds little, and pauses while something plays', async () => {

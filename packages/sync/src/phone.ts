@@ -111,12 +111,13 @@ export class Phone {
     const { command, args, bytes, format, durationMs } = recording;
     const size = bytes.length;
     const audio: Audio = { size, sha256: await this.device.sha256(bytes), format, durationMs: Math.round(durationMs) };
-    await this.device.files.write(audioFileId(seat.orgId, args.takeId), bytes);
+    const key = { org_id: seat.orgId, take_id: args.takeId };
+    const fileId = audioFileId(seat.orgId, args.takeId);
+    await this.device.files.write(fileId, bytes);
     return this.commit(seat, async (trx) => {
       const enqueued = await this.enqueue(trx, seat, [{ command, args: { ...args, audio } } as CommandCall]);
       const [op] = enqueued.ops;
       if (!op) throw new Error(`The recording ${args.takeId} has arguments that its command does not take`);
-      const key = { org_id: seat.orgId, take_id: args.takeId };
       await keepSpare(this.device, trx, key, bytes);
       const file = { ...key, passage_id: scopeOf(op), size };
       await trx
@@ -125,6 +126,10 @@ export class Phone {
         .execute();
       await alongside?.(trx);
       return enqueued;
+    }).catch(async (error: unknown) => {
+      // Each try has a new id, so its file would fill the disk for good.
+      if (!(await readAudio(this.db, key))) await this.device.files.remove(fileId);
+      throw error;
     });
   }
 

@@ -19,6 +19,8 @@ export interface Studio {
   isPlaying(): boolean;
 }
 
+const RESCUE_AGAIN_MS = 30_000;
+
 /** The phone's one recorder. */
 export class Recorder {
   readonly state = new Watched<RecorderState>({ is: 'idle' });
@@ -29,6 +31,7 @@ export class Recorder {
   /** A run that could not be saved. What the disk had no room for is still in its memory. */
   private unsavedRun: Run | undefined;
   private rescuing: Promise<number> | undefined;
+  private cancelRetry: (() => void) | undefined;
 
   constructor(
     private readonly phone: Phone,
@@ -41,7 +44,7 @@ export class Recorder {
   /** Makes takes of whatever a kill or a full disk left behind, and gives their number. For launch, and a retry. */
   async recover(): Promise<number> {
     if (this.current) return 0;
-    const rescued = await this.rescue();
+    const rescued = await this.rescue().catch((error: unknown) => (this.recoverLater(), Promise.reject(error)));
     this.dismiss();
     return rescued;
   }
@@ -72,6 +75,14 @@ export class Recorder {
     if (!this.current) this.state.set({ is: 'idle' });
   }
 
+  /** Nothing says when someone has made room, and a phone may go weeks without a launch. */
+  private recoverLater(): void {
+    this.cancelRetry?.();
+    this.cancelRetry = this.phone.device.clock.after(RESCUE_AGAIN_MS, () =>
+      this.current ? this.recoverLater() : void this.recover().catch(() => {}),
+    );
+  }
+
   /** Only one at a time, or a sitting could become two takes. */
   private rescue(): Promise<number> {
     return (this.rescuing ??= this.saveLeftovers().finally(() => (this.rescuing = undefined)));
@@ -81,7 +92,9 @@ export class Recorder {
     await this.unsavedRun?.end();
     const saved = this.unsavedRun?.takeIds.length ?? 0;
     this.unsavedRun = undefined;
-    return saved + (await this.sittings.closeAll());
+    const rescued = await this.sittings.closeAll();
+    this.cancelRetry?.();
+    return saved + rescued;
   }
 
   private async sit(
@@ -112,6 +125,7 @@ export class Recorder {
       return { takeIds: run.takeIds, cause: cause === 'saveFailed' ? ('interrupted' as const) : cause };
     } catch {
       this.unsavedRun ??= run;
+      if (this.unsavedRun) this.recoverLater();
       return { takeIds: [], cause: 'saveFailed' as const };
     }
   }

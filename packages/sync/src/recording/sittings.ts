@@ -128,12 +128,15 @@ export class Sittings {
     return takeId;
   }
 
-  /** Gives the number of takes that were rescued. */
+  /** Gives the number of takes that were rescued. If one fails, it throws only after trying the others. */
   async closeAll(): Promise<number> {
     let rescued = 0;
+    const failures: unknown[] = [];
     for (const { id, request } of await this.phone.db.selectFrom('sittings').select(['id', 'request']).execute()) {
-      if (await this.close({ id, request: JSON.parse(request) as RecordingRequest })) rescued += 1;
+      const sitting = { id, request: JSON.parse(request) as RecordingRequest };
+      if (await this.close(sitting).catch((error: unknown) => void failures.push(error))) rescued += 1;
     }
+    if (failures.length > 0) throw failures[0];
     return rescued;
   }
 
