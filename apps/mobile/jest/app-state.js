@@ -8,6 +8,7 @@ AppState.addEventListener = (event, listener) => {
 };
 
 export function setAppState(state) {
+  AppState.currentState = state;
   for (const listener of [...listeners]) listener(state);
 }
 

@@ -16,6 +16,7 @@ const ordinaryPhone = () => ({
   isBusy: false,
   isOnCall: false,
   isStalled: false,
+  hasActivity: true,
   /** Flushes end on a block, and so mostly in the middle of a frame. */
   flushEveryMs: isAndroid ? 50 : 1_000,
   blockBytes: 100,
@@ -79,13 +80,14 @@ class AudioRecorder extends Emitter {
     // iOS ignores AVAudioRecorder's refusal, and its status says that it is recording.
     this.saysRecording = true;
     this.isRecording = !phone.isBusy;
-    this.startedAt = Date.now();
+    this.startedAt = performance.now();
+    this.startDate = Date.now();
     if (this.isRecording) this.timer = setInterval(() => this.flush(phone.blockBytes), phone.flushEveryMs);
   }
 
   capture() {
     if (!isAndroid && phone.isOnCall) this.isRecording = this.saysRecording = false;
-    if (this.isRecording && !phone.isStalled) this.audioMs = (Date.now() - this.startedAt) / phone.clockRate;
+    if (this.isRecording && !phone.isStalled) this.audioMs = (performance.now() - this.startedAt) / phone.clockRate;
     while ((this.frames.length + 1) * FRAME_MS <= this.audioMs)
       this.frames.push(FRAMES[this.frames.length % FRAMES.length]);
   }
@@ -104,13 +106,16 @@ class AudioRecorder extends Emitter {
       (_, step) => this.audioMs - 10 * step,
     );
     this.meterReadAtMs = this.audioMs;
-    // Android gives the peak since the last read, and exact silence in a call. iOS gives the average power now.
+    const isSilent = phone.isOnCall || !this.wasMeterRead;
+    this.wasMeterRead = true;
+    // Android gives the peak since the last read, but silence at first and in a call. iOS gives the average power now.
     const metering = isAndroid
-      ? phone.isOnCall
+      ? isSilent
         ? -160
         : Math.max(...sinceMs.map(phone.peakDbAt))
       : phone.peakDbAt(this.audioMs) - 9;
-    const status = { isRecording: this.saysRecording, durationMillis: Date.now() - this.startedAt };
+    const durationMillis = isAndroid ? Date.now() - this.startDate : performance.now() - this.startedAt;
+    const status = { isRecording: this.saysRecording, durationMillis };
     return this.options.isMeteringEnabled ? { ...status, metering } : status;
   }
 
@@ -121,12 +126,13 @@ class AudioRecorder extends Emitter {
   }
 
   async stop() {
+    if (isAndroid && !phone.hasActivity) throw new Error('The current activity is no longer available');
     this.finish();
     this.emit({ isFinished: true, hasError: false });
   }
 
   release() {
-    clearInterval(this.timer);
+    this.finish();
     this.isReleased = true;
   }
 }

@@ -12,10 +12,17 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
   resetPhone();
+  setAppState('active');
 });
 afterEach(() => jest.clearAllTimers());
 
 const pass = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+/** Time passes and no timer runs. Each test's fake timers bring a new clock. */
+function stall(ms) {
+  const { now } = performance;
+  performance.now = () => now() + ms;
+}
 
 async function open() {
   const heard = { pieces: [], levels: [], interruptedAt: undefined, startedAt: Date.now() };
@@ -49,11 +56,20 @@ test('levels keep to the audio when the clock drifts and JavaScript stalls', asy
   phone.peakDbAt = (audioMs) => (audioMs >= 118_000 ? -10 : -60);
   const heard = await open();
   await pass(60_000);
-  jest.setSystemTime(Date.now() + 900);
+  stall(900);
   await pass(60_000);
   const loudDb = microphone.meter === 'peak' ? -10 : -19;
   expect(microphone.meter).toBe(Platform.OS === 'android' ? 'peak' : 'average');
   expect(Math.abs(50 * heard.levels.indexOf(loudDb) - 118_000)).toBeLessThanOrEqual(250);
+});
+
+test("levels keep to the audio when the network sets the phone's clock", async () => {
+  const heard = await open();
+  await pass(4_700);
+  jest.setSystemTime(Date.now() + 3_600_000);
+  await pass(5_000);
+  expect(Math.abs(50 * heard.levels.length - 10_000)).toBeLessThanOrEqual(250);
+  expect(heard.interruptedAt).toBeUndefined();
 });
 
 test.each([
@@ -70,6 +86,30 @@ test.each([
   expect(heard.interruptedAt).toBeGreaterThanOrEqual(5_000);
   await heard.close();
   expect(new FrameScanner().push(concatBytes(heard.pieces)).length).toBeGreaterThanOrEqual(234);
+});
+
+test('leaving the front while it opens interrupts it with no timer, since Android stops those', async () => {
+  const onInterrupted = jest.fn();
+  void microphone.open({ onFile: async () => setAppState('background'), onInterrupted }).then(({ close }) => close());
+  await pass(0);
+  expect([onInterrupted.mock.calls.length, phone.recorders[0].isReleased]).toEqual([1, true]);
+});
+
+test('a stall before the first reading is not taken for a call', async () => {
+  const onInterrupted = jest.fn();
+  void microphone.open({ async onFile() {}, onBytes() {}, onLevel() {}, onInterrupted });
+  await pass(0);
+  stall(1_500);
+  await pass(500);
+  expect(onInterrupted).not.toHaveBeenCalled();
+});
+
+test('the last bytes arrive even when the recorder refuses to stop', async () => {
+  const heard = await open();
+  await pass(2_050);
+  phone.hasActivity = false;
+  await heard.close();
+  expect(Buffer.compare(concatBytes(heard.pieces), concatBytes(phone.recorders[0].frames))).toBe(0);
 });
 
 test('with the permission granted, opening never takes the app from the front, which would lock it', async () => {

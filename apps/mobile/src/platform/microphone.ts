@@ -12,7 +12,7 @@ import {
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { keepAwake } from './keepAwake';
-import { onFrontChange } from './network';
+import { isInFront, onFrontChange } from './network';
 import { obtainPermission } from './permission';
 import { AUDIO_MODE } from './track';
 
@@ -59,6 +59,8 @@ function follow(recorder: AudioRecorder, fileUri: string, listener: MicrophoneLi
   const clock = new MeterClock();
   const file = { bytes: 0, readAtMs: 0, grewAtMs: 0, growths: 0, longestGapMs: 0 };
   let soundAtMs = 0;
+  // Android's recorder goes by the date, which jumps by years when a phone finds a network.
+  const startedAt = performance.now();
 
   function readFile(nowMs: number): void {
     const bytes = readFrom(fileUri, file.bytes);
@@ -71,8 +73,9 @@ function follow(recorder: AudioRecorder, fileUri: string, listener: MicrophoneLi
   }
 
   function isStillRecording(): boolean {
-    const { isRecording, metering = FLOOR_DB, durationMillis: nowMs } = recorder.getStatus();
+    const { isRecording, metering = FLOOR_DB } = recorder.getStatus();
     if (!isRecording) return false;
+    const nowMs = performance.now() - startedAt;
     if (Math.abs(nowMs - file.readAtMs) >= READ_FILE_EVERY_MS) readFile(nowMs);
     for (let due = clock.readingsDue(nowMs); due > 0; due--) listener.onLevel(metering);
     if (metering > FLOOR_DB || !isAndroid()) soundAtMs = nowMs;
@@ -102,6 +105,8 @@ async function start(listener: MicrophoneListener): Promise<{ recorder: AudioRec
     recorder.record();
     // iOS's status says "recording" even when another app kept the microphone; this property does not.
     if (!recorder.isRecording) throw new Error('The recorder did not start');
+    // Android's meter starts when first read, and that reading is silence, which after a stall would pass for a call.
+    recorder.getStatus();
     return { recorder, fileUri };
   } catch (error) {
     recorder.release();
@@ -128,11 +133,15 @@ export const microphone: Microphone = {
     );
     const stopWatchingFront = onFrontChange((inFront) => inFront || listener.onInterrupted());
     const letSleep = keepAwake();
-    if (isAndroid()) await new Promise((resolve) => setTimeout(resolve, FADE_IN_MS));
+    // The system pauses only a recorder that was running when the app left, and Android stops our timers.
+    if (!isInFront()) listener.onInterrupted();
+    else if (isAndroid()) await new Promise((resolve) => setTimeout(resolve, FADE_IN_MS));
     return {
       async close() {
         for (const end of [follower.stop, () => failures.remove(), stopWatchingFront, letSleep]) end();
-        await recorder.stop().finally(() => recorder.release());
+        // Android refuses to stop it once the screens are gone, but releasing ends it too.
+        await recorder.stop().catch(() => {});
+        recorder.release();
         follower.readRest();
       },
     };

@@ -10,6 +10,8 @@ export function onConnectionChange(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
+export const isInFront = () => AppState.currentState !== 'background';
+
 /** iOS is `inactive` under a permission prompt or the control centre, which is still the front. */
 export function onFrontChange(listener: (inFront: boolean) => void): () => void {
   const subscription = AppState.addEventListener(
