@@ -8,7 +8,7 @@ export function scriptedMicrophone(frames) {
   const microphone = { meter: 'peak', file: [], frames: 0, ms: 0, isDenied: async () => false };
   return Object.assign(microphone, {
     async open(listener) {
-      await listener.onFile('file');
+      await listener.onFile?.('file');
       Object.assign(microphone, { listener, file: [], frames: 0, ms: 0 });
       return { close: async () => {} };
     },

@@ -236,7 +236,7 @@ test('an interruption keeps what was said, and a busy microphone makes no take',
   expect([recorder.state.get().cause, (await takes()).length, await leftovers()]).toEqual(['busy', 1, []]);
 });
 
-test('the microphone check reports format, promptness and levels, and keeps no file', async () => {
+test('the microphone check reports format, promptness and levels, and asks for no file', async () => {
   const microphone = scriptedMicrophone(FRAMES);
   const trial = await tryMicrophone(microphone, () => microphone.ms, { onLevel() {}, onInterrupted() {} });
   await microphone.give(3_000, false);
@@ -247,5 +247,5 @@ test('the microphone check reports format, promptness and levels, and keeps no f
     roomDb: ROOM_DB,
     voiceDb: -20,
   });
-  expect(microphone.file).toEqual([]);
+  expect(microphone.listener).not.toHaveProperty('onFile');
 });

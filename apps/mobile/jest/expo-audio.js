@@ -69,8 +69,9 @@ class AudioRecorder extends Emitter {
   }
 
   async prepareToRecordAsync() {
-    const folder = this.options.directory === 'document' ? Paths.document.uri : 'file:///cache';
-    this.uri = `${folder}/${isAndroid ? 'Audio' : 'ExpoAudio'}/recording-${phone.recorders.length}${this.options.extension}`;
+    const folder = `${Paths[this.options.directory ?? 'cache'].uri}/${isAndroid ? 'Audio' : 'ExpoAudio'}`;
+    disk.folders.add(folder);
+    this.uri = `${folder}/recording-${phone.recorders.length}${this.options.extension}`;
     disk.files.set(this.uri, new Uint8Array());
   }
 

@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
+import { Platform } from 'react-native';
 
 /** Files by address. Where the Kotlin and the Swift of expo-file-system differ, it refuses what either does. */
-export const disk = { files: new Map(), folders: new Set(['file:///cache', 'file:///documents']) };
+export const disk = { files: new Map(), folders: new Set(['file:///cache', 'file:///documents']), roomBytes: Infinity };
 
 export const Paths = {
   document: { uri: 'file:///documents' },
@@ -56,7 +57,12 @@ export class File extends Path {
   }
   write(content) {
     this.checkCanCreate(true);
-    disk.files.set(this.uri, new Uint8Array(Buffer.from(content)));
+    // Android writes bytes with one call to a channel, and ignores how many of them it took.
+    this.store(Buffer.from(content), Platform.OS === 'android' && typeof content !== 'string');
+  }
+  store(bytes, mayFallShort) {
+    disk.files.set(this.uri, new Uint8Array(bytes.subarray(0, disk.roomBytes)));
+    if (bytes.length > disk.roomBytes && !mayFallShort) throw new Error('No space left on device');
   }
   async bytes() {
     return this.content().slice();
@@ -100,7 +106,7 @@ class FileHandle {
   writeBytes(bytes) {
     this.checkMode(FileMode.WriteOnly);
     const before = this.file.content();
-    this.file.write(
+    this.file.store(
       Buffer.concat([before.subarray(0, this.offset), bytes, before.subarray(this.offset + bytes.length)]),
     );
     this.offset += bytes.length;

@@ -2,6 +2,7 @@ import { Phone, Recorder } from '@obt/sync';
 import { openDevice } from './device';
 import { microphone } from './microphone';
 import { Player } from './player';
+import { storage } from './storage';
 
 /**
  * The app without its screens. There is one for as long as JavaScript runs: background tasks come and go, and Android
@@ -14,6 +15,7 @@ export interface Core {
 }
 
 async function start(onWaiting: () => void): Promise<Core> {
+  await storage.removeLeftovers?.().catch(console.warn);
   const phone = await Phone.open(await openDevice(onWaiting));
   const player = new Player();
   const isPlaying = () => player.playback.get()?.playing ?? false;

@@ -11,6 +11,7 @@ import {
 } from 'expo-audio';
 import { File, FileMode, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { remove } from './files';
 import { keepAwake } from './keepAwake';
 import { isInFront, onFrontChange } from './network';
 import { obtainPermission } from './permission';
@@ -19,9 +20,9 @@ import { AUDIO_MODE } from './track';
 const isAndroid = () => Platform.OS === 'android';
 
 /** ADTS can be cut at any frame and survives a kill. The native constructor takes its platform's options flat. */
-const recorderOptions = () => ({
+const recorderOptions = (directory: 'document' | 'cache') => ({
   extension: '.aac',
-  directory: 'document' as const,
+  directory,
   sampleRate: 48_000,
   numberOfChannels: 1,
   bitRate: 48_000,
@@ -41,8 +42,7 @@ const SHORTEST_STALL_MS = 3_000;
 /** iOS moves an app's folder at each update, so a stored address is read from the document folder of today. */
 const fileAt = (fileUri: string) => new File(Paths.document, ...fileUri.split('/').slice(-2));
 
-function readFrom(fileUri: string, fromByte: number): Uint8Array {
-  const file = fileAt(fileUri);
+function readFrom(file: File, fromByte: number): Uint8Array {
   if (!file.exists || file.size <= fromByte) return new Uint8Array();
   const handle = file.open(FileMode.ReadOnly);
   try {
@@ -54,7 +54,7 @@ function readFrom(fileUri: string, fromByte: number): Uint8Array {
 }
 
 /** Follows a running recorder from one timer: Android's meter is the peak since it was last read. */
-function follow(recorder: AudioRecorder, fileUri: string, listener: MicrophoneListener) {
+function follow(recorder: AudioRecorder, output: File, listener: MicrophoneListener) {
   const scanner = new FrameScanner();
   const clock = new MeterClock();
   const file = { bytes: 0, readAtMs: 0, grewAtMs: 0, growths: 0, longestGapMs: 0 };
@@ -63,7 +63,7 @@ function follow(recorder: AudioRecorder, fileUri: string, listener: MicrophoneLi
   const startedAt = performance.now();
 
   function readFile(nowMs: number): void {
-    const bytes = readFrom(fileUri, file.bytes);
+    const bytes = readFrom(output, file.bytes);
     file.readAtMs = nowMs;
     if (bytes.length === 0) return;
     file.longestGapMs = Math.max(file.longestGapMs, nowMs - file.grewAtMs);
@@ -94,20 +94,20 @@ function follow(recorder: AudioRecorder, fileUri: string, listener: MicrophoneLi
   return { stop: () => clearInterval(timer), readRest: () => readFile(file.readAtMs) };
 }
 
-async function start(listener: MicrophoneListener): Promise<{ recorder: AudioRecorder; fileUri: string }> {
+async function start(listener: MicrophoneListener): Promise<{ recorder: AudioRecorder; output: File }> {
   await setAudioModeAsync(AUDIO_MODE);
-  const recorder = new AudioModule.AudioRecorder(recorderOptions());
+  const recorder = new AudioModule.AudioRecorder(recorderOptions(listener.onFile ? 'document' : 'cache'));
   try {
     await recorder.prepareToRecordAsync();
     const fileUri = recorder.uri;
     if (!fileUri) throw new Error('The recorder has no file');
-    await listener.onFile(fileUri);
+    await listener.onFile?.(fileUri);
     recorder.record();
     // iOS's status says "recording" even when another app kept the microphone; this property does not.
     if (!recorder.isRecording) throw new Error('The recorder did not start');
     // Android's meter starts when first read, and that reading is silence, which after a stall would pass for a call.
     recorder.getStatus();
-    return { recorder, fileUri };
+    return { recorder, output: new File(fileUri) };
   } catch (error) {
     recorder.release();
     throw error;
@@ -125,8 +125,8 @@ export const microphone: Microphone = {
   async open(listener) {
     if (!(await obtainPermission(getRecordingPermissionsAsync, requestRecordingPermissionsAsync)))
       throw new MicrophoneError('denied');
-    const { recorder, fileUri } = await start(listener).catch(() => Promise.reject(new MicrophoneError('busy')));
-    const follower = follow(recorder, fileUri, listener);
+    const { recorder, output } = await start(listener).catch(() => Promise.reject(new MicrophoneError('busy')));
+    const follower = follow(recorder, output, listener);
     const failures = recorder.addListener(
       'recordingStatusUpdate',
       ({ isFinished }) => isFinished && listener.onInterrupted(),
@@ -143,14 +143,11 @@ export const microphone: Microphone = {
         await recorder.stop().catch(() => {});
         recorder.release();
         follower.readRest();
+        if (!listener.onFile) remove(output);
       },
     };
   },
 
-  readFile: async (fileUri, fromByte) => readFrom(fileUri, fromByte),
-
-  async removeFile(fileUri) {
-    const file = fileAt(fileUri);
-    if (file.exists) file.delete();
-  },
+  readFile: async (fileUri, fromByte) => readFrom(fileAt(fileUri), fromByte),
+  removeFile: async (fileUri) => remove(fileAt(fileUri)),
 };

@@ -1,7 +1,9 @@
 import { isMp3 } from '@obt/audio';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
+import { removeLeftovers } from './cache';
 import { openDatabase } from './database';
+import { remove, writeWhole } from './files';
 import type { Storage } from './types';
 
 // The document folder, since the system empties the cache. iOS players go by a file's extension.
@@ -20,18 +22,14 @@ export const storage: Storage = {
     async write(fileId, bytes) {
       takesFolder().create({ idempotent: true, intermediates: true });
       const partial = fileOf(fileId, 'part');
-      partial.create({ overwrite: true });
-      partial.write(bytes);
+      writeWhole(partial, bytes);
       await partial.move(fileOf(fileId, isMp3(bytes) ? 'mp3' : 'm4a'), { overwrite: true });
     },
     async read(fileId) {
       const file = takeFile(fileId);
       return file.exists ? file.bytes() : undefined;
     },
-    async remove(fileId) {
-      const file = takeFile(fileId);
-      if (file.exists) file.delete();
-    },
+    remove: async (fileId) => remove(takeFile(fileId)),
   },
   secrets: {
     get: async (key) => (await SecureStore.getItemAsync(key, keychain)) ?? undefined,
@@ -40,4 +38,5 @@ export const storage: Storage = {
   },
   playableUrl: async (fileId) => ({ url: takeFile(fileId).uri, release() {} }),
   freeBytes: async () => Paths.availableDiskSpace,
+  removeLeftovers,
 };

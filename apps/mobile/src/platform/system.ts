@@ -1,7 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Platform, Share } from 'react-native';
+import { outgoingFile } from './cache';
+import { writeWhole } from './files';
 import type { System } from './types';
 
 export const system: System = {
@@ -26,9 +28,8 @@ export const system: System = {
     }));
   },
   async saveFile(name, content, mimeType) {
-    const file = new File(Paths.cache, name);
-    file.create({ overwrite: true });
-    file.write(content);
+    const file = outgoingFile('shared', name);
+    writeWhole(file, content);
     await shareAsync(file.uri, { mimeType });
   },
   download: (url) => Linking.openURL(url),

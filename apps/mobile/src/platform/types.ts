@@ -11,6 +11,8 @@ export interface Storage {
   secrets: Device['secrets'];
   playableUrl(fileId: string): Promise<{ url: string; release(): void }>;
   freeBytes(): Promise<number>;
+  /** For launch: removes the passing files of earlier runs. A browser has none. */
+  removeLeftovers?(): Promise<void>;
 }
 
 export interface System {

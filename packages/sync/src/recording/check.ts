@@ -23,11 +23,9 @@ export async function tryMicrophone(
   const levelsDb: number[] = [];
   const arrivals: number[] = [];
   let bytes = 0;
-  let fileUri: string | undefined;
   let startedAt: number | undefined;
 
   const live = await microphone.open({
-    onFile: async (uri) => void (fileUri = uri),
     onBytes(piece) {
       scanner.push(piece);
       bytes += piece.length;
@@ -44,7 +42,6 @@ export async function tryMicrophone(
   return {
     async stop() {
       await live.close();
-      if (fileUri) await microphone.removeFile(fileUri);
       const { format, durationMs } = scanner;
       const [first] = arrivals;
       return {

@@ -9,8 +9,11 @@ export class MicrophoneError extends Error {
 }
 
 export interface MicrophoneListener {
-  /** The file that a phone is about to record into. Recording waits for this, so that a kill can't orphan it. */
-  onFile(fileUri: string): Promise<void>;
+  /**
+   * The file that a phone is about to record into. Recording waits for this, so that a kill can't orphan it.
+   * For a listener without it, the phone keeps no file.
+   */
+  onFile?(fileUri: string): Promise<void>;
   /** The next bytes of an ADTS stream, cut anywhere. */
   onBytes(bytes: Uint8Array): void;
   /** One reading for each 50 ms of that stream, in dBFS. */
@@ -21,9 +24,9 @@ export interface MicrophoneListener {
 
 export interface Microphone {
   meter: Meter;
-  /** Never asks the user. */
   /** Loads what `open` will need, so that it is quick. */
   prepare?(): void;
+  /** Never asks the user. */
   isDenied(): Promise<boolean>;
   /** Resolves once it is live, or throws `MicrophoneError`. `close` delivers the last bytes before it resolves. */
   open(listener: MicrophoneListener): Promise<{ close(): Promise<void> }>;
