@@ -23,6 +23,8 @@ const ordinaryPhone = () => ({
   /** How much faster the recorder's clock runs than its audio. */
   clockRate: 1,
   peakDbAt: (audioMs) => (audioMs % 500 < 350 ? -18 : -55),
+  /** How long a seek or a change of mode takes. */
+  answerMs: 0,
   mode: {},
   recorders: [],
   players: [],
@@ -39,7 +41,10 @@ export const getRecordingPermissionsAsync = async () => ({
 });
 export const requestRecordingPermissionsAsync = askingSystem(getRecordingPermissionsAsync);
 
+const answer = () => phone.answerMs && new Promise((resolve) => setTimeout(resolve, phone.answerMs));
+
 export async function setAudioModeAsync(mode) {
+  await answer();
   phone.mode = mode;
   if (!isAndroid && !mode.allowsRecording) for (const recorder of phone.recorders) recorder.finish();
 }
@@ -160,6 +165,7 @@ class AudioPlayer extends Emitter {
   }
 
   play() {
+    if (this.isReleased) throw new Error('Cannot use shared object that was already released');
     this.playing = true;
   }
 
@@ -169,7 +175,9 @@ class AudioPlayer extends Emitter {
   }
 
   async seekTo(seconds) {
-    if (this.isLoaded) this.currentTime = seconds;
+    if (!this.isLoaded) return;
+    await answer();
+    this.currentTime = seconds;
   }
 
   setPlaybackRate(rate) {

@@ -10,6 +10,8 @@ export class Player {
   readonly playback = new Watched<Playback | null>(null);
   readonly isSlow = new Watched(false);
   private loaded: { fileId: string; track: Promise<Track>; release(): void } | undefined;
+  /** The `play` that is getting ready. A pause calls it off, and meanwhile the track still reports its old place. */
+  private starting: symbol | undefined;
   private untilMs = Infinity;
   private onEnd: (() => void) | undefined;
 
@@ -20,15 +22,23 @@ export class Player {
     this.untilMs = untilMs;
     this.onEnd = onEnd;
     this.update({ playing: true, untilMs, ...(fromMs !== undefined && { positionMs: fromMs }) });
-    const track = await loaded?.track;
-    if (this.loaded !== loaded) return;
-    if (fromMs !== undefined) await track?.seek(fromMs);
-    if (this.loaded !== loaded) return;
-    track?.setRate(this.isSlow.get() ? SLOW_RATE : 1);
-    await track?.play();
+    const turn = (this.starting = Symbol());
+    try {
+      const track = await loaded?.track;
+      if (this.loaded !== loaded) return;
+      if (fromMs !== undefined) await track?.seek(fromMs);
+      await track?.prepare?.();
+      if (this.loaded !== loaded || this.starting !== turn) return;
+      this.starting = undefined;
+      track?.setRate(this.isSlow.get() ? SLOW_RATE : 1);
+      await track?.play();
+    } finally {
+      if (this.starting === turn) this.starting = undefined;
+    }
   }
 
   pause(): void {
+    this.starting = undefined;
     this.update({ playing: false });
     this.withTrack((track) => track.pause());
   }
@@ -53,9 +63,11 @@ export class Player {
         this.loaded?.track === track && react(...args);
     const track: Promise<Track> = source.then(({ url }) =>
       loadTrack(url, {
-        onProgress: whileCurrent((positionMs, playing) =>
-          positionMs >= this.untilMs ? this.stop() : this.update({ positionMs, playing }),
-        ),
+        onProgress: whileCurrent((positionMs, playing) => {
+          if (this.starting) return;
+          if (positionMs >= this.untilMs) this.stop();
+          else this.update({ positionMs, playing });
+        }),
         onEnd: whileCurrent(() => (this.stop(), this.onEnd?.())),
         onError: whileCurrent(() => this.update({ playing: false, failed: true })),
       }),

@@ -18,10 +18,8 @@ export const loadTrack: LoadTrack = (uri, { onProgress, onEnd, onError }) => {
     else if (status.isLoaded && !status.isBuffering) onProgress(1000 * status.currentTime, status.playing);
   });
   return {
-    async play() {
-      await setAudioModeAsync(AUDIO_MODE);
-      player.play();
-    },
+    prepare: () => setAudioModeAsync(AUDIO_MODE),
+    play: async () => player.play(),
     pause: () => player.pause(),
     seek: async (positionMs) => void ((await loaded) && (await player.seekTo(positionMs / 1000, 0, 0))),
     setRate: (rate) => player.setPlaybackRate(rate, 'high'),

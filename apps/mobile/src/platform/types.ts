@@ -51,6 +51,8 @@ export interface Playback {
 
 /** One loaded file, as the platform plays it. */
 export interface Track {
+  /** Comes before each `play`, so that `play` itself sounds at once. */
+  prepare?(): Promise<void>;
   play(): Promise<void>;
   pause(): void;
   seek(positionMs: number): Promise<void>;

@@ -4,8 +4,12 @@ import { Platform } from 'react-native';
 import { AUDIO_MODE } from './track';
 import type { Voice } from './types';
 
+/** Android's engine takes seconds to start, by when a recording may have begun. */
+let stops = 0;
+
 export const voice: Voice = {
   async say(text, language) {
+    const stopsBefore = stops;
     // Android still calls Indonesian "in". Its voices that send the text to a server are named so.
     const codes = language === 'id' ? ['id', 'in'] : [language];
     // Some of Android's engines throw when they have no voices.
@@ -16,6 +20,7 @@ export const voice: Voice = {
     await stop();
     // iOS speaks through the app's audio session, which the silent switch mutes until a mode is set.
     await setAudioModeAsync(AUDIO_MODE);
+    if (stops > stopsBefore) return true;
     // iOS lists its novelty voices among the others, and given a language takes the one that the person chose.
     const choice = Platform.OS === 'ios' ? { language: found.language } : { voice: found.identifier };
     return new Promise((resolve) => {
@@ -23,5 +28,8 @@ export const voice: Voice = {
       speak(text, { ...choice, onDone: ended, onStopped: ended, onError: () => resolve(false) });
     });
   },
-  stop: () => void stop(),
+  stop() {
+    stops += 1;
+    void stop();
+  },
 };
