@@ -6,6 +6,9 @@ import { network } from './expo-network';
 export const fetch = (url, { method, headers, body, signal }) =>
   new Promise((resolve, reject) => {
     if (!network.isUp) return void setTimeout(() => reject(new Error('No network')));
+    // NativeResponse tells only a stream that has started of its failure, and then forgets the signal too.
+    if (network.resetsAfterHeaders)
+      return resolve({ status: 200, body: { getReader: () => ({ read: () => new Promise(() => {}) }) } });
     const sent = request(url, { method, headers, agent: false }, (response) => {
       const pieces = response[Symbol.asyncIterator]();
       resolve({ status: response.statusCode, body: { getReader: () => ({ read: () => pieces.next() }) } });

@@ -6,7 +6,13 @@ export const isOnMobileData = async () => (await getNetworkStateAsync()).type ==
 
 /** Only a hint that it is worth trying: the network can be up while the server is not. */
 export function onConnectionChange(listener: () => void): () => void {
-  const subscription = addNetworkStateListener(listener);
+  let last: string | undefined;
+  const subscription = addNetworkStateListener(({ type, isConnected, isInternetReachable }) => {
+    // Android repeats the state whenever the signal's strength changes, which would undo the waits between tries.
+    const state = [type, isConnected, isInternetReachable].join();
+    if (state !== last) listener();
+    last = state;
+  });
   return () => subscription.remove();
 }
 

@@ -13,15 +13,22 @@ declare const fetch: (
 /** A device's `send`. It reads the body as a stream, so that what came before a reset is kept. */
 export const sendOverHttp: Device['send'] = async ({ url, method, headers, body, timeoutMs, onReceived }) => {
   const stall = new AbortController();
-  let timer = setTimeout(() => stall.abort(), timeoutMs);
+  let giveUp = () => stall.abort();
+  let timer = setTimeout(() => giveUp(), timeoutMs);
   const pieces: Uint8Array[] = [];
   let received = 0;
   try {
     const response = await fetch(url, { method, headers, body, signal: stall.signal });
     const reader = response.body?.getReader();
-    for (let piece; (piece = (await reader?.read().catch(() => undefined))?.value);) {
+    // After a reset that comes before its first read, Expo's stream never ends, even when aborted.
+    const read = () =>
+      new Promise<Uint8Array | undefined>((resolve) => {
+        giveUp = () => (stall.abort(), resolve(undefined));
+        Promise.resolve(reader?.read()).then((next) => resolve(next?.value), giveUp);
+      });
+    for (let piece; (piece = await read());) {
       clearTimeout(timer);
-      timer = setTimeout(() => stall.abort(), timeoutMs);
+      timer = setTimeout(() => giveUp(), timeoutMs);
       pieces.push(piece);
       onReceived?.((received += piece.length));
     }
