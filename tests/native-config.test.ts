@@ -90,7 +90,15 @@ describe('Android', () => {
       { name: 'android.hardware.camera', required: 'false' },
       { name: 'android.hardware.camera.autofocus', required: 'false' },
     ]);
-    expect(application.service).toBeUndefined();
+    expect(attributes(application.service).filter(({ node }) => node !== 'remove')).toEqual([]);
+  });
+
+  test('the QR reader is left no way to report its use to Google', () => {
+    expect(attributes(application.service)).toContainEqual({
+      name: 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      node: 'remove',
+    });
+    expect(manifest.$).toHaveProperty('xmlns:tools');
   });
 
   test('nothing goes to a backup or to a new phone', async () => {
@@ -182,6 +190,12 @@ describe('iOS', () => {
       'com.apple.developer.associated-domains': [`applinks:${HOST}`],
     });
   });
+});
+
+test("the layout may run from the right, and no start resets it to the device's direction", () => {
+  expect(application.$['android:supportsRtl']).toBe('true');
+  for (const path of ['android/app/src/main/res/values/strings.xml', 'ios/RiverStones/Info.plist'])
+    expect(generated(path)).not.toMatch(/ExpoLocalization_(supports|forces)RTL/);
 });
 
 test('a build for no named server claims no web address', async () => {
