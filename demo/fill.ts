@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { topic } from '@obt/scripture';
 import { question } from '../apps/mobile/src/i18n/en/checks';
 import { Actor, advance, type Cast } from './actor';
 import { headlessDevice } from './headless-device';
@@ -23,6 +24,16 @@ export async function fillDemo(serverUrl: string, token: string): Promise<Record
   const admin = await Actor.join(headlessDevice(), serverUrl, token, 'Demo Admin', 'Synthetic voices demo');
   const csv = readFileSync(new URL('jonah.csv', import.meta.url), 'utf8');
   const { passageIds } = await admin.importProject('Demo language', 'Jonah', csv);
+  for (const passageId of passageIds.slice(RETURNED)) {
+    const { project, passage, text } = await admin.view(passageId);
+    const args = { ...topic.passage(project, passage, 'source'), takeId: admin.phone.newId() };
+    await admin.phone.saveRecording(admin.seat, {
+      command: 'recordStudy',
+      args,
+      ...synthetic(text?.sourceText ?? '', 'en+m3'),
+    });
+  }
+  await admin.sync();
   const cast: Cast = {
     translator: await admin.invite('translator', 'Demo Translator', headlessDevice()),
     backTranslator: await admin.invite('translator', 'Demo Back Translator', headlessDevice()),

@@ -23,7 +23,7 @@ test("a coordinator's spoken help reaches a translator, and plays offline", asyn
   await press(coordinator, 'Settings');
   await press(coordinator, 'Record the spoken help');
   await record(coordinator, 3, 'Record: Help 1');
-  await expect(shown(coordinator, '1 of 19 recorded')).toBeVisible();
+  await expect(shown(coordinator, '1 of 23 recorded')).toBeVisible();
   await expect(badge(coordinator)).toHaveText('synced');
 
   const page = await openDevice({ as: team.translator });

@@ -39,6 +39,15 @@ function findClipped() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** The screen as someone sees it who doesn't read. */
+async function drawUnreadable(page, name) {
+  await page.evaluate(async () => {
+    document.adoptedStyleSheets = [await new CSSStyleSheet().replace('[dir="auto"] { filter: blur(5px) }')];
+  });
+  await page.screenshot({ path: `${TOUR_PICTURES}/blurred/${name}.png` });
+  await page.evaluate(() => void (document.adoptedStyleSheets = []));
+}
+
 for (const [look, { sizes, language, ...options }] of Object.entries(LOOKS).slice(0, TOUR_PICTURES ? undefined : 1)) {
   test(`every screen fits, has its help button and passes axe: ${look}`, async ({ server, openDevice }) => {
     test.setTimeout(900_000);
@@ -69,6 +78,7 @@ for (const [look, { sizes, language, ...options }] of Object.entries(LOOKS).slic
             await page.waitForTimeout(size === 'laptop' ? 400 : 0);
             mkdirSync(`${TOUR_PICTURES}/${look}-${size}`, { recursive: true });
             await page.screenshot({ path: `${TOUR_PICTURES}/${look}-${size}/${name}.png` });
+            if (look === 'english' && size === 'phone') await drawUnreadable(page, name);
           }
           faults.push(...(await page.evaluate(findClipped)).map((what) => `${name}, ${size}: clipped: ${what}`));
         }

@@ -3,7 +3,7 @@ import { fillDemo } from '../../demo/fill';
 import { headlessDevice } from '../../demo/headless-device';
 import { toTake } from '../../demo/speech';
 import { THREE_SENTENCES, VOICE, withPauses } from '../sample';
-import { button, chooseFiles, press } from './harness';
+import { button, chooseFiles, goOffline, openTab, press } from './harness';
 
 /** The demo's team, with a pinned return, a back translation to check and work that is held. */
 export async function teamForTour(server) {
@@ -59,10 +59,12 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
       ['project', `/project/${projectId}`],
       ['keep-offline', '', (page) => page.getByLabel(t('project.keepOffline')).click()],
       ['study', at('fresh')],
+      ['term', '', (page) => page.getByRole('link').first().click()],
       ['record-empty', at('fresh', '?tab=record')],
       ['recording', '', (page) => press(page, t('record.record')), (page) => page.getByText('0:02').waitFor()],
       ['record-take', '', tap('record.stop'), (page) => button(page, t('record.keep')).waitFor()],
       ['record-kept', '', tap('record.keep'), (page) => button(page, t('record.kept')).waitFor()],
+      ['submitted', '', tap('record.submit'), (page) => button(page, t('record.withdraw')).waitFor()],
       ['returned', at('pinned', '?tab=record')],
       ['edit', at('pinned', `/edit?takeId=${takeId}`)],
       ['join-takes', at('pinned', '/join?kind=draft')],
@@ -78,6 +80,26 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
       ['microphone', '/microphone'],
       ['organizations', '/organizations'],
       ['people', '/people'],
+      [
+        'hands-free',
+        at('back', '/back-translate'),
+        (page) => openTab(page, t('record.inOneGo')),
+        (page) => page.getByRole('switch').click(),
+      ],
+      [
+        'sync-offline',
+        at('fresh', '?tab=record'),
+        goOffline,
+        tap('record.withdraw'),
+        tap('sync.badgeLabel', { state: t('sync.pending', { count: 1 }) }),
+      ],
+      [
+        'carry-refused',
+        '',
+        tap('carry.send'),
+        (page) => chooseFiles(page, { 'song.stones': 'La la la' }, t('carry.open')),
+        (page) => page.getByRole('alert').waitFor(),
+      ],
     ],
     Reviewer: [
       ['reviewer-home', '/'],
@@ -94,6 +116,7 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
       ['map', `/progress/${languageId}`],
       ['assign', `/project/${projectId}`, tap('passage.assign')],
       ['export', '/exports'],
+      ['export-ready', '', tap('exportFormat.m4a.name'), (page) => page.getByText(/\.zip/).waitFor()],
       ['prompts', '/prompts'],
       ['members', '/members'],
       ['member', `/members/${Translator.seat.memberId}`],

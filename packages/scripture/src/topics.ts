@@ -45,6 +45,10 @@ export const PROMPTS = [
   'settings',
   'inPerson',
   'progress',
+  'members',
+  'setup',
+  'export',
+  'microphone',
   'general',
 ] as const;
 export type Prompt = (typeof PROMPTS)[number];

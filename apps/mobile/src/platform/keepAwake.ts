@@ -1,10 +1,12 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 
-const TAG = 'microphone';
+let holds = 0;
 
-/** A screen that locks would end the recording. Returns the function that lets it sleep. Refusal is no reason to stop. */
+/** A screen that locks would end a recording or other long work. Returns the function that lets it sleep. */
 export function keepAwake(): () => void {
-  const held = activateKeepAwakeAsync(TAG);
+  // A tag of its own, or the end of a playback would let the screen lock during the recording that follows.
+  const tag = `hold ${++holds}`;
+  const held = activateKeepAwakeAsync(tag);
   held.catch(() => {});
-  return () => void held.then(() => deactivateKeepAwake(TAG)).catch(() => {});
+  return () => void held.then(() => deactivateKeepAwake(tag)).catch(() => {});
 }

@@ -14,13 +14,17 @@ async function listVoices(): Promise<SpeechSynthesisVoice[]> {
   return speechSynthesis?.getVoices() ?? [];
 }
 
+let stops = 0;
+
 export const voice: Voice = {
   async say(text, language) {
+    const stopsBefore = stops;
     // Other voices send the text to the browser's maker.
     const found = (await listVoices()).find(
       ({ lang, localService }) => localService && lang.split(/[-_]/)[0] === language,
     );
     if (!found) return false;
+    if (stops > stopsBefore) return true;
     speechSynthesis?.cancel();
     return new Promise((resolve) => {
       const onEnd = () => resolve(true);
@@ -34,5 +38,8 @@ export const voice: Voice = {
       );
     });
   },
-  stop: () => speechSynthesis?.cancel(),
+  stop() {
+    stops += 1;
+    speechSynthesis?.cancel();
+  },
 };

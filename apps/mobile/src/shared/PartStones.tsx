@@ -1,5 +1,6 @@
+import { useState } from 'react';
 import { useTranslation } from '@/i18n/words';
-import { Icon, radius, Row, size, Tap, Text, usePalette } from '@/ui';
+import { Icon, radius, Row, size, space, Tap, Text, usePalette } from '@/ui';
 
 interface Props {
   done: boolean[];
@@ -8,10 +9,14 @@ interface Props {
   labels?: 'record.partStone' | 'checks.questionStone';
 }
 
-/** A stone for each part or question: the current one lit, and those that are done ticked. */
+const FIT_ON_ANY_PHONE = 4;
+
+/** One row of stones around the current part or question, which is lit. Those that are done are ticked. */
 export function PartStones({ done, at, onChange, labels = 'record.partStone' }: Props) {
   const { t } = useTranslation();
   const { tones } = usePalette();
+  const [fitting, setFitting] = useState(FIT_ON_ANY_PHONE);
+  const first = Math.max(0, Math.min(at - Math.floor((fitting - 1) / 2), done.length - fitting));
   const shape = {
     width: size.touch,
     height: size.touch,
@@ -20,8 +25,15 @@ export function PartStones({ done, at, onChange, labels = 'record.partStone' }: 
     justifyContent: 'center',
   } as const;
   return (
-    <Row gap="xs" wrap role="tablist">
-      {done.map((isDone, index) => {
+    <Row
+      gap="xs"
+      role="tablist"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setFitting(Math.max(FIT_ON_ANY_PHONE, Math.floor((layout.width + space.xs) / (size.touch + space.xs))))
+      }
+    >
+      {done.slice(first, first + fitting).map((isDone, offset) => {
+        const index = first + offset;
         const { soft, strong } = tones[isDone ? 'good' : 'backTranslation'];
         const [backgroundColor, color] = index === at ? [strong, soft] : [soft, strong];
         const label = t(`${labels}.${isDone ? 'done' : 'open'}`, { number: index + 1 });

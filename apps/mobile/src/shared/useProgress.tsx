@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { keepAwake } from '@/platform/keepAwake';
 import { ProgressBar, Stone, Text } from '@/ui';
 
 const REDRAW_MS = 100;
@@ -19,7 +20,11 @@ export function useProgress() {
       await new Promise((resolve) => setTimeout(resolve));
       drawnAt.current = performance.now();
     }
-    return work(report).finally(() => setShown(undefined));
+    // Android stops timers, and so the work, when its screen goes off.
+    const letSleep = keepAwake();
+    return work(report)
+      .finally(letSleep)
+      .finally(() => setShown(undefined));
   }
 
   const bar = shown && (

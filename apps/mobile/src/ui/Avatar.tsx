@@ -1,7 +1,7 @@
 import { BirdIcon } from 'phosphor-react-native/src/icons/Bird';
 import { ButterflyIcon } from 'phosphor-react-native/src/icons/Butterfly';
 import { FishIcon } from 'phosphor-react-native/src/icons/Fish';
-import { FlowerIcon } from 'phosphor-react-native/src/icons/Flower';
+import { FlowerTulipIcon } from 'phosphor-react-native/src/icons/FlowerTulip';
 import { LeafIcon } from 'phosphor-react-native/src/icons/Leaf';
 import { MoonIcon } from 'phosphor-react-native/src/icons/Moon';
 import { MountainsIcon } from 'phosphor-react-native/src/icons/Mountains';
@@ -19,7 +19,7 @@ const PICTURES = [
   BirdIcon,
   ButterflyIcon,
   FishIcon,
-  FlowerIcon,
+  FlowerTulipIcon,
   LeafIcon,
   MoonIcon,
   MountainsIcon,

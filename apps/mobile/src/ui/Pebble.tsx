@@ -24,15 +24,16 @@ interface Props {
   icon: IconName;
   tone?: ToneName;
   size?: number;
-  /** Filled with the strong colour. */
+  /** Filled with the vivid colour. */
   lit?: boolean;
 }
 
 export function Pebble({ icon, tone = 'river', size = 52, lit }: Props) {
-  const { soft, strong } = usePalette().tones[tone];
+  const { tones, stone } = usePalette();
+  const { soft, strong, vivid } = tones[tone];
   return (
-    <PebbleShape fill={lit ? strong : soft} size={size}>
-      <Icon name={icon} color={lit ? soft : strong} size={Math.round(size * 0.52)} />
+    <PebbleShape fill={lit ? vivid : soft} size={size}>
+      <Icon name={icon} color={lit ? stone : strong} size={Math.round(size * 0.52)} />
     </PebbleShape>
   );
 }

@@ -21,7 +21,7 @@ export function ProgressBar({ label, percent, tone = 'good', height = 12 }: Prop
       aria-valuenow={Math.round(percent)}
       style={{ height, borderRadius: radius.pill, backgroundColor: tones.plain.soft, overflow: 'hidden' }}
     >
-      <View style={{ height, width: `${percent}%`, borderRadius: radius.pill, backgroundColor: tones[tone].strong }} />
+      <View style={{ height, width: `${percent}%`, borderRadius: radius.pill, backgroundColor: tones[tone].vivid }} />
     </View>
   );
 }

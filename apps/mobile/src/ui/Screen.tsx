@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { createElement, use, type ReactNode } from 'react';
+import { createElement, use, useEffect, useRef, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
@@ -34,6 +34,8 @@ interface Props {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** Each new page is shown from its top. */
+  page?: number;
   children: ReactNode;
 }
 
@@ -47,6 +49,7 @@ export function Screen({
   header,
   footer,
   scroll = true,
+  page,
   children,
 }: Props) {
   const { t } = useTranslation();
@@ -55,6 +58,8 @@ export function Screen({
   const helpButton = use(HelpButton);
   const isAside = use(InSidePane);
   const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => (page === undefined ? undefined : scroller.current?.scrollTo({ y: 0, animated: false })), [page]);
   const sides = { paddingLeft: insets.left, paddingRight: insets.right };
   const bottom = { paddingBottom: insets.bottom + space.l };
   return (
@@ -94,6 +99,7 @@ export function Screen({
       </Svg>
       {scroll ? (
         <ScrollView
+          ref={scroller}
           keyboardShouldPersistTaps="handled"
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           contentContainerStyle={[

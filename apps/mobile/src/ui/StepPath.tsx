@@ -15,7 +15,7 @@ export function StepPath({ steps, current }: { steps: Step[]; current: Stage }) 
   return (
     <Row gap="xs" aria-hidden>
       {stages.map((stage, index) => {
-        const trail = index <= reached ? palette.tones.good.strong : palette.line;
+        const trail = index <= reached ? palette.tones.good.vivid : palette.line;
         const look = index < reached ? ({ icon: 'check', tone: 'good' } as const) : stageLook(stage);
         return (
           <Fragment key={stage}>

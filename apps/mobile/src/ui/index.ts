@@ -10,6 +10,7 @@ export { Banner, EmptyState, Loading } from './messages';
 export { Pebble } from './Pebble';
 export { ProgressBar } from './ProgressBar';
 export { QrCode } from './QrCode';
+export { Reorder, reordered } from './Reorder';
 export { columnStyle, goBack, Screen } from './Screen';
 export { SecondTapGuard } from './SecondTap';
 export { Sheet } from './Sheet';

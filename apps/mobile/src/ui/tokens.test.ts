@@ -23,3 +23,13 @@ test.each(Object.entries({ light, dark }))('text keeps a contrast of 7 to 1 in t
   ];
   expect(pairs.filter(([text, surface]) => contrast(text, surface) < 7)).toEqual([]);
 });
+
+test.each(Object.entries({ light, dark }))(
+  'coloured shapes keep 3 to 1 in the %s theme',
+  (_, { tones, ground, stone }) => {
+    const faint = Object.values(tones).filter(({ vivid }) =>
+      [ground, stone, tones.plain.soft].some((surface) => contrast(vivid, surface) < 3),
+    );
+    expect(faint).toEqual([]);
+  },
+);

@@ -1,11 +1,5 @@
 import { Platform } from 'react-native';
 
-/** A pair for a tinted shape and what is drawn on it. Either may be the background of the other. */
-export interface Tone {
-  soft: string;
-  strong: string;
-}
-
 export const light = {
   ground: '#F7F1E6',
   water: '#D5EBE8',
@@ -21,19 +15,20 @@ export const light = {
   beforeLive: '#0B2F35',
   live: '#7A1410',
   onLive: '#FFF4EE',
+  /** Either of `soft` and `strong` may be text on the other. `vivid` is for shapes that must be told apart by colour. */
   tones: {
-    river: { soft: '#D5EBE8', strong: '#0B4F57' },
-    plain: { soft: '#ECE4D4', strong: '#34474B' },
-    good: { soft: '#CDEDD3', strong: '#0F4B22' },
-    caution: { soft: '#FCE7B8', strong: '#5A3A00' },
-    danger: { soft: '#FCDFDA', strong: '#82160F' },
-    record: { soft: '#FCE0B0', strong: '#623800' },
-    peer: { soft: '#D3E6FA', strong: '#123F73' },
-    backTranslation: { soft: '#E6DCF7', strong: '#45277F' },
-    community: { soft: '#E3EBBE', strong: '#3B4708' },
-    consultant: { soft: '#F8DAE8', strong: '#741A48' },
-    final: { soft: '#C4ECE8', strong: '#084A4D' },
-  } satisfies Record<string, Tone>,
+    river: { soft: '#D5EBE8', strong: '#0B4F57', vivid: '#0B4F57' },
+    plain: { soft: '#ECE4D4', strong: '#34474B', vivid: '#6F8285' },
+    good: { soft: '#CDEDD3', strong: '#0F4B22', vivid: '#1C8A3F' },
+    caution: { soft: '#FCE7B8', strong: '#5A3A00', vivid: '#A87400' },
+    danger: { soft: '#FCDFDA', strong: '#82160F', vivid: '#C9372C' },
+    record: { soft: '#FCE0B0', strong: '#623800', vivid: '#B86E00' },
+    peer: { soft: '#D3E6FA', strong: '#123F73', vivid: '#2472D0' },
+    backTranslation: { soft: '#E6DCF7', strong: '#45277F', vivid: '#7F52D6' },
+    community: { soft: '#E3EBBE', strong: '#3B4708', vivid: '#72860B' },
+    consultant: { soft: '#F8DAE8', strong: '#741A48', vivid: '#C93B85' },
+    final: { soft: '#C4ECE8', strong: '#084A4D', vivid: '#0B8A92' },
+  },
 };
 
 export type Palette = typeof light;
@@ -51,17 +46,17 @@ export const dark: Palette = {
   quietInk: '#BDCFCF',
   scrim: '#000000B3',
   tones: {
-    river: { soft: '#163E45', strong: '#9ADBD8' },
-    plain: { soft: '#283B3F', strong: '#D2DDDB' },
-    good: { soft: '#153D22', strong: '#A6E5B4' },
-    caution: { soft: '#42310A', strong: '#F9D78C' },
-    danger: { soft: '#4F1814', strong: '#FFC2B8' },
-    record: { soft: '#472E08', strong: '#FBD08A' },
-    peer: { soft: '#153454', strong: '#B3D6FB' },
-    backTranslation: { soft: '#352459', strong: '#D8C6FA' },
-    community: { soft: '#303A0E', strong: '#D3E393' },
-    consultant: { soft: '#4D1834', strong: '#F9C0DB' },
-    final: { soft: '#0E3D3F', strong: '#98E6DF' },
+    river: { soft: '#163E45', strong: '#9ADBD8', vivid: '#9ADBD8' },
+    plain: { soft: '#283B3F', strong: '#D2DDDB', vivid: '#A5B6B6' },
+    good: { soft: '#153D22', strong: '#A6E5B4', vivid: '#5CCB7B' },
+    caution: { soft: '#42310A', strong: '#F9D78C', vivid: '#F2C14E' },
+    danger: { soft: '#4F1814', strong: '#FFC2B8', vivid: '#FF8F80' },
+    record: { soft: '#472E08', strong: '#FBD08A', vivid: '#F5B041' },
+    peer: { soft: '#153454', strong: '#B3D6FB', vivid: '#6DB3F8' },
+    backTranslation: { soft: '#352459', strong: '#D8C6FA', vivid: '#B497F5' },
+    community: { soft: '#303A0E', strong: '#D3E393', vivid: '#B5CC4A' },
+    consultant: { soft: '#4D1834', strong: '#F9C0DB', vivid: '#F48FBF' },
+    final: { soft: '#0E3D3F', strong: '#98E6DF', vivid: '#45CFC6' },
   },
 };
 

@@ -34,13 +34,18 @@ export function Export() {
     `${name} · ${team.languages.find(({ id }) => id === languageId)?.name}`;
   if (!project) {
     return (
-      <Screen title={t('exporting.title')}>
+      <Screen help="export" title={t('exporting.title')}>
         <EmptyState icon="export" title={t('progress.empty')} />
       </Screen>
     );
   }
   return (
-    <Screen title={t('exporting.title')} subtitle={passage?.reference ?? nameOf(project)} end={<SyncBadge />}>
+    <Screen
+      help="export"
+      title={t('exporting.title')}
+      subtitle={passage?.reference ?? nameOf(project)}
+      end={<SyncBadge />}
+    >
       {!params.passageId && projects.length > 1 && (
         <Choices
           label={t('exporting.project')}

@@ -1,11 +1,11 @@
 import { statusesOf, type Project as ProjectRow, type Status } from '@obt/rules';
 import { listBooks, type PassageFilter } from '@obt/sync';
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { useCan, useList } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { bookName, chapterName } from '@/shared/books';
-import { Chip, Choices, Sheet, space, STATUS_LOOK } from '@/ui';
+import { Chip, Choices, InSidePane, Sheet, space, STATUS_LOOK, useHasTwoPanes } from '@/ui';
 import { AssignMany } from './AssignMany';
 import { KeepOffline } from './KeepOffline';
 
@@ -22,6 +22,8 @@ export function Filters({
   const [choosing, setChoosing] = useState<'book' | 'status'>();
   const books = useList('books', listBooks, { projectId: project.id }) ?? [];
   const coordinates = useCan('coordinate');
+  const isLaptop = useHasTwoPanes();
+  const isAside = use(InSidePane);
   const { book, status, assignedToMe = false } = filter;
   function choose(change: Partial<PassageFilter>) {
     setChoosing(undefined);
@@ -30,11 +32,15 @@ export function Filters({
 
   return (
     <ScrollView
-      horizontal
+      // A mouse can't swipe sideways.
+      horizontal={!isLaptop}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={{ gap: space.s, paddingHorizontal: space.s }}
+      contentContainerStyle={[
+        { gap: space.s, paddingHorizontal: space.s },
+        isLaptop && { flexDirection: 'row', flexWrap: 'wrap' },
+      ]}
     >
-      {coordinates && <AssignMany project={project} filter={filter} />}
+      {coordinates && !isAside && <AssignMany project={project} filter={filter} />}
       {(books.length > 1 || book !== undefined) && (
         <Chip
           icon="down"
@@ -55,7 +61,7 @@ export function Filters({
         selected={assignedToMe}
         onPress={() => choose({ assignedToMe: !assignedToMe })}
       />
-      <KeepOffline projectId={project.id} />
+      {!isAside && <KeepOffline projectId={project.id} />}
       {choosing === 'book' && (
         <Sheet title={t('project.book')} onClose={() => setChoosing(undefined)}>
           <Choices<string | null | undefined>

@@ -16,6 +16,8 @@ import { Button, Column, EmptyState, IconButton, ListRow, Row, Screen, space, ST
 import { Filters } from './Filters';
 
 const PAGE = 40;
+/** Enough for any book, so that the list beside a passage can begin at that one. */
+const FIRST_PAGE_ASIDE = 600;
 
 const OpenPassage = createContext<string | undefined>(undefined);
 
@@ -41,9 +43,10 @@ function Passages({ project, ...start }: { project: ProjectRow; book?: string | 
   const language = useTeam()?.languages.find(({ id }) => id === project.languageId)?.name;
   const { t } = useTranslation();
   const isAdmin = useCan('manage');
+  const openId = use(OpenPassage);
   const [{ filter, limit }, setShown] = useState<{ filter: PassageFilter; limit: number }>({
     filter: { ...filterFrom(useLocalSearchParams()), ...start, projectId: project.id },
-    limit: PAGE,
+    limit: openId ? FIRST_PAGE_ASIDE : PAGE,
   });
   const passages = useList('passages', listPassages, filter, limit);
   const setFilter = (next: PassageFilter) => setShown({ filter: next, limit: PAGE });
@@ -56,6 +59,8 @@ function Passages({ project, ...start }: { project: ProjectRow; book?: string | 
       ? [passage]
       : [{ heading: passage }, passage];
   });
+
+  const openAt = items.findIndex((item) => 'id' in item && item.id === openId);
 
   return (
     <Screen
@@ -89,6 +94,7 @@ function Passages({ project, ...start }: { project: ProjectRow; book?: string | 
         <FlashList
           key={JSON.stringify(filter)}
           data={items}
+          initialScrollIndex={openAt > 0 ? openAt - 1 : undefined}
           keyExtractor={(item, index) => ('heading' in item ? `group ${index}` : item.id)}
           getItemType={(item) => ('heading' in item ? 'heading' : 'passage')}
           contentContainerStyle={{ padding: space.l }}

@@ -33,11 +33,11 @@ export function Shortcuts() {
               flexDirection: 'row',
               alignItems: 'center',
               gap: space.s,
-              padding: space.s + 2,
+              padding: space.s,
             },
           ]}
         >
-          <Pebble icon={icon} size={44} />
+          <Pebble icon={icon} size={40} />
           <Text variant="tag">{t(label)}</Text>
         </Tap>
       ))}

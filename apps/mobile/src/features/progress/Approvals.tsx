@@ -43,7 +43,7 @@ export function Approvals({ spots }: { spots: Spot[] }) {
                   width: '70%',
                   height: 4 + (HEIGHT * count) / most,
                   borderRadius: radius.field / 3,
-                  backgroundColor: count ? tones.good.strong : line,
+                  backgroundColor: count ? tones.good.vivid : line,
                 }}
               />
               <Text variant="caption" quiet numberOfLines={1}>

@@ -137,7 +137,7 @@ function Shares({ spots, height }: { spots: Spot[]; height: number }) {
           flex > 0 && (
             <View
               key={status}
-              style={{ flex, backgroundColor: status === 'notStarted' ? line : tones[STATUS_LOOK[status].tone].strong }}
+              style={{ flex, backgroundColor: status === 'notStarted' ? line : tones[STATUS_LOOK[status].tone].vivid }}
             />
           )
         );

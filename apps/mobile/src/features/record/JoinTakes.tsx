@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useMe } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
-import { Button, Chip, goBack, IconButton, Row, Screen, Stone, Text } from '@/ui';
+import { Button, Chip, goBack, Reorder, reordered, Row, Screen, Stone, Text } from '@/ui';
 import { canSplice, useSplice, workOn } from './work';
 
 export function JoinTakes({ view }: { view: PassageView }) {
@@ -22,11 +22,6 @@ export function JoinTakes({ view }: { view: PassageView }) {
 
   const toggle = (take: Take) =>
     setRows(rows.map((row) => (row.take === take ? { ...row, chosen: !row.chosen } : row)));
-  function move(index: number, by: number) {
-    const moved = [...rows];
-    moved.splice(index + by, 0, ...moved.splice(index, 1));
-    setRows(moved);
-  }
 
   return (
     <Screen
@@ -54,17 +49,11 @@ export function JoinTakes({ view }: { view: PassageView }) {
               onPress={() => toggle(take)}
               grow
             />
-            <IconButton
-              icon="up"
-              label={t('record.earlier', { label })}
-              disabled={index === 0}
-              onPress={() => move(index, -1)}
-            />
-            <IconButton
-              icon="down"
-              label={t('record.later', { label })}
-              disabled={index === rows.length - 1}
-              onPress={() => move(index, 1)}
+            <Reorder
+              label={label}
+              index={index}
+              count={rows.length}
+              onMove={(to) => setRows(reordered(rows, index, to))}
             />
           </Row>
           <Player label={label} passageId={work.passageId} take={take} />

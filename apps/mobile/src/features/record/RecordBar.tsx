@@ -3,11 +3,11 @@ import { useCommands, useMe, usePreference, useRecorder } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { RoundButton, Row, useToast } from '@/ui';
 import { useMendNote } from './useMendNote';
-import type { Work } from './work';
+import { nextMove, type Work } from './work';
 
-/** Hands-free, record and submit. Coral moves to submit once a take is kept. After a return, the big button mends. */
+/** Hands-free, record and submit. After a return, the big button mends. */
 export function RecordBar({ view, work }: { view: PassageView; work: Work }) {
-  const { passageId, kind, basisId, kept, returned, pinToMend, submitCommand } = work;
+  const { passageId, kind, basisId, kept, pinToMend, submitCommand } = work;
   const { t } = useTranslation();
   const { memberId } = useMe();
   const { run, newId } = useCommands();
@@ -17,8 +17,7 @@ export function RecordBar({ view, work }: { view: PassageView; work: Work }) {
   const mending = useMendNote(view, work, pinToMend);
   const recordAll = () => void record({ passageId, kind, basisId, handsFree });
   const ownKept = kept?.authorId === memberId ? kept : undefined;
-  // A take that was sent back can go again, but mending it is what is asked for.
-  const isReady = ownKept && !mending && !(returned && ownKept.shared);
+  const move = nextMove(work, memberId).is;
 
   function submit() {
     if (!ownKept) return toast({ text: t('record.keepFirst'), icon: 'keep' });
@@ -56,7 +55,7 @@ export function RecordBar({ view, work }: { view: PassageView; work: Work }) {
           />
           <RoundButton
             large
-            kind={isReady ? 'strong' : 'main'}
+            kind={move === 'record' || move === 'mend' ? 'main' : 'strong'}
             icon="record"
             label={t('record.record')}
             onPress={recordAll}
@@ -64,7 +63,7 @@ export function RecordBar({ view, work }: { view: PassageView; work: Work }) {
         </>
       )}
       <RoundButton
-        kind={isReady ? 'main' : 'plain'}
+        kind={move === 'submit' ? 'main' : 'plain'}
         icon="send"
         label={t('record.submit')}
         onPress={submit}

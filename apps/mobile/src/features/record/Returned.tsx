@@ -4,7 +4,7 @@ import { useCan, useCommands, useNameOf } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { Player } from '@/shared/audio/Player';
 import { GeneralNotes, PinnedNote, Responses, responsesOf } from '@/shared/notes/Responses';
-import { Banner, Button, Chip, Stone } from '@/ui';
+import { Banner, Button, Chip, Column, Pebble, Row, Stone } from '@/ui';
 import { useMendNote } from './useMendNote';
 import type { Work } from './work';
 
@@ -67,11 +67,16 @@ function Mend({ view, work, note }: { view: PassageView; work: Work; note: Respo
   if (!mending) return null;
   const { take, range, sayAgain } = mending;
   return (
-    <Stone gap="s" tone="record">
-      <Player label={t('record.partToMend')} passageId={work.passageId} take={take} range={range} eager />
+    <>
+      <Row gap="s">
+        <Pebble icon="cut" tone="record" size={32} lit />
+        <Column grow>
+          <Player label={t('record.partToMend')} passageId={work.passageId} take={take} range={range} eager />
+        </Column>
+      </Row>
       {work.pinToMend?.id !== note.id && (
         <Button kind="strong" icon="record" label={t('record.mend')} disabled={!range} onPress={sayAgain} />
       )}
-    </Stone>
+    </>
   );
 }

@@ -8,7 +8,14 @@ import { passageHref } from '@/shared/nextStep';
 import { Button, IconButton, Row, Stone, Tag, Text, useToast } from '@/ui';
 import { canSplice, type Work } from './work';
 
-export function TakeCard({ take, work }: { take: Take; work: Work }) {
+interface Props {
+  take: Take;
+  work: Work;
+  /** Keeping it is the thing to do now. */
+  isNext?: boolean;
+}
+
+export function TakeCard({ take, work, isNext }: Props) {
   const { t } = useTranslation();
   const { memberId } = useMe();
   const nameOf = useNameOf();
@@ -29,7 +36,7 @@ export function TakeCard({ take, work }: { take: Take; work: Work }) {
         {place === 'sent' && isMine && <Tag icon="synced" tone="good" label={t('record.sent')} />}
       </Row>
       <Player label={label} passageId={work.passageId} take={take} />
-      {isMine && <Actions take={take} work={work} label={label} />}
+      {isMine && <Actions take={take} work={work} isNext={isNext} label={label} />}
       {canRecord && isKept && work.hasVerses && (
         <Button
           kind="bare"
@@ -42,7 +49,7 @@ export function TakeCard({ take, work }: { take: Take; work: Work }) {
   );
 }
 
-function Actions({ take, work, label }: { take: Take; work: Work; label: string }) {
+function Actions({ take, work, isNext, label }: Props & { label: string }) {
   const { t } = useTranslation();
   const { run, runAll, newId } = useCommands();
   const toast = useToast();
@@ -65,7 +72,7 @@ function Actions({ take, work, label }: { take: Take; work: Work; label: string 
     <Row gap="s" style={{ justifyContent: 'flex-end' }}>
       {(isKept || !submission) && (
         <Button
-          kind={isKept ? 'strong' : 'river'}
+          kind={isKept ? 'strong' : isNext ? 'main' : 'river'}
           icon="keep"
           label={t(isKept ? 'record.kept' : 'record.keep')}
           onPress={() => isKept || run('keepTake', args)}

@@ -9,7 +9,7 @@ import { SendPassage } from '@/shared/SendPassage';
 import { Banner, Button, EmptyState, Fold, type IconName } from '@/ui';
 import { Returned } from './Returned';
 import { TakeCard } from './TakeCard';
-import { canSplice, useSplice, type Work } from './work';
+import { joinableIn, nextMove, useSplice, type Work } from './work';
 
 /** The takes of a draft or a back translation, newest first, under whatever the person must know about them. */
 export function Takes({ view, work }: { view: PassageView; work: Work }) {
@@ -17,7 +17,8 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
   const canRecord = useCan('record');
   const { memberId } = useMe();
   const shown = work.on('shown');
-  const joinable = canRecord && !work.submission ? shown.filter((take) => canSplice(take, memberId)) : [];
+  const joinable = joinableIn(work, memberId);
+  const move = nextMove(work, memberId);
   const prompt = work.kind === 'draft' ? 'prompt' : 'backPrompt';
   return (
     <>
@@ -33,11 +34,11 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
           text={canRecord ? t(`record.${prompt}Text`) : undefined}
         />
       )}
-      <JoinSitting work={work} joinable={joinable} />
+      {canRecord && <JoinSitting passageId={work.passageId} sitting={joinable.sitting} isNext={move.is === 'join'} />}
       {[...shown].reverse().map((take) => (
-        <TakeCard key={take.id} take={take} work={work} />
+        <TakeCard key={take.id} take={take} work={work} isNext={move.is === 'keep' && move.takeId === take.id} />
       ))}
-      {joinable.length > 1 && (
+      {canRecord && joinable.all.length > 1 && (
         <Button
           icon="join"
           label={t('record.joinTakes')}
@@ -71,14 +72,13 @@ function Submitted({ view, work: { submission, passageId } }: { view: PassageVie
 }
 
 /** One tap for the takes of the latest hands-free sitting. */
-function JoinSitting({ work, joinable }: { work: Work; joinable: Take[] }) {
+function JoinSitting({ passageId, sitting, isNext }: { passageId: string; sitting: Take[]; isNext: boolean }) {
   const { t } = useTranslation();
-  const splice = useSplice(work.passageId);
-  const sitting = joinable.filter(({ sittingId }) => sittingId && sittingId === joinable.at(-1)?.sittingId);
+  const splice = useSplice(passageId);
   if (sitting.length < 2) return null;
   return (
     <Button
-      kind="strong"
+      kind={isNext ? 'main' : 'strong'}
       icon="join"
       label={t('record.joinSitting', { count: sitting.length })}
       onPress={() => splice(sitting.map(whole))}

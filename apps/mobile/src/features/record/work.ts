@@ -47,6 +47,27 @@ export type Work = ReturnType<typeof workOn>;
 
 export const canSplice = (take: Take, memberId: string) => take.authorId === memberId && take.audio.format === 'm4a';
 
+/** A member's takes that can be joined, and those of them that came from the latest hands-free sitting. */
+export function joinableIn(work: Work, memberId: string) {
+  const all = work.submission ? [] : work.on('shown').filter((take) => canSplice(take, memberId));
+  return { all, sitting: all.filter(({ sittingId }) => sittingId && sittingId === all.at(-1)?.sittingId) };
+}
+
+type Move = { is: 'record' | 'mend' | 'join' | 'submit' | 'wait' } | { is: 'keep'; takeId: string };
+
+/** The one control that is coral, so that someone who doesn't read is led from the microphone to sending. */
+export function nextMove(work: Work, memberId: string): Move {
+  const { kept, submission, pinToMend, returnCheck } = work;
+  if (submission) return { is: 'wait' };
+  if (pinToMend) return { is: 'mend' };
+  // A take that was sent back can go again, but a better one is what is asked for.
+  if (kept?.authorId === memberId && !(returnCheck && kept.shared)) return { is: 'submit' };
+  const { all, sitting } = joinableIn(work, memberId);
+  const newest = all.at(-1);
+  if (!newest || newest.fault === 'silent' || newest.position < (returnCheck?.position ?? 0)) return { is: 'record' };
+  return sitting.length > 1 ? { is: 'join' } : { is: 'keep', takeId: newest.id };
+}
+
 /** Gives the function that makes a new take of parts, and resolves to its id if it did. */
 export function useSplice(passageId: string) {
   const { t } = useTranslation();

@@ -27,17 +27,11 @@ export const answersTo = (questions: Question[], answers: Answers): Answers =>
 interface Props {
   view: PassageView;
   question: Question;
-  listener?: number;
   answers: Answers;
-  thumbsElsewhere?: boolean;
   onChange(answers: Answers): void;
 }
 
-export function Thumbs({
-  question: { id, text, type },
-  answers,
-  onChange,
-}: Pick<Props, 'question' | 'answers' | 'onChange'>) {
+export function Thumbs({ question: { id, text, type }, answers, onChange }: Omit<Props, 'view'>) {
   const { t } = useTranslation();
   if (type !== 'yesno') return null;
   return (
@@ -55,17 +49,16 @@ export function Thumbs({
   );
 }
 
-export function QuestionField({ view, question, listener, answers, thumbsElsewhere, onChange }: Props) {
-  const { id, text, type, expected } = question;
+/** The question, to read or to hear. */
+export function Asked({ view, question: { id, text } }: Pick<Props, 'view' | 'question'>) {
   const { t } = useTranslation();
-  const answer = (value: string) => onChange({ ...answers, [id]: value });
   const isOwn = view.text?.questions.some((own) => own.id === id);
   const aloud = isOwn ? topic.question(text) : topic.templateQuestion(text);
   const isRecorded = useStudyAudio(aloud.scopeId)?.length;
   const { isSpeaking, say, stop } = useVoice();
   const isLarge = useIsLargeText();
   return (
-    <Column role="group" aria-label={text}>
+    <>
       <Row gap="s" wrap={isLarge}>
         {!isRecorded && (
           <IconButton
@@ -80,8 +73,16 @@ export function QuestionField({ view, question, listener, answers, thumbsElsewhe
         </Text>
       </Row>
       <StudyAudio topic={aloud} label={t('checks.questionAloud')} canRecord={false} />
-      {!thumbsElsewhere && <Thumbs question={question} answers={answers} onChange={onChange} />}
-      <VoiceNotes view={view} about={{ questionId: id, listener }} />
+    </>
+  );
+}
+
+/** For those who read: room to type an open answer, and the answer that is expected. */
+export function Written({ question: { id, type, expected }, answers, onChange }: Omit<Props, 'view'>) {
+  const { t } = useTranslation();
+  const answer = (value: string) => onChange({ ...answers, [id]: value });
+  return (
+    <>
       {type === 'text' && (
         <TextField
           label={t('checks.orType')}
@@ -96,6 +97,17 @@ export function QuestionField({ view, question, listener, answers, thumbsElsewhe
           <Text style={directionOf(expected)}>{expected}</Text>
         </Fold>
       )}
+    </>
+  );
+}
+
+export function QuestionField({ view, ...field }: Props) {
+  return (
+    <Column role="group" aria-label={field.question.text}>
+      <Asked view={view} question={field.question} />
+      <Thumbs {...field} />
+      <VoiceNotes view={view} about={{ questionId: field.question.id }} />
+      <Written {...field} />
     </Column>
   );
 }

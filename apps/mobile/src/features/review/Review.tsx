@@ -1,16 +1,29 @@
 import { canReview, isRemark, stepToReview, type Answers, type ArgsOf, type Step, type Submission } from '@obt/rules';
 import type { PassageView } from '@obt/sync';
-import { useEffect, useState } from 'react';
+import { Fragment, useEffect, useState } from 'react';
 import { useAudioPlace, useCommands, useMe, usePhone, usePreference } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { useNotes, useUnsentNotes, type Typed } from '@/shared/notes/unsent';
-import { Composer } from '@/shared/notes/VoiceNotes';
+import { Composer, NoteButton, UnsentNotes, VoiceNotes } from '@/shared/notes/VoiceNotes';
 import { SyncBadge } from '@/shared/SyncBadge';
-import { Banner, Button, goBack, Loading, ProgressBar, Screen, Sheet, stageLook, Text, useToast } from '@/ui';
+import {
+  Banner,
+  Button,
+  Column,
+  goBack,
+  Loading,
+  ProgressBar,
+  Row,
+  Screen,
+  Sheet,
+  stageLook,
+  Text,
+  useToast,
+} from '@/ui';
 import { Changes } from './Changes';
 import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
 import { UnsentPins } from './Pins';
-import { answersTo, QuestionField, questionsFor, Thumbs } from './QuestionField';
+import { answersTo, Asked, questionsFor, Thumbs, Written } from './QuestionField';
 import { SideBySide } from './SideBySide';
 
 interface Subject {
@@ -67,8 +80,10 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
   const jotter = { typed, onChange: (changed: Typed[]) => change({ typed: changed }) };
   const notes = () => gatherNotes(...typed, { text });
   const question = questions[page];
+  const about = { questionId: question?.id, listener: earlier.length || undefined };
+  const answer = (given: Answers) => change({ answers: given });
   const isSpoken = spoken.some(
-    ({ about }) => about?.questionId === question?.id && about?.listener === (earlier.length || undefined),
+    ({ about: { questionId, listener } = {} }) => questionId === about.questionId && listener === about.listener,
   );
   const isAnswered = isSpoken || (question && (answers[question.id] ?? '') !== '');
   const lacksAudio = places.some((place) => place === undefined || place === 'elsewhere');
@@ -90,28 +105,37 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
     return back ? setAsksWhatIsWrong(true) : decide('returned');
   }
 
-  const footer = question ? (
-    <>
-      <Thumbs question={question} answers={answers} onChange={(given) => change({ answers: given })} />
-      <Button
-        kind={isAnswered ? 'main' : 'plain'}
-        icon="next"
-        label={t('common.next')}
-        onPress={() => change({ page: page + 1 })}
-      />
-    </>
-  ) : (
-    <>
-      <Button kind="caution" icon="returned" label={t('checks.return')} disabled={lacksAudio} onPress={sendBack} />
-      <Button
-        kind="main"
-        icon="approve"
-        label={t('checks.approve')}
-        disabled={lacksAudio}
-        onPress={() => decide('approved')}
-      />
-    </>
+  const next = (
+    <Button
+      kind={isAnswered ? 'main' : 'plain'}
+      icon="next"
+      label={t('common.next')}
+      onPress={() => change({ page: page + 1 })}
+    />
   );
+  const footer =
+    question?.type === 'text' ? (
+      <Row>
+        <NoteButton view={view} about={about} isMain={!isAnswered} />
+        <Column grow>{next}</Column>
+      </Row>
+    ) : question ? (
+      <>
+        <Thumbs question={question} answers={answers} onChange={answer} />
+        {next}
+      </>
+    ) : (
+      <>
+        <Button kind="caution" icon="returned" label={t('checks.return')} disabled={lacksAudio} onPress={sendBack} />
+        <Button
+          kind="main"
+          icon="approve"
+          label={t('checks.approve')}
+          disabled={lacksAudio}
+          onPress={() => decide('approved')}
+        />
+      </>
+    );
   const where = question ? t('checks.question', { number: page + 1, count: questions.length }) : t('checks.response');
   return (
     <Screen
@@ -121,16 +145,8 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
       end={<SyncBadge />}
       onBack={() => (page > 0 ? change({ page: page - 1 }) : goBack())}
       footer={footer}
+      page={page}
     >
-      {back ? (
-        <SideBySide view={view} draft={draft} back={back} jotter={jotter} />
-      ) : (
-        <Heard view={view} submission={draft} jotter={jotter} />
-      )}
-      {page === 0 && earlier.length === 0 && (
-        <Changes view={view} submission={draft} startsOpen={step === view.project.steps[0]} />
-      )}
-      {!question && lacksAudio && <Banner icon="download" tone="caution" text={t('checks.needsAudio')} />}
       <Text variant="detail" quiet>
         {earlier.length > 0 && question ? `${t('checks.listener', { number: earlier.length + 1 })} · ${where}` : where}
       </Text>
@@ -140,16 +156,25 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
         tone={stageLook(step).tone}
         height={6}
       />
+      {question && <Asked key={question.id} view={view} question={question} />}
+      {back ? (
+        <SideBySide view={view} draft={draft} back={back} jotter={jotter} />
+      ) : (
+        <Heard view={view} submission={draft} jotter={jotter} />
+      )}
+      {page === 0 && earlier.length === 0 && (
+        <Changes view={view} submission={draft} startsOpen={step === view.project.steps[0]} />
+      )}
+      {!question && lacksAudio && <Banner icon="download" tone="caution" text={t('checks.needsAudio')} />}
       {question && (
-        <QuestionField
-          key={question.id}
-          view={view}
-          question={question}
-          listener={earlier.length || undefined}
-          answers={answers}
-          thumbsElsewhere
-          onChange={(given) => change({ answers: given })}
-        />
+        <Fragment key={`answer ${question.id}`}>
+          {question.type === 'text' ? (
+            <UnsentNotes view={view} about={about} />
+          ) : (
+            <VoiceNotes view={view} about={about} />
+          )}
+          <Written question={question} answers={answers} onChange={answer} />
+        </Fragment>
       )}
       {question && questions.length > MANY_QUESTIONS && (
         <Button

@@ -58,7 +58,7 @@ export function MicrophoneSettings() {
   );
   const isChecking = trial.is === 'live' && trial.isCheck;
   return (
-    <Screen title={t('microphone.title')}>
+    <Screen help="microphone" title={t('microphone.title')}>
       {trial.is === 'failed' && <MicrophoneBanner cause={trial.cause} />}
       <Section title={t('microphone.thresholdTitle')}>
         <Text quiet>{t('microphone.thresholdText')}</Text>

@@ -123,9 +123,11 @@ function PlannedRow({ passage }: { passage: Planned }) {
       <Text variant="detail" numberOfLines={2} style={directionOf(content.title || content.sourceText)}>
         {content.title || content.sourceText.slice(0, 200)}
       </Text>
-      <Text variant="detail" quiet>
-        {fields.map((field) => t(`setup.field.${field}`, counts)).join(' · ')}
-      </Text>
+      <Row gap="xs" wrap>
+        {fields.map((field) => (
+          <Tag key={field} icon={change === 'added' ? 'check' : 'edit'} label={t(`setup.field.${field}`, counts)} />
+        ))}
+      </Row>
     </ListRow>
   );
 }

@@ -71,6 +71,7 @@ function Form({ languages, original }: { languages: Language[]; original?: Proje
 
   return (
     <Screen
+      help="setup"
       title={t(original ? 'setup.copy' : 'setup.newProject')}
       footer={
         <>

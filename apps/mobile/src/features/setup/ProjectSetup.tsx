@@ -77,6 +77,7 @@ function Setup({ project }: { project: Project }) {
   );
   return (
     <Screen
+      help="setup"
       title={project.name}
       subtitle={t('setup.title')}
       end={<IconButton icon="edit" label={t('team.rename')} onPress={() => setEditing('name')} />}

@@ -16,6 +16,7 @@ export function Setup() {
   if (!team) return <Loading />;
   return (
     <Screen
+      help="setup"
       title={t('setup.title')}
       footer={<Button kind="main" icon="add" label={t('setup.newProject')} onPress={() => router.push('/setup/new')} />}
     >

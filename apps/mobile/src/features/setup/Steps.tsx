@@ -4,7 +4,22 @@ import { useState } from 'react';
 import { useCommands } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { withProject } from '@/shared/withProject';
-import { Button, goBack, IconButton, Pebble, Row, Screen, stageLook, StepPath, Stone, Text, useToast } from '@/ui';
+import {
+  Button,
+  goBack,
+  IconButton,
+  Pebble,
+  Reorder,
+  reordered,
+  Row,
+  Screen,
+  stageLook,
+  StepPath,
+  Stone,
+  Text,
+  useIsLargeText,
+  useToast,
+} from '@/ui';
 
 export const Steps = withProject(StepsOf);
 
@@ -12,6 +27,7 @@ export const Steps = withProject(StepsOf);
 function StepsOf({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { run } = useCommands();
+  const isLarge = useIsLargeText();
   const toast = useToast();
   const [steps, setSteps] = useState(project.steps);
   const isChanged = steps.join() !== project.steps.join();
@@ -23,7 +39,6 @@ function StepsOf({ project }: { project: Project }) {
   }
 
   const without = (step: Step) => steps.filter((other) => other !== step);
-  const move = (step: Step, to: number) => setSteps([...without(step).slice(0, to), step, ...without(step).slice(to)]);
   return (
     <Screen
       title={t('setup.steps')}
@@ -39,7 +54,7 @@ function StepsOf({ project }: { project: Project }) {
           <Stone key={step} gap="xs" role="group" aria-label={label}>
             <Row wrap>
               <Pebble {...stageLook(step)} size={44} lit />
-              <Text variant="label" style={{ flexGrow: 1 }}>
+              <Text variant="label" style={{ flexGrow: 1, flexBasis: isLarge ? 'auto' : 0 }}>
                 {label}
               </Text>
               <IconButton icon="trash" label={t('setup.dropStep', { label })} onPress={() => setSteps(without(step))} />
@@ -51,17 +66,11 @@ function StepsOf({ project }: { project: Project }) {
                 onPress={() => router.push(`/setup/questions?projectId=${project.id}&step=${step}`)}
                 style={{ flexGrow: 1 }}
               />
-              <IconButton
-                icon="up"
-                label={t('record.earlier', { label })}
-                disabled={index === 0}
-                onPress={() => move(step, index - 1)}
-              />
-              <IconButton
-                icon="down"
-                label={t('record.later', { label })}
-                disabled={index === steps.length - 1}
-                onPress={() => move(step, index + 1)}
+              <Reorder
+                label={label}
+                index={index}
+                count={steps.length}
+                onMove={(to) => setSteps(reordered(steps, index, to))}
               />
             </Row>
           </Stone>
@@ -73,7 +82,7 @@ function StepsOf({ project }: { project: Project }) {
           kind={step}
           icon="add"
           label={t('setup.addStep', { label: t(`step.${step}`) })}
-          onPress={() => move(step, steps.length)}
+          onPress={() => setSteps([...steps, step])}
         />
       ))}
       <Text variant="detail" quiet>

@@ -7,7 +7,20 @@ import { useTranslation } from '@/i18n/words';
 import { StudyAudio } from '@/shared/audio/StudyAudio';
 import { templateOf } from '@/shared/questions';
 import { withProject } from '@/shared/withProject';
-import { Button, Choices, IconButton, Row, Screen, Sheet, Stone, Tag, Text, TextField, useToast } from '@/ui';
+import {
+  Button,
+  Choices,
+  IconButton,
+  reordered,
+  Row,
+  Screen,
+  Sheet,
+  Stone,
+  Tag,
+  Text,
+  TextField,
+  useToast,
+} from '@/ui';
 
 export const Template = withProject(QuestionsOf);
 
@@ -35,8 +48,6 @@ function QuestionsOf({ project }: { project: Project }) {
       setEditing(undefined);
   }
 
-  const raise = (index: number) =>
-    save(questions.map((question, at) => questions[at === index ? at - 1 : at === index - 1 ? index : at] ?? question));
   return (
     <Screen
       title={t('setup.stepQuestions')}
@@ -62,22 +73,24 @@ function QuestionsOf({ project }: { project: Project }) {
                   label={t(`setup.answerType.${question.type}`)}
                 />
               </Row>
-              <IconButton
-                icon="up"
-                label={t('record.earlier', { label })}
-                disabled={index === 0}
-                onPress={() => raise(index)}
-              />
-              <IconButton
-                icon="edit"
-                label={t('setup.editLanguage', { name: label })}
-                onPress={() => setEditing(question)}
-              />
-              <IconButton
-                icon="trash"
-                label={t('record.delete', { label })}
-                onPress={() => saveWithUndo(questions.filter(({ id }) => id !== question.id))}
-              />
+              <Row gap="xs">
+                <IconButton
+                  icon="up"
+                  label={t('record.earlier', { label })}
+                  disabled={index === 0}
+                  onPress={() => save(reordered(questions, index, index - 1))}
+                />
+                <IconButton
+                  icon="edit"
+                  label={t('setup.editLanguage', { name: label })}
+                  onPress={() => setEditing(question)}
+                />
+                <IconButton
+                  icon="trash"
+                  label={t('record.delete', { label })}
+                  onPress={() => saveWithUndo(questions.filter(({ id }) => id !== question.id))}
+                />
+              </Row>
             </Row>
             <StudyAudio
               topic={topic.templateQuestion(question.text)}

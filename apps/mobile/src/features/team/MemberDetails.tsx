@@ -49,6 +49,7 @@ export function MemberDetails() {
 
   return (
     <Screen
+      help="members"
       title={name}
       subtitle={team.contacts.find(({ id }) => id === memberId)?.email}
       end={<IconButton icon="edit" label={t('team.rename')} onPress={() => setSheet('rename')} />}

@@ -28,6 +28,7 @@ export function Members() {
   if (!team) return <Loading />;
   return (
     <Screen
+      help="members"
       title={t('team.members')}
       end={<SyncBadge />}
       footer={

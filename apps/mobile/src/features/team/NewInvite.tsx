@@ -33,7 +33,11 @@ export function NewInvite() {
   if (made) {
     const ready = invites?.find(({ id }) => id === made.inviteId)?.ready;
     return (
-      <Screen title={t('team.inviteFor', { role: t(`role.${role}`) })} footer={<ShareButton link={made.link} />}>
+      <Screen
+        help="members"
+        title={t('team.inviteFor', { role: t(`role.${role}`) })}
+        footer={<ShareButton link={made.link} />}
+      >
         <SharedLink link={made.link} />
         {ready ? (
           <Row centered>
@@ -49,6 +53,7 @@ export function NewInvite() {
 
   return (
     <Screen
+      help="members"
       title={t('team.invite')}
       footer={<Button kind="main" icon="qr" label={t('team.createInvite')} onPress={create} />}
     >

@@ -31,7 +31,14 @@ export const prompt = {
   settings:
     'Here you can let another person use this phone, or change the language. Press the arrow at the top to go back.',
   progress: 'Each colour is one step of the work. Green is finished.',
-  general: 'This page is for the people who lead the work. Press the arrow at the top to go back.',
+  members:
+    'Press a person to change their roles. To add someone, press the orange button, choose their role, and let them scan the square code.',
+  setup:
+    'Make a project, then press the orange button to choose your scripture files. You will see what changes before it is saved.',
+  export: 'Choose a book, then press what the audio is for. When it is ready, press the orange button to download it.',
+  microphone:
+    'If hands-free starts by itself or misses your voice, set it by hand, and press the arrows until only your voice rises above the band.',
+  general: 'If there is an orange button, press it to go on. Press the arrow at the top to go back.',
 } satisfies Record<Prompt | 'start' | 'join' | 'people', string>;
 
 export const help = {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useNameOf } from '@/data';
 import { formatDuration } from '@/i18n/format';
 import { useTranslation } from '@/i18n/words';
-import { Column, Row, space, Tag, Text, usePalette } from '@/ui';
+import { Column, Pebble, Row, space, Tag, Text, usePalette } from '@/ui';
 import { Player } from '../audio/Player';
 import { Byline } from '../Byline';
 import { directionOf } from '../direction';
@@ -71,17 +71,22 @@ export function PinnedNote({ view, note, children }: { view: PassageView; note: 
   return (
     <Column gap="s" role="group" aria-label={label} style={edge}>
       <Row gap="xs" wrap>
-        <Tag icon="pin" tone="danger" label={label} />
+        <Tag tone="danger" label={label} />
         {note.done && <Tag icon="check" tone="good" label={t('checks.done')} />}
       </Row>
       {take && (
-        <Player
-          label={t('checks.spot', { time })}
-          passageId={view.passage.id}
-          take={take}
-          range={range}
-          marksMs={[atMs]}
-        />
+        <Row gap="s">
+          <Pebble icon="pin" tone="danger" size={32} />
+          <Column grow>
+            <Player
+              label={t('checks.spot', { time })}
+              passageId={view.passage.id}
+              take={take}
+              range={range}
+              marksMs={[atMs]}
+            />
+          </Column>
+        </Row>
       )}
       <Row gap="s">
         <MemberAvatar memberId={note.authorId} size={32} />

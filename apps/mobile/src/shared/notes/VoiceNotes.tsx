@@ -45,41 +45,56 @@ interface Props {
   about?: About;
 }
 
-export function VoiceNotes({ view, about }: Props) {
-  const { t } = useTranslation();
-  const { recorder } = useServices();
-  const record = useRecorder();
-  const isHeld = useRef(false);
+export function UnsentNotes({ view, about }: Props) {
   const notes = useUnsentNotes(
     view,
     ({ pin, questionId, listener, replyTo }) =>
       !pin && questionId === about?.questionId && listener === about?.listener && replyTo === about?.replyTo,
   );
-  const passageId = view.passage.id;
-  const start = () => void record({ passageId, kind: 'note', about });
   return (
     <>
       <RecorderNotice />
       {notes.map((take) => (
-        <UnsentNote key={take.id} passageId={passageId} take={take} />
+        <UnsentNote key={take.id} passageId={view.passage.id} take={take} />
       ))}
+    </>
+  );
+}
+
+/** Records while it is held, or from one tap to the next. */
+export function NoteButton({ view, about, isMain }: Props & { isMain?: boolean }) {
+  const { t } = useTranslation();
+  const { recorder } = useServices();
+  const record = useRecorder();
+  const isHeld = useRef(false);
+  const start = () => void record({ passageId: view.passage.id, kind: 'note', about });
+  return (
+    <RoundButton
+      large
+      kind={isMain ? 'main' : 'strong'}
+      icon="record"
+      label={t(about?.questionId ? 'checks.sayAnswer' : 'checks.recordNote')}
+      onPress={start}
+      onLongPress={() => {
+        isHeld.current = true;
+        start();
+      }}
+      onPressOut={() => {
+        // Letting go before the microphone is live, as under a permission prompt, counts as a tap.
+        if (isHeld.current && recorder.state.get().is === 'live') void recorder.stop();
+        isHeld.current = false;
+      }}
+    />
+  );
+}
+
+export function VoiceNotes(props: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <UnsentNotes {...props} />
       <Row centered>
-        <RoundButton
-          large
-          kind="strong"
-          icon="record"
-          label={t(about?.questionId ? 'checks.sayAnswer' : 'checks.recordNote')}
-          onPress={start}
-          onLongPress={() => {
-            isHeld.current = true;
-            start();
-          }}
-          onPressOut={() => {
-            // Letting go before the microphone is live, as under a permission prompt, counts as a tap.
-            if (isHeld.current && recorder.state.get().is === 'live') void recorder.stop();
-            isHeld.current = false;
-          }}
-        />
+        <NoteButton {...props} />
         <Text variant="label">{t('checks.holdOrTap')}</Text>
       </Row>
     </>
