@@ -19,8 +19,8 @@ import {
 const AUDIO = Buffer.from(VOICE.bytes);
 
 /** `disaster` loses the audio and puts the backup back, while the server runs. */
-async function backedUp(next) {
-  const team = await teamOnDisk(next);
+async function backedUp(next, options) {
+  const team = await teamOnDisk(next, options);
   const folder = scratchFolder();
   const backUp = () => team.obt('backup', folder);
   await backUp();
@@ -237,4 +237,23 @@ test('a take made under a role that a restore forgot is held for an admin, and i
   expect(await listNotices(reviewer.phone.db, reviewer.seat.memberId, 9)).toMatchObject([
     { result: { reason: 'forbidden' } },
   ]);
+});
+
+test('a backup put into a new installation that is already running keeps everyone signed in', async () => {
+  const team = await backedUp('record', { onSqlite: true });
+  const { host, dataDir, obt, folder, translator, reviewer, passageId, pathOf } = team;
+  const takeId = await translator.submit(passageId, VOICE);
+  await translator.sync();
+  const serverKey = async () => (await host.call(null, 'GET', `/server?challenge=${'c'.repeat(21)}`)).json().serverKey;
+  const pinned = await serverKey();
+  await host.stop();
+  rmSync(dataDir, { recursive: true });
+  await host.start();
+  await reviewer.sync();
+  expect(await statusOf(reviewer)).toMatchObject({ connection: 'otherServer', expired: false });
+  await obt('restore', folder);
+  await syncInTurn(2, translator, reviewer);
+  for (const actor of [translator, reviewer]) expect((await statusOf(actor)).badge).toBe('synced');
+  expect(readFileSync(pathOf(takeId))).toEqual(AUDIO);
+  expect(await serverKey()).toBe(pinned);
 });

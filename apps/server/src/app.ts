@@ -10,7 +10,7 @@ import { exportRoutes } from './export/routes';
 import { inviteRoutes } from './invites/routes';
 import { mediaRoutes } from './media/routes';
 import { addOperations } from './operations';
-import { loadKey } from './secrets';
+import { followKey, loadKey } from './secrets';
 import { syncRoutes } from './sync/routes';
 import { webRoutes } from './web/routes';
 
@@ -50,9 +50,12 @@ export async function createApp(options: AppOptions): Promise<App> {
       if (version > PROTOCOL.version) throw new Refusal('serverTooOld');
       done();
     });
-    authRoutes(api, context);
-    keyRoutes(api, context);
-    inviteRoutes(api, context);
+    await api.register(async (accounts: App) => {
+      accounts.addHook('onRequest', () => followKey(context));
+      authRoutes(accounts, context);
+      keyRoutes(accounts, context);
+      inviteRoutes(accounts, context);
+    });
     syncRoutes(api, context);
     exportRoutes(api, context);
     await api.register(async (media: App) => mediaRoutes(media, context));

@@ -1,6 +1,7 @@
 import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 import { ID_LENGTH } from '@obt/rules';
 import { customAlphabet } from 'nanoid';
+import type { Context } from './context';
 import type { Db } from './db/tables';
 
 export const randomId = customAlphabet('0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz', ID_LENGTH);
@@ -24,6 +25,18 @@ export async function loadKey(db: Db): Promise<Buffer> {
     .values({ name: 'key', value: randomBytes(32).toString('hex') })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+  return readKey(db);
+}
+
+async function readKey(db: Db): Promise<Buffer> {
   const { value } = await db.selectFrom('secrets').select('value').where('name', '=', 'key').executeTakeFirstOrThrow();
   return Buffer.from(value, 'hex');
+}
+
+/** A backup that is put into a new installation brings its own key, while the server runs. */
+export async function followKey(context: Context): Promise<void> {
+  const key = await readKey(context.db);
+  if (key.equals(context.key)) return;
+  context.key = key;
+  context.verified.clear();
 }

@@ -6,13 +6,10 @@ import { identityOf } from './identity';
 import { callerOf, requireMember, signedIn } from './sessions';
 
 export function keyRoutes(app: App, context: Context): void {
-  const { serverKey, sign } = identityOf(context.key);
-
-  app.get('/server', { schema: { querystring: serverQuery, response: { 200: serverReply } } }, async ({ query }) => ({
-    serverKey,
-    proof: sign(statement.server(query.challenge)),
-    url: context.publicUrl?.(),
-  }));
+  app.get('/server', { schema: { querystring: serverQuery, response: { 200: serverReply } } }, async ({ query }) => {
+    const { serverKey, sign } = identityOf(context.key);
+    return { serverKey, proof: sign(statement.server(query.challenge)), url: context.publicUrl?.() };
+  });
 
   const schema = { params: z.object({ orgId: fields.id }), body: phoneKeyBody };
   app.post('/orgs/:orgId/phone-key', { ...signedIn(context), schema }, async (request) => {
@@ -26,7 +23,7 @@ export function keyRoutes(app: App, context: Context): void {
         const memberId = (await requireMember(trx, caller, orgId, 'reply')).id;
         if (!deviceId) return undefined;
         const key = { id: phoneKeyId({ memberId, deviceId }), memberId, deviceId, ...request.body };
-        const seal = sign(statement.phoneKey(orgId, key));
+        const seal = identityOf(context.key).sign(statement.phoneKey(orgId, key));
         return team.get('phoneKey', key.id)?.seal === seal ? undefined : [row('phoneKey', { ...key, seal })];
       }),
     );

@@ -4,7 +4,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Context } from '../context';
 import type { Db } from '../db/tables';
 import { Refusal } from '../errors';
-import { hashOf, randomId } from '../secrets';
+import { followKey, hashOf, randomId } from '../secrets';
 import { identityOf } from './identity';
 import { signPass } from './pass';
 import { seatsOf } from './seats';
@@ -92,13 +92,16 @@ export async function refreshAccess(context: Context, refreshToken: string): Pro
 }
 
 /** The session that a request's access token names. A token is verified once, and remembered until it expires. */
-export async function sessionIdOf({ key, clock, verified }: Context, request: FastifyRequest): Promise<string> {
+export async function sessionIdOf(context: Context, request: FastifyRequest): Promise<string> {
+  const { clock, verified } = context;
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
   let claims = verified.get(token);
   if (!claims) {
+    await followKey(context);
     // The same key signs passes, which have neither claim.
     const options = { algorithms: ['HS256'], requiredClaims: ['sid', 'exp'], currentDate: new Date(clock()) };
-    claims = (await jwtVerify<{ sid: string; exp: number }>(token, key, options).catch(() => undefined))?.payload;
+    claims = (await jwtVerify<{ sid: string; exp: number }>(token, context.key, options).catch(() => undefined))
+      ?.payload;
     if (verified.size >= TOKENS_REMEMBERED) verified.clear();
     if (claims) verified.set(token, claims);
   }

@@ -134,7 +134,7 @@ export class Api {
     await this.device.db.updateTable('people').set({ must_rejoin: 0 }).where('user_id', '=', person.user_id).execute();
   }
 
-  private async refresh({ user_id: userId, server_url, pass }: Signed, showsPass = false): Promise<string> {
+  private async refresh({ user_id: userId, server_url, server_key, pass }: Signed, showsPass = false): Promise<string> {
     const { db, secrets } = this.device;
     const refreshToken = await secrets.get(refreshTokenKey(userId));
     const post = (path: string, json: object) =>
@@ -150,8 +150,11 @@ export class Api {
       this.rememberAccess(userId, accessToken);
       return accessToken;
     } catch (error) {
+      if (!failedWith(error, 'unauthorized')) throw error;
+      // A new installation knows nobody until its backup is put in, and that must sign nobody out.
+      if ((await this.identify(server_url)).serverKey !== server_key) throw new ServerError('otherServer');
       // The person may have signed in again while this request was out.
-      if (failedWith(error, 'unauthorized') && refreshToken === (await secrets.get(refreshTokenKey(userId)))) {
+      if (refreshToken === (await secrets.get(refreshTokenKey(userId)))) {
         await db.updateTable('people').set({ expired: 1 }).where('user_id', '=', userId).execute();
         this.changes.emit({ type: 'people' }, { type: 'sync' });
       }
