@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { speak, toTake } from '../../demo/speech';
 import { fileFrom, forgedFileFrom, openOn } from '../carrying';
 import { VOICE } from '../sample';
-import { goOffline, goOnline, hear, rowsOn, statusOf, storedAudio, teamAt } from './harness';
+import { goOffline, goOnline, hear, revokePhoneOf, rowsOn, statusOf, storedAudio, teamAt } from './harness';
 
 const OTHER_VOICE = toTake(speak('He went down to the sea, and found a ship that was leaving.'));
 
@@ -221,11 +221,7 @@ test("a removed member's signed work is held for an admin, and later files are s
 test('a revoked phone is believed by nobody who has heard of it', async () => {
   const { host, admin, translator, reviewer, coordinator, passageId } = await offlineTeam();
   await translator.submit(passageId, VOICE);
-  const session = (await admin.phone.accounts.devices(admin.seat)).find(
-    ({ memberId }) => memberId === translator.seat.memberId,
-  );
-  await admin.run('revokePhone', { sessionId: session.id });
-  await admin.sync();
+  await revokePhoneOf(admin, translator);
   await goToTown(coordinator);
   await expect(pass(translator, coordinator)).rejects.toEqual(refusal('unknownSender'));
 

@@ -13,6 +13,7 @@ import {
 } from '@obt/server';
 import { audioFileId } from '@obt/sync';
 import { onTestFinished } from 'vitest';
+import { Actor } from '../../demo/actor';
 import { headlessDevice } from '../../demo/headless-device';
 import { createTeam } from '../sample';
 import { freshStorage } from '../scale/services';
@@ -143,3 +144,14 @@ export const hear = async (actor, passageId, take) =>
 /** The rows that a phone stores, whoever may see them. */
 export const rowsOn = (db, kind) =>
   db.selectFrom('records').selectAll().where('kind', '=', kind).where('data', 'is not', null).execute();
+
+export async function revokePhoneOf(admin, { seat }) {
+  const { id } = (await admin.phone.accounts.devices(admin.seat)).find(({ memberId }) => memberId === seat.memberId);
+  await admin.run('revokePhone', { sessionId: id });
+  await admin.sync();
+}
+
+export async function signInAgain(admin, { phone, seat }) {
+  const { token } = await admin.phone.accounts.createSignInLink(admin.seat, seat.memberId);
+  return Actor.join(phone, SERVER_URL, token, 'Test');
+}

@@ -1,15 +1,16 @@
 import { Phone, readHeldOps, readPresence, readTeam } from '@obt/sync';
 import { expect, test } from 'vitest';
-import { Actor } from '../../demo/actor';
 import { VOICE } from '../sample';
 import {
   DAY_MS,
   goOffline,
   goOnline,
   hear,
+  revokePhoneOf,
   rowsOn,
   SERVER_URL,
   setNetwork,
+  signInAgain,
   statusOf,
   storedAudio,
   teamAt,
@@ -141,14 +142,11 @@ test('a revoked phone wipes nothing, and sends its work once its person signs in
   const { admin, translator, passageId } = await teamAt();
   const { memberId } = translator.seat;
   await translator.record(passageId, VOICE);
-  const device = (await admin.phone.accounts.devices(admin.seat)).find((each) => each.memberId === memberId);
-  await admin.run('revokePhone', { sessionId: device.id });
-  await admin.sync();
+  await revokePhoneOf(admin, translator);
   await translator.sync();
   expect(await statusOf(translator)).toMatchObject({ badge: 'error', expired: true, pending: 1 });
 
-  const { token } = await admin.phone.accounts.createSignInLink(admin.seat, memberId);
-  const again = await Actor.join(translator.phone, SERVER_URL, token, 'Test Translator');
+  const again = await signInAgain(admin, translator);
   expect((await readPresence(again.phone.db)).people).toHaveLength(1);
   await admin.sync();
   expect((await admin.view(passageId)).takes).toMatchObject([{ authorId: memberId, uploaded: true }]);
@@ -190,4 +188,33 @@ test('a PIN opens its person, and five wrong tries make everyone wait a minute',
     expect(await accounts.unlock(translator.seat, pin)).toBe(false);
   host.now += 60_000;
   expect(await accounts.unlock(translator.seat, '2468')).toBe(true);
+});
+
+test("a decision never overtakes a sharer's that it rests on, when the server is busy for a moment", async () => {
+  const { admin, reviewer, passageId, passageIds } = await teamAt('communityCheck');
+  const coordinator = await admin.invite('coordinator', 'Test Sharer', reviewer.phone);
+  await reviewer.voiceNote(passageIds[2], VOICE);
+  await coordinator.run('assignPassage', { passageId: passageIds[3], work: 'draft', memberId: null });
+  await reviewer.decide(passageId, 'approved');
+  await coordinator.decide(passageId, 'approved');
+  await coordinator.run('assignPassage', { passageId: passageIds[1], work: 'draft', memberId: null });
+  setNetwork(reviewer, async () => (goOnline(reviewer), { status: 503, body: new Uint8Array() }));
+  await reviewer.sync();
+  expect((await statusOf(coordinator)).pending).toBe(1);
+  await reviewer.sync();
+  expect((await coordinator.view(passageId)).passage.status).toBe('approved');
+});
+
+test('a back translation waits for the draft of a sharer who must sign in again', async () => {
+  const { admin, translator, projectId, passageId } = await teamAt();
+  await admin.run('setSteps', { projectId, steps: ['backTranslation'] });
+  const sharer = await admin.invite('translator', 'Test Sharer', translator.phone);
+  await translator.submit(passageId, VOICE);
+  await sharer.submit(passageId, VOICE);
+  await revokePhoneOf(admin, translator);
+  await sharer.sync();
+  await sharer.sync();
+  await signInAgain(admin, translator);
+  await sharer.sync();
+  expect((await sharer.view(passageId)).passage).toMatchObject({ next: 'checkBackTranslation', flags: [] });
 });
