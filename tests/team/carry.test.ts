@@ -1,5 +1,5 @@
 import { gzipSync } from 'node:zlib';
-import { listNextSteps, readPresence } from '@obt/sync';
+import { listNextSteps, listNotices, readPresence } from '@obt/sync';
 import { describe, expect, test } from 'vitest';
 import { speak, toTake } from '../../demo/speech';
 import { fileFrom, forgedFileFrom, openOn } from '../carrying';
@@ -178,6 +178,39 @@ describe('a dishonest carrier', () => {
     expect(pushed.json().results.map(({ reason }) => reason)).toEqual(['badSignature', 'authorUnknown']);
     await goToTown(reviewer);
     expect((await reviewer.view(passageId)).checks).toMatchObject([{ outcome: 'returned', effect: 'counts' }]);
+  });
+
+  test("can't make a decision vanish unnoticed by using its op's id first", async () => {
+    const { host, translator, reviewer, passageId } = await returned();
+    const carried = translator.phone.db.selectFrom('ops').select('op').where('is_carried', '=', 1);
+    const args = { passageId, takeId: (await translator.view(passageId)).takes[0].id };
+    const own = { memberId: translator.seat.memberId, command: 'keepTake', args };
+    const ops = [{ ...JSON.parse((await carried.executeTakeFirst()).op), ...own }];
+    await host.call(translator, 'POST', '/sync/push', { ops });
+    await goToTown(reviewer);
+    expect(await listNotices(reviewer.phone.db, reviewer.seat.memberId, 9)).toMatchObject([
+      { result: { status: 'refused', reason: 'idTaken' }, op: { args: { notes: [{ text: 'Too fast' }] } } },
+    ]);
+  });
+
+  test("can't put other audio under a teammate's take by using its id first", async () => {
+    const { admin, translator, reviewer, passageIds } = await offlineTeam();
+    const takeId = await translator.record(passageIds[0], VOICE);
+    const args = { passageId: passageIds[1], takeId };
+    await reviewer.phone.saveRecording(reviewer.seat, { command: 'recordNote', args, ...OTHER_VOICE });
+    for (const actor of [reviewer, translator, admin]) await goToTown(actor);
+    expect((await admin.view(passageIds[0])).takes).toEqual([]);
+    expect(await statusOf(translator)).toMatchObject({ badge: 'error', refused: 1 });
+  });
+
+  test("can't make an author's phone let go of a take by using its id first", async () => {
+    const { translator, backTranslator, passageId } = await offlineTeam();
+    const takeId = await translator.record(passageId, VOICE);
+    const args = { passageId, takeId, kind: 'draft' };
+    await backTranslator.phone.saveRecording(backTranslator.seat, { command: 'recordTake', args, ...OTHER_VOICE });
+    for (const actor of [backTranslator, translator]) await goToTown(actor);
+    expect(await translator.phone.accounts.signOut(translator.seat.userId)).toBe(true);
+    expect(await storedAudio(translator, takeId)).toEqual(VOICE.bytes);
   });
 
   test("can't swap a teammate's audio", async () => {

@@ -1,13 +1,12 @@
-import { phoneKeyId, recordingOf, TEAM_SCOPE, tombstone, type Op, type ScopedRow } from '@obt/rules';
+import { phoneKeyId, TEAM_SCOPE, tombstone, type ScopedRow } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sessionsIn } from '../auth/seats';
 import { endSessions } from '../auth/sessions';
 import type { Db } from '../db/tables';
 import { scheduleEmptying } from '../jobs/schedule';
 
-/** Does what ops mean for the server's own tables, and gives the rows to store. */
-export async function carryOut(trx: Db, orgId: string, ops: Op[], rows: ScopedRow[]): Promise<ScopedRow[]> {
-  await expectAudio(trx, ops);
+/** Does what changed rows mean for the server's own tables, and gives the rows to store. */
+export async function carryOut(trx: Db, orgId: string, rows: ScopedRow[]): Promise<ScopedRow[]> {
   const revokedKeyIds = new Set<string>();
   for (const { table, data } of rows) {
     if (table === 'take' && data) await scheduleEmptying(trx, orgId, data);
@@ -27,22 +26,6 @@ export async function carryOut(trx: Db, orgId: string, ops: Op[], rows: ScopedRo
   }
   const revokedKeys = [...revokedKeyIds].map((id) => ({ ...tombstone('phoneKey', id), scope: TEAM_SCOPE }));
   return [...(await markUploaded(trx, orgId, rows)), ...revokedKeys];
-}
-
-async function expectAudio(trx: Db, ops: Op[]): Promise<void> {
-  const expected = ops.flatMap((op) => {
-    const recording = recordingOf(op);
-    if (!recording) return [];
-    const { size, sha256, format } = recording.audio;
-    const place = { org_id: op.orgId, take_id: recording.takeId, passage_id: recording.scopeId };
-    return { ...place, size, sha256, format, stored: 0 as const };
-  });
-  if (expected.length === 0) return;
-  await trx
-    .insertInto('media')
-    .values(expected)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
 }
 
 /** A held take's audio arrives before its row does. */

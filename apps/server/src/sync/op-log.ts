@@ -1,4 +1,4 @@
-import { subjectOf, type Op, type PushResult } from '@obt/rules';
+import { subjectOf, type Op, type OpResult, type PushResult } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import type { Db } from '../db/tables';
 
@@ -7,21 +7,27 @@ export interface Answered {
   result: PushResult;
 }
 
-/** Puts the settled ops' results into `results`, and gives when each of the others began to wait. */
-export async function readKnown(trx: Db, orgId: string, opIds: string[], results: Map<string, PushResult>) {
+export const ID_TAKEN: OpResult = { status: 'refused', reason: 'idTaken' };
+
+/** The results of those of `ops` and `otherIds` that are settled, and when each of the rest began to wait. */
+export async function readKnown(trx: Db, orgId: string, ops: Op[], otherIds: string[]) {
+  const authors = new Map(ops.map(({ id, memberId }) => [id, memberId]));
   const known = await trx
     .selectFrom('ops')
-    .select(['id', 'result', 'received_at'])
+    .select(['id', 'op', 'result', 'received_at'])
     .where('org_id', '=', orgId)
-    .where('id', 'in', anyOf(opIds))
+    .where('id', 'in', anyOf([...authors.keys(), ...otherIds]))
     .execute();
   const waitingSince = new Map<string, number>();
-  for (const { id, result: json, received_at } of known) {
+  const settled = new Map<string, PushResult>();
+  for (const { id, op, result: json, received_at } of known) {
     const result = JSON.parse(json) as PushResult;
+    // A carrier sees a teammate's op before the server does, and must not have it pass for a repeat of their own.
+    const isAnothers = authors.has(id) && authors.get(id) !== (JSON.parse(op) as Op).memberId;
     if (result.status === 'waiting') waitingSince.set(id, received_at);
-    else results.set(id, result);
+    else settled.set(id, isAnothers ? ID_TAKEN : result);
   }
-  return waitingSince;
+  return { settled, waitingSince };
 }
 
 export async function storeAnswers(trx: Db, org_id: string, answered: Answered[], received_at: number): Promise<void> {

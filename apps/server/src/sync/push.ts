@@ -18,7 +18,8 @@ import { schedule } from '../jobs/schedule';
 import { readEarlier, type Earlier } from './abridge';
 import type { Standpoint } from './cursor';
 import { carryOut } from './effects';
-import { readKnown, readTurns, storeAnswers, storeTurns, type Answered } from './op-log';
+import { expectedAudio } from './expected-audio';
+import { ID_TAKEN, readKnown, readTurns, storeAnswers, storeTurns, type Answered } from './op-log';
 import { isRestored } from './pull';
 import { readReceipt, signReceipt } from './receipts';
 
@@ -71,12 +72,14 @@ export async function applyOnce(
   const offers = pushed.map(({ receipt, signature, ...op }) => ({ op, receipt: readReceipt(key, op, receipt) }));
   const results = new Map<string, PushResult>();
   await changeRecords(trx, orgId, async () => {
-    const named = offers.flatMap(({ op, receipt }) => (receipt ? [op.id, receipt.after] : op.id));
-    const waitingSince = await readKnown(trx, orgId, named, results);
+    const predecessors = offers.flatMap(({ receipt }) => receipt?.after ?? []);
+    const { settled, waitingSince } = await readKnown(trx, orgId, pushed, predecessors);
+    for (const [opId, result] of settled) results.set(opId, result);
     const fresh = offers.filter(({ op }) => !results.has(op.id));
     const freshOps = fresh.map(({ op }) => op);
     const turns = await readTurns(trx, orgId, freshOps);
     const runner = await runnerFor(trx, orgId, freshOps);
+    const audio = await expectedAudio(trx, orgId, freshOps);
     const heldBack = new Set<string>();
     const isSettled = (opId: string) => (results.get(opId)?.status ?? 'waiting') !== 'waiting';
 
@@ -91,11 +94,13 @@ export async function applyOnce(
         takesTurns && !overdue && (heldBack.has(subject) || (receipt?.after && !isSettled(receipt.after)));
       if (isEarly) heldBack.add(subject);
       const at = receipt?.at ?? now;
-      const result: PushResult = { ...(isEarly ? WAITING : runner.run(op, { now: at, replayed: !!receipt, overdue })) };
+      const unrun = (audio.isOfAnotherFile(op) && ID_TAKEN) || (isEarly && WAITING);
+      const result: PushResult = { ...(unrun || runner.run(op, { now: at, replayed: !!receipt, overdue })) };
       if (result.status === 'accepted' || result.status === 'conflict') {
         result.receipt = signReceipt(key, op, { at, after: (takesTurns && turns.get(subject)) || '' });
       }
       if (takesTurns && leavesAMark(result)) turns.set(subject, op.id);
+      if (leavesAMark(result)) audio.expect(op);
       results.set(op.id, result);
       // A restore may have left its file on the disk, when no phone has it any more.
       const take_id = receipt && recordingOf(op)?.takeId;
@@ -106,10 +111,10 @@ export async function applyOnce(
     }
 
     await storeAnswers(trx, orgId, answered, now);
-    const done = answered.filter(({ result }) => leavesAMark(result)).map(({ op }) => op);
-    if (done.length === 0) return undefined;
+    if (!answered.some(({ result }) => leavesAMark(result))) return undefined;
+    await audio.store();
     await storeTurns(trx, orgId, turns);
-    return carryOut(trx, orgId, done, runner.rows());
+    return carryOut(trx, orgId, runner.rows());
   });
   return results;
 }

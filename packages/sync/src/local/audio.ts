@@ -32,7 +32,13 @@ export const ofItsTake = <T>(path: string) => sql<T | null>`(
 
 /** Marks the audio first, so that a kill halfway leaves no row that promises a file. The next call finishes the job. */
 export async function removeAudio({ db, files }: Device, which: Expression<SqlBool>): Promise<void> {
-  await db.updateTable('audio').set({ unusable: 1, on_server: 1 }).where(which).execute();
+  // What the server has under the id of such a take is someone else's audio.
+  const isOnlyHere = sql<boolean>`exists (select 1 from ops where ops.id = audio.op_id and reason = 'idTaken')`;
+  await db
+    .updateTable('audio')
+    .set({ unusable: 1, on_server: 1 })
+    .where(sql<boolean>`(${which}) and not ${isOnlyHere}`)
+    .execute();
   const doomed = db
     .selectFrom('audio')
     .select(['org_id', 'take_id'])
