@@ -95,6 +95,29 @@ test('the server lets each command through for exactly the roles in the permissi
   }
 });
 
+test('a removed member can leave only so much for an admin, and the rest stays on their phone', async () => {
+  const { host, removed, passageId } = await everyone();
+  const push = async (ops) =>
+    (await host.call(removed, 'POST', '/sync/push', { ops })).json().results.map(({ reason }) => reason);
+  const audio = { ...argsFor('recordTake').audio, size: 190e6 };
+  const takes = Array.from({ length: 11 }, () =>
+    opBy(removed.seat, 'recordTake', { ...argsFor('recordTake'), passageId, audio }),
+  );
+  for (let repeat = 0; repeat < 2; repeat++)
+    expect(await push(takes)).toEqual([...Array(10).fill('rightLost'), 'forbidden']);
+
+  const wordy = (command) => opBy(removed.seat, command, { words: 'x'.repeat(300_000) });
+  expect(await push([wordy('keepTake'), wordy('unheardOf'), wordy('keepTake')])).toEqual([
+    'badArguments',
+    'tooNew',
+    'badArguments',
+  ]);
+  const past = [wordy('keepTake'), wordy('unheardOf')];
+  expect(await push(past)).toEqual(['forbidden', 'forbidden']);
+  const ids = [...past, takes.at(-1)].map(({ id }) => id);
+  expect(await host.db.selectFrom('ops').select('id').where('id', 'in', ids).execute()).toEqual([]);
+});
+
 test('every route answers each kind of caller as it should', async () => {
   const { host, admin, translator, reviewer, roles, removed, outsider, passageId, passageIds, syncAll } =
     await everyone();

@@ -16,6 +16,7 @@ import { changeRecords, loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
 import { schedule } from '../jobs/schedule';
 import { readEarlier, type Earlier } from './abridge';
+import { allowanceOf } from './allowance';
 import type { Standpoint } from './cursor';
 import { carryOut } from './effects';
 import { expectedAudio } from './expected-audio';
@@ -27,6 +28,7 @@ import { readReceipt, signReceipt } from './receipts';
 const PATIENCE_MS = 45 * DAY_MS;
 
 const WAITING: OpResult = { status: 'waiting', reason: 'notArrived' };
+const FORBIDDEN: OpResult = { status: 'refused', reason: 'forbidden' };
 
 /** A teammate's op: signed by a phone of its author's that is not revoked, or run here before a restore. */
 function isVouchedFor({ key }: Context, team: Scope, { signature, receipt, ...op }: PushedOp): boolean {
@@ -50,7 +52,9 @@ export function push(context: Context, userId: string, standpoint: Standpoint, o
       const believed = inOrg.filter((op) => op.memberId === member.id || (team && isVouchedFor(context, team, op)));
       if (believed.length === 0) continue;
       await readEarlier(trx, orgId, believed, earlier);
-      const byId = await applyOnce(context, trx, orgId, believed);
+      const authors = believed.map(({ memberId }) => team?.get('member', memberId) ?? member);
+      const removedIds = new Set(authors.flatMap(({ id, active }) => (active ? [] : id)));
+      const byId = await applyOnce(context, trx, orgId, believed, removedIds);
       for (const op of believed) results.set(op, byId.get(op.id));
     }
     const refusal = ({ signature }: PushedOp): OpResult => ({
@@ -67,6 +71,7 @@ export async function applyOnce(
   trx: Db,
   orgId: string,
   pushed: PushedOp[],
+  removedIds: Iterable<string> = [],
 ) {
   const now = clock();
   const offers = pushed.map(({ receipt, signature, ...op }) => ({ op, receipt: readReceipt(key, op, receipt) }));
@@ -80,6 +85,7 @@ export async function applyOnce(
     const turns = await readTurns(trx, orgId, freshOps);
     const runner = await runnerFor(trx, orgId, freshOps);
     const audio = await expectedAudio(trx, orgId, freshOps);
+    const spend = await allowanceOf(trx, orgId, removedIds);
     const heldBack = new Set<string>();
     const isSettled = (opId: string) => (results.get(opId)?.status ?? 'waiting') !== 'waiting';
 
@@ -94,7 +100,8 @@ export async function applyOnce(
         takesTurns && !overdue && (heldBack.has(subject) || (receipt?.after && !isSettled(receipt.after)));
       if (isEarly) heldBack.add(subject);
       const at = receipt?.at ?? now;
-      const unrun = (audio.isOfAnotherFile(op) && ID_TAKEN) || (isEarly && WAITING);
+      const isTooMuch = !receipt && !waitingSince.has(op.id) && !spend(op);
+      const unrun = (isTooMuch && FORBIDDEN) || (audio.isOfAnotherFile(op) && ID_TAKEN) || (isEarly && WAITING);
       const result: PushResult = { ...(unrun || runner.run(op, { now: at, replayed: !!receipt, overdue })) };
       if (result.status === 'accepted' || result.status === 'conflict') {
         result.receipt = signReceipt(key, op, { at, after: (takesTurns && turns.get(subject)) || '' });
