@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listNotices, readHeldOps, readTeam } from '@obt/sync';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { VOICE } from '../sample';
 import {
   DAY_MS,
@@ -256,4 +256,33 @@ test('a backup put into a new installation that is already running keeps everyon
   for (const actor of [translator, reviewer]) expect((await statusOf(actor)).badge).toBe('synced');
   expect(readFileSync(pathOf(takeId))).toEqual(AUDIO);
   expect(await serverKey()).toBe(pinned);
+});
+
+test.each([
+  ['removed', 'removeMember', 'passage'],
+  ['made a reviewer', 'setRoles', 'invite'],
+])('an admin who joined after the backup and was then %s does not get back in as one', async (_, command, hidden) => {
+  const { host, admin, disaster } = await backedUp();
+  const newcomer = await admin.invite('admin', 'Test Newcomer', host.device());
+  const { memberId } = newcomer.seat;
+  await admin.sync();
+  await admin.run('renameMember', { memberId, displayName: 'Test Leaver' });
+  await admin.run(command, { memberId, roles: ['reviewer'] });
+  await syncInTurn(1, admin, newcomer);
+  await disaster();
+  await syncInTurn(1, admin, newcomer);
+  expect(await rowsOn(newcomer.phone.db, hidden)).toEqual([]);
+  await admin.sync();
+  expect((await statusOf(admin)).badge).toBe('synced');
+});
+
+test('a restore to the moment between a push and its reply is noticed', async () => {
+  const { host, translator, passageId, disaster } = await backedUp('peerReview');
+  const submissionId = (await translator.view(passageId)).standing.draft.id;
+  await translator.run('withdrawSubmission', { passageId, submissionId });
+  const { db } = host;
+  const pushing = db.transaction();
+  vi.spyOn(db, 'transaction').mockReturnValueOnce({ execute: (work) => pushing.execute(work).finally(disaster) });
+  await syncInTurn(2, translator);
+  expect((await translator.view(passageId)).passage.status).toBe('recording');
 });

@@ -1,10 +1,11 @@
-import { row, TEAM_SCOPE, type Member, type Organization } from '@obt/rules';
+import { applyOp, row, TEAM_SCOPE, type Member, type Organization } from '@obt/rules';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { changeAccounts, changeScope, loadTeam } from '../db/counter';
 import type { Db, ServerTables } from '../db/tables';
 import { Refusal } from '../errors';
 import { hashOf } from '../secrets';
+import { readOpsAbout } from '../sync/op-log';
 import { seatsOf } from './seats';
 
 /** Joining and signing in are no ops, so a phone keeps a pass with which a restored server can learn them again. */
@@ -26,6 +27,17 @@ export async function signPass({ key }: Context, trx: Db, sessionId: string): Pr
     if (organization) claims.seats.push({ organization, member });
   }
   return new SignJWT({ ...claims }).setProtectedHeader({ alg: 'HS256' }).setAudience(AUDIENCE).sign(key);
+}
+
+/**
+ * A pass tells what a member was when they signed in. An admin's later changes wait for the member to be known again,
+ * and then for that admin's next sync, which may be a month away. They must hold from the first moment.
+ */
+async function asChangedSince(trx: Db, orgId: string, member: Member, now: number): Promise<Member> {
+  const team = await loadTeam(trx, orgId);
+  team.write([row('member', member)]);
+  for (const op of await readOpsAbout(trx, orgId, member.id)) applyOp(op, { team, scope: team, now });
+  return team.get('member', member.id) ?? member;
 }
 
 /** Adds what the pass tells of and the database lacks. It changes nothing that is there, so it undoes no removal. */
@@ -59,9 +71,11 @@ export async function rejoin({ db, key, clock }: Context, refreshToken: string, 
           .onConflict((conflict) => conflict.doNothing())
           .returning('org_id')
           .executeTakeFirst();
-        const told = [row('organization', organization), row('member', member)];
+        if (!seated) return undefined;
+        const current = team.get('member', member.id) ?? (await asChangedSince(trx, organization.id, member, clock()));
+        const told = [row('organization', organization), row('member', current)];
         if (email) told.push(row('contact', { id: member.id, email }));
-        return seated && told.filter(({ table, id }) => !team.get(table, id));
+        return told.filter(({ table, id }) => !team.get(table, id));
       });
     }
   });

@@ -4,7 +4,7 @@ import { headOf } from '../db/counter';
 import type { Media } from '../db/tables';
 import { Refusal } from '../errors';
 import { ABANDONED_MS, schedule } from '../jobs/schedule';
-import { formatWitness } from '../sync/cursor';
+import { formatCursor, witnessOf } from '../sync/cursor';
 import { announce, inspect, keyOf, type Library } from './library';
 
 const GATHER = { bytes: 512_000, ms: 1_000 };
@@ -60,7 +60,7 @@ export class Uploads {
     if (reached < media.size) return { offset: reached, stored: false };
     // Also needed when the file was there and the database didn't know: after a crash, or a restore.
     await announce(this.library, media);
-    return { offset: reached, stored: true, witness: formatWitness(org_id, await headOf(db, org_id)) };
+    return { offset: reached, stored: true, witness: formatCursor([witnessOf(org_id, await headOf(db, org_id))]) };
   }
 
   /** Gives how many bytes the server has. All of them means that the file is checked and stored. */

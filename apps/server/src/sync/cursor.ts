@@ -23,8 +23,12 @@ export const formatCursor = (positions: Position[]): string =>
     .join('~');
 
 /** A position that says only "this write happened". */
-export const formatWitness = (orgId: string, head: Pick<Position, 'counter' | 'mark'>) =>
-  formatCursor([{ orgId, version: 0, ...head, seen: [] }]);
+export const witnessOf = (orgId: string, head: Pick<Position, 'counter' | 'mark'>): Position => ({
+  orgId,
+  version: 0,
+  ...head,
+  seen: [],
+});
 
 /** Where a phone stands, and the other writes that it knows of. */
 export interface Standpoint {

@@ -30,6 +30,20 @@ export async function readKnown(trx: Db, orgId: string, ops: Op[], otherIds: str
   return { settled, waitingSince };
 }
 
+/** The ops about one member, in the order that they came. It reads through all of the organization's. */
+export async function readOpsAbout(trx: Db, orgId: string, memberId: string): Promise<Op[]> {
+  const found = await trx
+    .selectFrom('ops')
+    .select(['op', 'received_at'])
+    .where('org_id', '=', orgId)
+    .where('op', 'like', `%"args":%"memberId":"${memberId}"%`)
+    .execute();
+  return found
+    .map(({ op, received_at }) => ({ op: JSON.parse(op) as Op, received_at }))
+    .sort((a, b) => a.received_at - b.received_at || a.op.seq - b.op.seq)
+    .flatMap(({ op }) => (subjectOf(op) === memberId ? op : []));
+}
+
 export async function storeAnswers(trx: Db, org_id: string, answered: Answered[], received_at: number): Promise<void> {
   if (answered.length === 0) return;
   const rows = answered.map(({ op, result }) => ({

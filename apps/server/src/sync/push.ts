@@ -12,12 +12,12 @@ import { runnerFor } from '@obt/store';
 import { isSignedBy } from '../auth/identity';
 import { seatsOf } from '../auth/seats';
 import { DAY_MS, type Context } from '../context';
-import { changeRecords, loadTeam } from '../db/counter';
+import { changeRecords, headOf, loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
 import { schedule } from '../jobs/schedule';
 import { readEarlier, type Earlier } from './abridge';
 import { allowanceOf } from './allowance';
-import type { Standpoint } from './cursor';
+import { witnessOf, type Position, type Standpoint } from './cursor';
 import { carryOut } from './effects';
 import { expectedAudio } from './expected-audio';
 import { ID_TAKEN, readKnown, readTurns, storeAnswers, storeTurns, type Answered } from './op-log';
@@ -38,12 +38,20 @@ function isVouchedFor({ key }: Context, team: Scope, { signature, receipt, ...op
   return isSigned || readReceipt(key, op, receipt) !== undefined;
 }
 
+interface Pushed {
+  results: PushResult[];
+  earlier: Earlier;
+  /** The reply's page is read in another transaction, which must notice a restore between the two. */
+  wrote: Position[];
+}
+
 export function push(context: Context, userId: string, standpoint: Standpoint, ops: PushedOp[]) {
-  return context.db.transaction().execute(async (trx): Promise<{ results: PushResult[]; earlier: Earlier }> => {
+  return context.db.transaction().execute(async (trx): Promise<Pushed> => {
     const earlier: Earlier = new Map();
+    const wrote: Position[] = [];
     const seats = await seatsOf(trx, userId);
     // The phone must first offer the older ops that this database has forgotten.
-    if (await isRestored(trx, seats, standpoint)) return { results: ops.map(() => WAITING), earlier };
+    if (await isRestored(trx, seats, standpoint)) return { results: ops.map(() => WAITING), earlier, wrote };
 
     const results = new Map<PushedOp, PushResult | undefined>();
     for (const { orgId, member } of seats) {
@@ -56,12 +64,13 @@ export function push(context: Context, userId: string, standpoint: Standpoint, o
       const removedIds = new Set(authors.flatMap(({ id, active }) => (active ? [] : id)));
       const byId = await applyOnce(context, trx, orgId, believed, removedIds);
       for (const op of believed) results.set(op, byId.get(op.id));
+      wrote.push(witnessOf(orgId, await headOf(trx, orgId)));
     }
     const refusal = ({ signature }: PushedOp): OpResult => ({
       status: 'refused',
       reason: signature ? 'badSignature' : 'authorUnknown',
     });
-    return { results: ops.map((op) => results.get(op) ?? refusal(op)), earlier };
+    return { results: ops.map((op) => results.get(op) ?? refusal(op)), earlier, wrote };
   });
 }
 

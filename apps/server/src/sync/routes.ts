@@ -34,8 +34,9 @@ export function syncRoutes(app: App, context: Context): void {
     async (request) => {
       const { userId } = callerOf(request);
       const standpoint = parseStandpoint(request.body);
-      const { results, earlier } = await push(context, userId, standpoint, request.body.ops);
-      const page = await paced(standpoint, () => pull(context.db, userId, standpoint, request.body.size, earlier));
+      const { results, earlier, wrote } = await push(context, userId, standpoint, request.body.ops);
+      const after = { ...standpoint, saw: [...standpoint.saw, ...wrote] };
+      const page = await paced(after, () => pull(context.db, userId, after, request.body.size, earlier));
       return { results, ...page };
     },
   );
