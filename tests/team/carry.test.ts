@@ -277,3 +277,29 @@ test('someone who joined since the team was last in town is known by the first f
   await pass(reviewer, newcomer, { passageId });
   expect(await nextOn(newcomer, passageId)).toBe('recordBackTranslation');
 });
+
+test('later files are shut to a revoked phone that someone else had once signed out of', async () => {
+  const { admin, translator } = await teamAt();
+  const sharer = await admin.invite('reviewer', 'Test Sharer', translator.phone);
+  await sharer.phone.accounts.signOut(sharer.seat.userId);
+  await translator.sync();
+  await revokePhoneOf(admin, translator);
+  await expect(pass(admin, translator)).rejects.toEqual(refusal('notForMe'));
+});
+
+test('someone whose first sync broke off can still pass their work on', async () => {
+  const { host, admin, reviewer, passageId } = await offlineTeam();
+  const stories = Array.from({ length: 8 }, (_, n) => `Story ${n},${'word '.repeat(15_000)}`);
+  await admin.importProject('Other', 'Stories', ['reference,text', ...stories].join('\n'));
+  const device = host.device();
+  let isCut = false;
+  device.network = ({ url }, deliver) => {
+    if (isCut) return Promise.reject(new Error('offline'));
+    isCut = url.includes('/sync/pull');
+    return deliver();
+  };
+  const newcomer = await admin.invite('translator', 'Test Newcomer', device);
+  expect((await statusOf(newcomer)).syncedAt).toBeNull();
+  await newcomer.submit(passageId, VOICE);
+  expect(await pass(newcomer, reviewer, { passageId })).toMatchObject({ ops: 3, takes: 1 });
+});

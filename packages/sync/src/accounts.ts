@@ -13,6 +13,7 @@ import {
   type SessionReply,
 } from '@obt/rules';
 import { z } from 'zod';
+import { publishKeys } from './carry/keys';
 import { hashAscii, type Seat } from './device';
 import { forgetSeats } from './local/forget';
 import { pinOpens, storePin } from './local/pin';
@@ -201,6 +202,8 @@ export class Accounts {
   private async enter(current: Current): Promise<void> {
     const { changes, device } = this.parts;
     await writePreference(device.db, THIS_PHONE, CURRENT_KEY, current);
+    // The first page then brings them back sealed, so files can be sent even if no other page comes. Sync tries again.
+    await publishKeys(this.parts, current.userId).catch(() => {});
     let unsubscribe = () => {};
     const firstPage = new Promise<void>((resolve) => {
       unsubscribe = changes.subscribe(async ({ type }) => {

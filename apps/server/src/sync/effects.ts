@@ -2,6 +2,7 @@ import { phoneKeyId, TEAM_SCOPE, tombstone, type ScopedRow } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sessionsIn } from '../auth/seats';
 import { endSessions } from '../auth/sessions';
+import { loadTeam } from '../db/counter';
 import type { Db } from '../db/tables';
 import { scheduleEmptying } from '../jobs/schedule';
 
@@ -10,12 +11,7 @@ export async function carryOut(trx: Db, orgId: string, rows: ScopedRow[]): Promi
   const revokedKeyIds = new Set<string>();
   for (const { table, data } of rows) {
     if (table === 'take' && data) await scheduleEmptying(trx, orgId, data);
-    if (table === 'revocation' && data) {
-      const revoked = sessionsIn(trx, orgId).select(['id', 'member_id as memberId', 'device_id as deviceId']);
-      const sessions = await revoked.where('id', '=', data.id).execute();
-      await endSessions(trx, sessions);
-      for (const session of sessions) revokedKeyIds.add(phoneKeyId(session));
-    }
+    if (table === 'revocation' && data) for (const id of await revoke(trx, orgId, data.id)) revokedKeyIds.add(id);
     if (table === 'invite' && data) {
       await trx
         .insertInto('links')
@@ -26,6 +22,17 @@ export async function carryOut(trx: Db, orgId: string, rows: ScopedRow[]): Promi
   }
   const revokedKeys = [...revokedKeyIds].map((id) => ({ ...tombstone('phoneKey', id), scope: TEAM_SCOPE }));
   return [...(await markUploaded(trx, orgId, rows)), ...revokedKeys];
+}
+
+/** Gives the ids of the keys that go with the session: on its phone, also those of people who have signed out. */
+async function revoke(trx: Db, orgId: string, sessionId: string): Promise<string[]> {
+  const sessions = sessionsIn(trx, orgId).select(['id', 'member_id as memberId', 'device_id as deviceId']);
+  const revoked = await sessions.where('id', '=', sessionId).executeTakeFirst();
+  if (!revoked) return [];
+  await endSessions(trx, [revoked]);
+  const staying = (await sessions.where('device_id', '=', revoked.deviceId).execute()).map(phoneKeyId);
+  const keys = (await loadTeam(trx, orgId)).all('phoneKey').filter(({ deviceId }) => deviceId === revoked.deviceId);
+  return [phoneKeyId(revoked), ...keys.map(({ id }) => id).filter((id) => !staying.includes(id))];
 }
 
 /** A held take's audio arrives before its row does. */

@@ -20,16 +20,22 @@ export async function ownKeys({ secrets, randomBytes }: Device) {
   return { signing: hexToBytes(signing), boxing: hexToBytes(boxing), signKey, boxKey };
 }
 
-/** Tells the server this phone's keys wherever it lacks them, as after joining or a restore. True if it did. */
-export async function publishKeys({ device, deviceId, api }: Parts, userId: string): Promise<boolean> {
+/** Tells this phone's keys to each of a person's organizations. */
+export async function publishKeys({ device, api }: Parts, userId: string): Promise<void> {
+  const { signKey, boxKey } = await ownKeys(device);
+  await api.as(userId, { method: 'POST', path: '/phone-key', json: { signKey, boxKey } }, z.object({}));
+}
+
+/** Does so if one of them lacks the keys, as after a restore. True if it did. */
+export async function publishLackingKeys(parts: Parts, userId: string): Promise<boolean> {
+  const { device, deviceId } = parts;
   const seats = await device.db
     .selectFrom('seats')
     .selectAll()
     .where('user_id', '=', userId)
     .where('removed', '=', 0)
     .execute();
-  const { signKey, boxKey } = await ownKeys(device);
-  let told = false;
+  const { signKey } = await ownKeys(device);
   for (const { org_id, member_id: memberId } of seats) {
     const key = { org_id, scope: TEAM_SCOPE, kind: 'phoneKey', id: phoneKeyId({ memberId, deviceId }) } as const;
     const known = await device.db
@@ -39,12 +45,8 @@ export async function publishKeys({ device, deviceId, api }: Parts, userId: stri
       .where('version', '>', 0)
       .executeTakeFirst();
     if (known?.signKey === signKey) continue;
-    await api.as(
-      userId,
-      { method: 'POST', path: `/orgs/${org_id}/phone-key`, json: { signKey, boxKey } },
-      z.object({}),
-    );
-    told = true;
+    await publishKeys(parts, userId);
+    return true;
   }
-  return told;
+  return false;
 }
