@@ -6,6 +6,7 @@ import {
   goOffline,
   goOnline,
   hear,
+  refreshTokenOf,
   revokePhoneOf,
   rowsOn,
   SERVER_URL,
@@ -217,4 +218,55 @@ test('a back translation waits for the draft of a sharer who must sign in again'
   await signInAgain(admin, translator);
   await sharer.sync();
   expect((await sharer.view(passageId)).passage).toMatchObject({ next: 'checkBackTranslation', flags: [] });
+});
+
+test('signing out offline ends the session on the server at the next sync, and keeps no token till then', async () => {
+  const { admin, translator } = await teamAt();
+  const { accounts, device } = translator.phone;
+  const refreshToken = await refreshTokenOf(translator);
+  goOffline(translator);
+  expect(await accounts.signOut(translator.seat.userId)).toBe(true);
+  await translator.phone.sync.stop();
+  expect(await refreshTokenOf(translator)).toBeUndefined();
+  expect(JSON.stringify(await device.db.selectFrom('preferences').selectAll().execute())).not.toContain(refreshToken);
+
+  goOnline(translator);
+  const { sync } = await Phone.open(device);
+  await sync.now();
+  await sync.stop();
+  const signedIn = (await admin.phone.accounts.devices(admin.seat)).map(({ memberId }) => memberId);
+  expect(signedIn).toHaveLength(4);
+  expect(signedIn).not.toContain(translator.seat.memberId);
+});
+
+test("a take that is held because its author's role changed stays on their phone", async () => {
+  const { admin, translator, passageId } = await teamAt();
+  const takeId = await translator.record(passageId, VOICE);
+  await admin.run('setRoles', { memberId: translator.seat.memberId, roles: ['reviewer'] });
+  for (const actor of [admin, translator]) await actor.sync();
+  expect(await statusOf(translator)).toMatchObject({ pending: 0, unreadNotices: 1 });
+  expect(await storedAudio(translator, takeId)).toEqual(VOICE.bytes);
+});
+
+test('a page that was on its way while its person signed out and in again hides no rows', async () => {
+  const { host, admin } = await teamAt();
+  const { accounts, db, sync } = admin.phone;
+  const email = 'test@example.org';
+  const newCode = () => accounts.requestCode(SERVER_URL, email).then(() => host.mail.at(-1).code);
+  await accounts.addEmail(SERVER_URL, admin.seat, email, await newCode());
+  await sync.now();
+  const [code, { userId }] = [await newCode(), (await readPresence(db)).person];
+  let signingIn;
+  setNetwork(admin, async (_, deliver) => {
+    goOnline(admin);
+    const reply = await deliver();
+    await accounts.signOut(userId);
+    signingIn = accounts.signIn(SERVER_URL, email, code);
+    await expect.poll(async () => (await readPresence(db)).people).toHaveLength(1);
+    return reply;
+  });
+  await sync.now();
+  await signingIn;
+  await sync.now();
+  expect(await rowsOn(db, 'passage')).toHaveLength(4);
 });

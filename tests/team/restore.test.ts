@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { listNotices, readHeldOps, readTeam } from '@obt/sync';
@@ -156,7 +157,9 @@ test('a pass opens nothing without its own refresh token, nor after signing out'
   expect(await rejoin({ refreshToken: await refreshTokenOf(reviewer) })).toBe(401);
   expect(await rejoin({ pass: pass.replace('.ey', '.fy') })).toBe(401);
   expect((await host.call(pass, 'GET', '/sync/pull')).statusCode).toBe(401);
-  await host.call(null, 'POST', '/auth/sign-out', { refreshToken });
+  await host.call(null, 'POST', '/auth/sign-out', {
+    tokenHash: createHash('sha256').update(refreshToken).digest('hex'),
+  });
   expect(await rejoin({})).toBe(401);
 });
 

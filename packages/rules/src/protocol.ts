@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Columns } from './columns';
-import { email, id, linkToken, name, publicKey, signature, signInCode } from './fields';
+import { email, id, linkToken, name, publicKey, sha256, signature, signInCode } from './fields';
 import { ROLES } from './model';
 import { opResultSchema, opSchema } from './op';
 
@@ -38,10 +38,12 @@ export type ErrorCode = (typeof ERROR_CODES)[number];
 
 /** The body of every answer that is not a success. */
 export const errorReply = z.object({ error: z.enum(ERROR_CODES), message: z.string() });
+export const emptyReply = z.object({});
 
 export const requestCodeBody = z.object({ email, language: z.string().max(35).optional() });
 export const verifyCodeBody = z.object({ email, code: signInCode, deviceId: id });
 export const refreshBody = z.object({ refreshToken: z.string().max(100) });
+export const signOutBody = z.object({ tokenHash: sha256 });
 export const refreshReply = z.object({ accessToken: z.string() });
 /** The server's signed word on a session and its memberships, for a restored server that has forgotten them. */
 const pass = z.string().max(50_000);

@@ -1,6 +1,7 @@
 import {
   acceptLinkReply,
   devicesReply,
+  emptyReply,
   exportReply,
   isLoopback,
   isOnLan,
@@ -12,7 +13,6 @@ import {
   type Link,
   type SessionReply,
 } from '@obt/rules';
-import { z } from 'zod';
 import { publishKeys } from './carry/keys';
 import { hashAscii, type Seat } from './device';
 import { forgetSeats } from './local/forget';
@@ -20,10 +20,9 @@ import { pinOpens, storePin } from './local/pin';
 import { readPreference, THIS_PHONE, writePreference } from './local/preferences';
 import type { Parts } from './parts';
 import { refreshTokenKey, type Call } from './remote/api';
+import { noteSignOut } from './remote/sign-outs';
 import type { Syncer } from './remote/syncer';
 import { CURRENT_KEY, listPeople, type Current } from './views/people';
-
-const nothing = z.object({});
 
 export interface Joining {
   serverUrl: string;
@@ -42,7 +41,7 @@ export class Accounts {
   ) {}
 
   async requestCode(serverUrl: string, email: string, language?: string): Promise<void> {
-    await this.parts.api.anonymously(serverUrl, post('/auth/request-code', { email, language }), nothing);
+    await this.parts.api.anonymously(serverUrl, post('/auth/request-code', { email, language }), emptyReply);
   }
 
   async signIn(serverUrl: string, email: string, code: string): Promise<void> {
@@ -142,15 +141,16 @@ export class Accounts {
   async signOut(userId: string): Promise<boolean> {
     const { api, changes, device } = this.parts;
     const seats = await this.seatsOf(userId);
-    let server: { server_url: string; server_key: string } | undefined;
+    const tokenHash = await hashAscii(device, (await device.secrets.get(refreshTokenKey(userId))) ?? '');
     const forgotten = await forgetSeats(device, seats, async (trx) => {
       const leaving = trx.deleteFrom('people').where('user_id', '=', userId).returning(['server_url', 'server_key']);
-      server = await leaving.executeTakeFirst();
+      for (const server of await leaving.execute()) await noteSignOut(trx, { ...server, tokenHash });
       const current = await readPreference<Current>(trx, THIS_PHONE, CURRENT_KEY);
       if (current?.userId === userId) await writePreference(trx, THIS_PHONE, CURRENT_KEY, undefined);
     });
     if (!forgotten) return false;
-    if (server) await api.endSession(userId, server);
+    await api.forgetTokens(userId);
+    this.syncer.afterSignOut();
     changes.emit(...seats.map(({ orgId }) => ({ type: 'rows', orgId, scopes: 'all' }) as const), { type: 'people' });
     return true;
   }

@@ -7,12 +7,12 @@ import {
   rejoinBody,
   requestCodeBody,
   sessionReply,
+  signOutBody,
   verifyCodeBody,
 } from '@obt/rules';
 import { z } from 'zod';
 import type { App, Context } from '../context';
 import { changeAccounts } from '../db/counter';
-import { hashOf } from '../secrets';
 import { sendCode, spendCode } from './codes';
 import { rejoin } from './pass';
 import { sessionsIn } from './seats';
@@ -70,9 +70,9 @@ export function authRoutes(app: App, context: Context): void {
     },
   );
 
-  app.post('/auth/sign-out', { schema: { body: refreshBody } }, async ({ body }) => {
+  app.post('/auth/sign-out', { schema: { body: signOutBody } }, async ({ body }) => {
     await changeAccounts(db, async (trx) => {
-      const session = trx.selectFrom('sessions').select('id').where('token_hash', '=', hashOf(body.refreshToken));
+      const session = trx.selectFrom('sessions').select('id').where('token_hash', '=', body.tokenHash);
       await endSessions(trx, await session.execute());
     });
     return {};

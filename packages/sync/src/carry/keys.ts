@@ -1,8 +1,7 @@
 import { ed25519, x25519 } from '@noble/curves/ed25519.js';
 import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
-import { phoneKeyId, TEAM_SCOPE, type PhoneKey } from '@obt/rules';
+import { emptyReply, phoneKeyId, TEAM_SCOPE, type PhoneKey } from '@obt/rules';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Device } from '../device';
 import type { Parts } from '../parts';
 
@@ -23,7 +22,7 @@ export async function ownKeys({ secrets, randomBytes }: Device) {
 /** Tells this phone's keys to each of a person's organizations. */
 export async function publishKeys({ device, api }: Parts, userId: string): Promise<void> {
   const { signKey, boxKey } = await ownKeys(device);
-  await api.as(userId, { method: 'POST', path: '/phone-key', json: { signKey, boxKey } }, z.object({}));
+  await api.as(userId, { method: 'POST', path: '/phone-key', json: { signKey, boxKey } }, emptyReply);
 }
 
 /** Does so if one of them lacks the keys, as after a restore. True if it did. */

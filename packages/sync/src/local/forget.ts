@@ -23,7 +23,10 @@ const tidied = new WeakSet<Device>();
 /** Removes audio that was emptied from the trash, and audio that the server has and nobody here may see any more. */
 export async function dropUnseenAudio(device: Device): Promise<void> {
   tidied.delete(device);
-  await removeAudio(device, sql`${ofItsTake('purged')} or (on_server and ${ofItsTake('id')} is null)`);
+  // A held take has no row, but stays with its author like the rest of its notice.
+  const isOwnAndHeld = sql`exists (select 1 from ops where ops.id = audio.op_id and status = 'held' and not is_carried)`;
+  const isUnseen = sql`on_server and ${ofItsTake('id')} is null and not ${isOwnAndHeld}`;
+  await removeAudio(device, sql`${ofItsTake('purged')} or (${isUnseen})`);
   await device.db
     .deleteFrom('download_parts')
     .where(({ selectFrom }) => sql`org_id not in ${selectFrom('seats').select('org_id')}`)

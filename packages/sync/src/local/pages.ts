@@ -20,7 +20,8 @@ export async function applyPage(
   let mayDropAudio = false;
   await device.db.transaction().execute(async (trx) => {
     const person = await trx.selectFrom('people').selectAll().where('user_id', '=', userId).executeTakeFirst();
-    if (!person) return;
+    // They may have signed out, and even in again, while the page was on its way.
+    if (person?.cursor !== (from.since ?? null)) return;
     if (page.restored) return beginRestore(trx, person.server_key);
     await replaceWitnesses(trx, from, page.cursor);
     const seats = await trx.selectFrom('seats').selectAll().where('user_id', '=', userId).execute();

@@ -1,4 +1,5 @@
 import {
+  emptyReply,
   errorReply,
   isOnLan,
   isSafeAddress,
@@ -45,7 +46,7 @@ const COMPRESS_FROM_CHARACTERS = 1_000;
 export const refreshTokenKey = (userId: string) => `refresh.${userId}`;
 
 type Signed = Pick<PhoneTables['people'], 'user_id' | 'server_url' | 'server_key' | 'pass'>;
-type Pinned = Pick<Signed, 'server_url' | 'server_key'>;
+export type Pinned = Pick<Signed, 'server_url' | 'server_key'>;
 
 /** Another laptop can't take an address this quickly without a request failing first. */
 const PROOF_LASTS_MS = 10_000;
@@ -116,15 +117,18 @@ export class Api {
     return (await person.executeTakeFirstOrThrow()).server_url;
   }
 
-  /** Forgets a person's session at once, and tells the server if it can be reached. */
-  async endSession(userId: string, server: Pinned): Promise<void> {
-    const { secrets } = this.device;
-    const refreshToken = await secrets.get(refreshTokenKey(userId));
-    await secrets.remove(refreshTokenKey(userId));
+  async forgetTokens(userId: string): Promise<void> {
     this.accessTokens.delete(userId);
-    this.requireOwnServer(server)
-      .then(() => this.send(server.server_url, { method: 'POST', path: '/auth/sign-out', json: { refreshToken } }))
-      .catch(() => {});
+    await this.device.secrets.remove(refreshTokenKey(userId));
+  }
+
+  async endSession(server: Pinned, tokenHash: string): Promise<void> {
+    await this.requireOwnServer(server);
+    await this.anonymously(
+      server.server_url,
+      { method: 'POST', path: '/auth/sign-out', json: { tokenHash } },
+      emptyReply,
+    );
   }
 
   /** Has a restored server learn this person's session and memberships again. */

@@ -5,6 +5,7 @@ import { Watched } from '../watched';
 import { failedWith } from './api';
 import { exchangeRecords } from './exchange';
 import { Lane } from './lane';
+import { sendSignOuts } from './sign-outs';
 import type { Transfers } from './transfers';
 
 const POLL_MS = 20_000;
@@ -25,6 +26,8 @@ export class Syncer {
   readonly arriving = new Watched<{ left: number; total: number } | null>(null);
   private readonly records = new Lane(() => this.syncRecords());
   private readonly audio = new Lane(() => this.syncAudio());
+  /** Their server may be gone for good, so nothing waits for them. */
+  private readonly signOuts = new Lane(() => sendSignOuts(this.parts).catch(() => {}));
   private recordFailures = new Map<string, unknown>();
   private audioFailure: unknown;
   private failuresInARow = { records: 0, audio: 0 };
@@ -55,8 +58,7 @@ export class Syncer {
     this.isAutomatic = false;
     this.cancelTimer?.();
     if (this.cancelAfterWrite) void this.records.run();
-    await this.records.idle();
-    await this.audio.idle();
+    for (const lane of [this.records, this.audio, this.signOuts]) await lane.idle();
   }
 
   /** While the microphone runs, requests stay small and nothing is fetched ahead. */
@@ -69,6 +71,10 @@ export class Syncer {
       this.cancelAfterWrite ??= this.parts.device.clock.after(AFTER_WRITE_MS, () => void this.records.run());
   }
 
+  afterSignOut(): void {
+    void this.signOuts.run();
+  }
+
   /** Records only, for when someone is waiting on the screen. */
   catchUp(): Promise<void> {
     return this.records.run();
@@ -76,6 +82,7 @@ export class Syncer {
 
   /** Records, then audio. It never rejects: `connectionOf` tells how it went. */
   async now(): Promise<void> {
+    void this.signOuts.run();
     await this.records.run();
     await this.audio.idle();
   }
