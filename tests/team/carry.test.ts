@@ -303,3 +303,17 @@ test('someone whose first sync broke off can still pass their work on', async ()
   await newcomer.submit(passageId, VOICE);
   expect(await pass(newcomer, reviewer, { passageId })).toMatchObject({ ops: 3, takes: 1 });
 });
+
+test("news from a carrier who may not hear them leaves an author's drafts and unsent notes in view", async () => {
+  const { translator, reviewer, passageId } = await offlineTeam();
+  const [kept, deleted] = [await translator.record(passageId, VOICE), await translator.record(passageId, VOICE)];
+  await translator.run('keepTake', { passageId, takeId: kept });
+  await translator.run('deleteTake', { passageId, takeId: deleted });
+  const { takeId: note } = await translator.voiceNote(passageId, VOICE);
+  await pass(translator, reviewer);
+  await goToTown(reviewer);
+  await pass(reviewer, translator);
+  const { passage, takes } = await translator.view(passageId);
+  expect(takes.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id)).toEqual([kept, note]);
+  expect(passage.keptTakeId).toBe(kept);
+});

@@ -89,12 +89,17 @@ export function merge(db: PhoneDb, orgId: string, { rows, ops, delivered }: Merg
         from json_each(${JSON.stringify(ops.map(([op, signature]) => [scopeOf(op), op, signature]))}) where true
         on conflict do nothing
       `.execute(trx);
+      // A sender who may not hear a take has no row for it, so the ops that make that row must go on showing it here.
+      // Which take is kept shows in the passage's row, which everyone has.
+      const takeIds = rows.flatMap(({ table, id }) => (table === 'take' ? id : []));
+      const isShown = sql<boolean>`(op ->> 'command' = 'keepTake' or coalesce(op ->> '$.args.takeId', '') in ${anyOf(['', ...takeIds])})`;
       await trx
         .updateTable('ops')
         .set({ delivered: 1 })
         .where((eb) => eb.and({ org_id: orgId, confirmed: 0 }))
         .where('scope', 'in', anyOf(touched))
         .where('id', 'in', anyOf(delivered))
+        .where(isShown)
         .execute();
     });
     return { scopes, passages: renewed.size };
