@@ -91,6 +91,34 @@ function noOpIsLost({ host, handsets }) {
   }
 }
 
+/** Goes by what people did, since an op that a phone has dropped is missed by no comparing of phones and server. */
+function nothingSaidIsLost({ host, handsets, said }) {
+  const kept = JSON.stringify([
+    host.all(`select id from records where kind in ('check', 'response')`),
+    recordsOn(host, `kind = 'heldOp'`),
+    handsets.map((handset) => handset.all(`select op from ops where status = 'refused' and not is_carried`)),
+  ]);
+  for (const id of said) ok(kept.includes(id), `The decision or note ${id} is nowhere`);
+}
+
+export async function noteRemovals({ host, runAtRemoval }) {
+  const { db } = host.options;
+  for (const { data } of parsed(await db.selectFrom('records').select('data').where('kind', '=', 'member').execute())) {
+    if (data.active || runAtRemoval.has(data.id)) continue;
+    const run = await db.selectFrom('ops').select('id').where('result', 'like', '%"receipt"%').execute();
+    runAtRemoval.set(data.id, new Set(run.map(({ id }) => id)));
+  }
+}
+
+function removedMembersChangedNothing({ host, handsets, runAtRemoval, count }) {
+  const carried = handsets.flatMap((handset) => handset.all('select id from ops where is_carried')).map(({ id }) => id);
+  for (const { id, memberId, result } of opsOn(host)) {
+    if (runAtRemoval.get(memberId)?.has(id) !== false) continue;
+    ok(['held', 'refused'].includes(result.status), `The op ${id} of a removed member is ${result.status}`);
+    if (carried.includes(id)) count('carried for a removed member');
+  }
+}
+
 function audioIsOnServer({ host, takes }, takeIds) {
   const rows = new Map(recordsOn(host, `kind = 'take'`).map(({ id, data }) => [id, data]));
   const held = new Set(recordsOn(host, `kind = 'heldOp'`).map(({ data }) => recordingOf(data.op)?.takeId));
@@ -142,6 +170,8 @@ export async function checkWorld(world, calmDown) {
   phonesAgreeWithServer(world);
   noOpRanTwice(world);
   noOpIsLost(world);
+  if (!hasDisasters) nothingSaidIsLost(world);
+  removedMembersChangedNothing(world);
   statusesAreTrue(world);
   nothingWasForged(world);
   nothingCrossed(world);

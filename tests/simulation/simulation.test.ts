@@ -12,5 +12,9 @@ test('those worlds meet every kind of fault, and get real work done', () => {
   const faults = ['lostRequest', 'lostReply', 'duplicate', 'cutRequest', 'cutReply', 'portal', 'unavailable'];
   const blows = ['phone dead', 'phone full', 'server dead', 'server full', 'restored', 'spoilt'];
   const work = ['setRoles', 'removeMember', 'joined', 'submitDraft', 'submitBackTranslation', 'decideCheck'];
-  expect(Object.keys(happened)).toEqual(expect.arrayContaining([...faults, ...blows, ...work]));
+  const files = ['with ops', 'with takes', 'with forged', 'with lacking', 'damaged', 'notForMe'].map(
+    (what) => `file ${what}`,
+  );
+  const people = ['signedOut', 'carried for a removed member'];
+  expect(Object.keys(happened)).toEqual(expect.arrayContaining([...faults, ...blows, ...work, ...files, ...people]));
 });

@@ -179,7 +179,9 @@ export async function doWork(world, handset, mayListen = true) {
   if (!view || view.standing.next !== view.passage.next) return;
   const run = async (command, args) => {
     const { status } = await phone.run(seat, command, { passageId: view.passage.id, ...args });
-    if (status === 'accepted') world.count(command);
+    if (status !== 'accepted') return;
+    world.count(command);
+    if (args.notes) world.said.push(args.checkId, ...args.notes.map(({ id }) => id));
   };
   const words = () => `${org.marker} ${dice.id(6)}`;
   // Half the time they do the passage's next step, if it is theirs.

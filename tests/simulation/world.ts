@@ -1,8 +1,8 @@
 import { createOrganizationLink, createSignInLink } from '@obt/server';
 import { Actor } from '../../demo/actor';
-import { carry } from './carry';
+import { carry, carryAfterRemoval } from './carry';
 import { diceFor } from './dice';
-import { checkWorld } from './guarantees';
+import { checkWorld, noteRemovals } from './guarantees';
 import { Handset } from './handset';
 import { Host } from './host';
 import { unlessStruck } from './life';
@@ -20,6 +20,7 @@ const EVENTS = {
   recordsOnly: [4, recordsOnly],
   undoneAtOnce: [2, undoneAtOnce],
   carry: [14, carry],
+  carryAfterRemoval: [1, carryAfterRemoval],
   join: [2, join],
   signOutAndIn: [1, signOutAndIn],
   wrongClock: [1, async (_, handset) => handset.setClock()],
@@ -134,6 +135,10 @@ async function createWorld(seed, counts, host) {
     count,
     host,
     takes: new Map(),
+    /** The ids of the decisions and notes that a phone took. */
+    said: [],
+    /** For each member whom the server has removed, the ops that it had run by the end of that step. */
+    runAtRemoval: new Map(),
     files: [],
     daysPassed: 0,
     hasDisasters: dice.chance(0.6) && host.canBeRestored,
@@ -161,6 +166,7 @@ async function step(world) {
   }
   await unlessStruck(() => EVENTS[dice.weighted(WEIGHTS)][1](world, handset));
   for (const machine of [...handsets, host]) await machine.recover();
+  if (!world.hasDisasters) await noteRemovals(world);
 }
 
 /** While one phone's request is out, its owner works on, another phone syncs, or the server is backed up or put back. */
