@@ -151,7 +151,10 @@ test('a file that is damaged on the phone is reported and kept, and holds up no 
   );
   await translator.sync();
   await translator.sync();
-  expect(await statusOf(translator)).toMatchObject({ pending: 0, damaged: 1 });
+  expect(await statusOf(translator)).toMatchObject({ badge: 'error', pending: 0, damaged: 1 });
   expect((await translator.view(passageId)).takes.map(({ uploaded }) => uploaded)).toEqual([false, true]);
   expect(await storedAudio(translator, damaged)).toBeDefined();
+  await translator.run('deleteTake', { passageId, takeId: damaged });
+  await translator.sync();
+  expect((await statusOf(translator)).badge).toBe('synced');
 });

@@ -1,6 +1,7 @@
 import type { Op, OpResult } from '@obt/rules';
 import { anyOf } from '@obt/store';
 import { sql } from 'kysely';
+import { ofItsTake } from '../local/audio';
 import { opsInCareOf, unsentAudioOf } from '../local/forget';
 import type { PhoneDb } from '../local/tables';
 import type { Connection } from '../remote/syncer';
@@ -35,6 +36,7 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
   const unsent = opsInCareOf(db, seats).where('confirmed', '=', 0);
   const audio = unsentAudioOf(db, seats);
   const unread = ops.where('status', 'in', NOTICED).where('unread', '=', 1);
+  const damaged = db.selectFrom('audio').where('on_server', '=', 0).where('unusable', '=', 1);
   const count = sql<number>`count(*)`.as('count');
   const found = await db
     .selectFrom('people')
@@ -45,7 +47,7 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
       unsent.where('delivered', '=', 1).select(count).as('delivered'),
       audio.where('ops.confirmed', 'is not', 0).select(count).as('files'),
       audio.select(count).as('takes'),
-      db.selectFrom('audio').where('on_server', '=', 0).where('unusable', '=', 1).select(count).as('damaged'),
+      damaged.where(ofItsTake('deletedAt'), 'is', null).select(count).as('damaged'),
       ops.where('status', '=', 'refused').select(count).as('refused'),
       audio.select(sql<number>`total(size)`.as('bytes')).as('bytes'),
       unread.select(count).as('notices'),
@@ -57,7 +59,7 @@ export async function readSyncStatus(db: PhoneDb, userId: string, connection: Co
   const pending = (found?.ops ?? 0) + (found?.files ?? 0);
   const expired = found?.expired === 1;
   const isError = expired || (connection !== 'online' && connection !== 'offline') || Boolean(found?.refusals);
-  const calm = connection === 'offline' ? 'offline' : 'synced';
+  const calm = connection === 'offline' ? 'offline' : found?.damaged ? 'error' : 'synced';
   return {
     badge: isError ? 'error' : pending > 0 ? 'pending' : calm,
     pending,
