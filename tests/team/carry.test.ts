@@ -1,5 +1,6 @@
 import { gzipSync } from 'node:zlib';
-import { listNextSteps, listNotices, readPresence } from '@obt/sync';
+import { topic } from '@obt/scripture';
+import { listNextSteps, listNotices, readPresence, readStudyAudio } from '@obt/sync';
 import { describe, expect, test } from 'vitest';
 import { speak, toTake } from '../../demo/speech';
 import { fileFrom, forgedFileFrom, openOn } from '../carrying';
@@ -316,4 +317,43 @@ test("news from a carrier who may not hear them leaves an author's drafts and un
   const { passage, takes } = await translator.view(passageId);
   expect(takes.filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id)).toEqual([kept, note]);
   expect(passage.keptTakeId).toBe(kept);
+});
+
+test('many records travel in parts, and a file cut off in them still brings the work', async () => {
+  const { admin, translator, reviewer, passageId } = await offlineTeam();
+  const rows = Array.from({ length: 30 }, (_, index) => `Psalm ${index + 1},${'Sing a new song. '.repeat(3_000)}`);
+  const { planned } = await admin.importFiles((await admin.view(passageId)).project.id, {
+    'psalms.csv': ['reference,text', ...rows].join('\n'),
+  });
+  await admin.sync();
+  await goToTown(translator);
+  await translator.submit(passageId, VOICE);
+  const file = await fileFrom(translator);
+
+  const cut = await openOn(reviewer, file.subarray(0, -10));
+  expect(cut).toMatchObject({ isCutOff: true, ops: 3, takes: 1, lacking: 0 });
+  const whole = await openOn(reviewer, file);
+  expect(whole.isCutOff).toBeUndefined();
+  expect([cut.passages, whole.passages]).toEqual([20, 10]);
+  for (const psalm of planned)
+    expect((await reviewer.view(psalm.passageId)).text.sourceText).toBe(psalm.content.sourceText);
+});
+
+test('spoken help and the audio to study a passage by come home in a file', async () => {
+  const { coordinator, translator, passageId } = await offlineTeam();
+  const { project, passage } = await coordinator.view(passageId);
+  const topics = { all: topic.prompt(project.languageId, 'home'), passage: topic.passage(project, passage, 'source') };
+  for (const about of Object.values(topics)) {
+    const args = { ...about, takeId: coordinator.phone.newId() };
+    await coordinator.phone.saveRecording(coordinator.seat, { command: 'recordStudy', args, ...VOICE });
+  }
+  await goToTown(coordinator);
+  for (const [choice, { scopeId }] of [
+    ['all', topics.all],
+    [{ passageId }, topics.passage],
+  ]) {
+    expect(await pass(coordinator, translator, choice)).toMatchObject({ takes: 1 });
+    const [take] = (await readStudyAudio(translator.phone.db, translator.seat, [scopeId]))[scopeId];
+    expect(Buffer.from(await hear(translator, scopeId, take))).toEqual(Buffer.from(VOICE.bytes));
+  }
 });

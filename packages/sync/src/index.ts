@@ -40,6 +40,6 @@ export { backParts, rangeToMend, type BackPart } from './recording/parts';
 export * from './views/progress';
 export { joinPieces, listShareable, type Shared } from './recording/sharing';
 export * from './views/prompts';
-export type { Opened } from './carry/carrier';
+export type { Opened } from './carry/open-part';
 export { CarryRefused, type Source } from './carry/envelope';
 export type { Choice as CarryChoice } from './carry/gather';

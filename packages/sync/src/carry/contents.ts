@@ -1,7 +1,7 @@
 import { fields, opSchema, type Table } from '@obt/rules';
 import { z } from 'zod';
 
-/** A carry file's inside: a label, the gzipped contents, and then a frame for each recording that those list. */
+/** A carry file's inside is parts. Each is a label, the gzipped contents, and a frame for each recording that those list. */
 
 const { id, publicKey, signature } = fields;
 
@@ -43,5 +43,6 @@ export const contentsSchema = z.object({
   /** The ops that these rows already show. */
   delivered: z.array(id),
   audio: z.array(z.object({ scope: id, takeId: id, size: z.int().min(0) })),
+  partsLeft: z.int().min(0),
 });
 export type Contents = z.infer<typeof contentsSchema>;

@@ -67,8 +67,10 @@ function sharedWith(secret: Uint8Array, publicKey: Uint8Array): Uint8Array | und
   }
 }
 
-/** Gives the function that reads the next frame: undefined if that one is damaged or cut off. */
-export async function openEnvelope(device: Device, source: Source) {
+/** Gives undefined if the frame is damaged or cut off. */
+export type NextFrame = (plainLength?: number) => Promise<Uint8Array | undefined>;
+
+export async function openEnvelope(device: Device, source: Source): Promise<NextFrame> {
   let at = MARK.length + 1;
   const start = await source.read(0, Math.min(at, source.size));
   if (!MARK.every((byte, index) => start[index] === byte)) throw new CarryRefused('notCarry');
@@ -91,7 +93,7 @@ export async function openEnvelope(device: Device, source: Source) {
   for (let from = KEY_BYTES; from < keys.length; from += WRAPPED_BYTES) {
     const fileKey = await device.aes.open(unwrapping, keys.slice(from, from + WRAPPED_BYTES));
     if (!fileKey) continue;
-    return async (plainLength?: number) => {
+    return async (plainLength) => {
       const sealed = await readFrame(plainLength === undefined ? undefined : plainLength + SEAL_BYTES);
       return sealed && device.aes.open(fileKey, sealed);
     };

@@ -111,13 +111,14 @@ function useIncomingFile(open: (file: Promise<OpenFile>) => Promise<void>, isFre
 
 function Arrived({ opened, onClose }: { opened: Opened; onClose(): void }) {
   const { t } = useTranslation();
-  const { senderName, ops, passages, takes, bytes, forged, lacking } = opened;
+  const { senderName, ops, passages, takes, bytes, forged, lacking, isCutOff } = opened;
   const isNew = ops + passages + takes > 0;
   return (
     <Sheet title={t('carry.from', { name: senderName })} onClose={onClose}>
       {forged > 0 && <Banner icon="warning" tone="danger" text={t('carry.forged', { count: forged })} />}
       {lacking > 0 && <Banner icon="warning" tone="caution" text={t('carry.lacking', { count: lacking })} />}
-      {forged + lacking === 0 && (
+      {isCutOff && lacking === 0 && <Banner icon="warning" tone="caution" text={t('carry.cutOff')} />}
+      {forged + lacking === 0 && !isCutOff && (
         <EmptyState icon="done" tone="good" text={isNew ? undefined : t('carry.nothingNew')} />
       )}
       {isNew && (

@@ -18,6 +18,7 @@ export const carry = {
   nothingNew: 'This phone already has everything in this file.',
   lacking_one: 'One recording in the file is cut off or damaged. Ask for the file again.',
   lacking_other: '{{count}} recordings in the file are cut off or damaged. Ask for the file again.',
+  cutOff: 'The end of the file is cut off or damaged. Ask for the file again.',
   forged_one: "One change did not bear its author's signature, and was left out.",
   forged_other: "{{count}} changes did not bear their authors' signatures, and were left out.",
   delivered: 'Sent by a teammate',
