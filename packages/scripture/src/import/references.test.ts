@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { parseReference } from './references';
 
 test.each([
@@ -65,4 +65,29 @@ test('an impossible range is flagged, and what names no book has no place', () =
     'Track 9',
   ])
     expect(parseReference(reference).place, reference).toBeNull();
+});
+
+test.each([
+  ['Jc 1,2', 'JAS'],
+  ['Ams 3:5', 'PRO'],
+  ['1~Co 13', '1CO'],
+  ['Es 1', undefined],
+  ['So 1', undefined],
+  ['إِشَعْيَاءَ ١', 'ISA'],
+  ['رومية ٨', 'ROM'],
+  ['١ يوحنا ٢', '1JN'],
+  ['٢ كورنثوس ٥', '2CO'],
+  ['الملوك الثاني ٥', '2KI'],
+  ['تسالونيكي الأولى ٤', '1TH'],
+])('%s is in the book %s', (reference, book) => {
+  expect(parseReference(reference).place?.book).toBe(book);
+});
+
+test('a name is searched for among all languages once, however many rows have it', () => {
+  parseReference('भजन संहिता 1');
+  const exec = vi.spyOn(RegExp.prototype, 'exec');
+  const { place } = parseReference('भजन संहिता 2');
+  const searches = exec.mock.contexts.filter(({ source }) => source.length > 500).length;
+  exec.mockRestore();
+  expect([place.book, searches]).toEqual(['PSA', 0]);
 });
