@@ -36,6 +36,7 @@ export const SKIPS = {
 
 export const WARNINGS = {
   impossibleRange: '"{{value}}" runs backwards, or lies beyond its chapter or book. It will be imported as typed.',
+  unreadReference: '"{{value}}" is not understood as a book, chapter and verses. It will be imported as typed.',
   ignoredColumns: 'These columns are not used: {{value}}',
   ignoredFile: 'This file is not used.',
   noVerses: 'This file has no verses, and is not used.',

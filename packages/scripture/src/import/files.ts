@@ -24,6 +24,8 @@ export class Material {
   readonly helps: Help[] = [];
   readonly articles: Article[] = [];
   readonly credits = new Set<string>();
+  /** Even one whose rows were all skipped says which passages are meant. */
+  hasSheet = false;
   private bytesLeft = MAX_IMPORT_BYTES;
 
   private constructor(
@@ -108,6 +110,7 @@ export class Material {
     const kind = helpKindOf(table);
     if (!kind && table.has('occurrence')) throw new ImportRefused({ code: 'emptyHelp', file });
     if (!kind) {
+      this.hasSheet = true;
       for (const passage of readSheet(table, this.report)) this.passages.push(passage);
       return;
     }

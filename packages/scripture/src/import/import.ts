@@ -33,8 +33,7 @@ export async function planImport(
     { ...readers, onProgress: (share) => readers.onProgress?.(share / 2) },
     report,
   );
-  const { passages, books, helps, articles, credits } = material;
-  const hasSheet = passages.length > 0 || problems.some(({ code, row }) => row && code !== 'badVerse');
+  const { passages, books, helps, articles, credits, hasSheet } = material;
   if (!hasSheet && books.length + helps.length + articles.length === 0)
     throw new ImportRefused({ code: 'nothingToRead' });
 

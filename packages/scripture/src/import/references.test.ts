@@ -18,6 +18,8 @@ test.each([
       'Марка 1:1-8',
     ],
   ],
+  ['Mark 1:1-8,10', ['Mc 1,1-8.10', 'Mk 1.1-8,10', 'Mark 1:1-8, 10.']],
+  ['Luke 1:57-2:7', ['Lc 1,57-2,7', 'Lk 1.57-2.7', 'Luke 1:57-2:7;']],
   ['Psalms 23', ['Ps 23', 'Psalm 23', 'PSA23']],
   ['1 Samuel 3', ['1 Sam 3', '1SA 3', 'I Samuel 3']],
   ['Jude 1:3', ['Jude 3']],
@@ -51,7 +53,16 @@ test('different passages have different keys, and sort in Bible order', () => {
 });
 
 test('an impossible range is flagged, and what names no book has no place', () => {
-  for (const reference of ['Mark 1:8-1', 'Mark 17', 'Mark 0:1', 'Mark 1:1-999', 'Mark 1:1-46', 'Mark 1:1,50'])
+  for (const reference of [
+    'Mark 1:8-1',
+    'Mark 17',
+    'Mark 0:1',
+    'Mark 1:1-999',
+    'Mark 1:1-46',
+    'Mark 1:1,50',
+    'Mark 1;1-8',
+    'Mark 1:5,1-3',
+  ])
     expect(parseReference(reference).impossible, reference).toBe(true);
   for (const reference of [
     'Story 3',
@@ -90,4 +101,9 @@ test('a name is searched for among all languages once, however many rows have it
   const searches = exec.mock.contexts.filter(({ source }) => source.length > 500).length;
   exec.mockRestore();
   expect([place.book, searches]).toEqual(['PSA', 0]);
+});
+
+test('a remark in brackets tells passages apart, and does not stretch their verses', () => {
+  const [bare, remarked] = ['Mark 1:1-8', 'Mark 1:1-8 (part 2)'].map(parseReference);
+  expect(remarked).toEqual({ ...bare, key: `${bare.key} (part 2)` });
 });

@@ -54,10 +54,11 @@ function parseRange(text: string, hasOneChapter: boolean): (Span & { key: string
 export function parseSpans(numbers: string, hasOneChapter = false) {
   const compact = plain(numbers).replace(/ ?([:.,;-]) ?/g, '$1');
   const spans: (Span & { key: string })[] = [];
-  // With a colon, a comma parts verses; without, it stands for the colon.
   for (const group of compact.split(';')) {
-    for (const [index, item] of (group.includes(':') ? group.split(',') : [group]).entries()) {
-      const goesOn = index > 0 && !/^\d+:/.test(item);
+    // Without a colon, the first comma or full stop stands for it, and the other of the two parts verses.
+    const colon = group.includes(':') ? ':' : (/[.,]/.exec(group)?.[0] ?? ':');
+    for (const [index, item] of group.split(colon === ',' ? '.' : ',').entries()) {
+      const goesOn = index > 0 && /\D/.exec(item)?.[0] !== colon;
       const span = parseRange(goesOn ? `${chapterOf(spans.at(-1)?.to ?? 0)}:${item}` : item, hasOneChapter);
       if (!span) return [];
       spans.push(span);
@@ -78,7 +79,9 @@ export function parseReference(reference: string): ParsedReference {
   const book = name.trim() && findBook(name.trim());
   if (!book) return { key: text, place: null, spans: [], impossible: false };
 
-  const spans = parseSpans(numbers, book.chapters === 1);
+  const remark = / ?\([^()]*\)$/.exec(numbers)?.[0] ?? '';
+  const ranges = numbers.slice(0, numbers.length - remark.length).replace(/[.,;]$/, '');
+  const spans = parseSpans(ranges, book.chapters === 1);
   const [first] = spans;
   if (!first) {
     // A whole book, or numbers that can't be read: placed by the first of them, and otherwise left as it is.
@@ -93,11 +96,12 @@ export function parseReference(reference: string): ParsedReference {
     };
   }
   const order = orderOf(book.index, { from: first.from, to: Math.max(...spans.map(({ to }) => to)) });
+  const ends = spans.flatMap(({ from, to }) => [from, to]);
   return {
-    key: `${book.code} ${spans.map(({ key }) => key).join()}`,
+    key: `${book.code} ${spans.map(({ key }) => key).join()}${remark}`,
     place: { book: book.code, chapter: chapterOf(first.from), order },
     spans: spans.map(({ from, to }) => ({ from, to })),
     impossible:
-      spans.some(({ from, to }) => to < from || !exists(book, from) || !exists(book, to)) || /[:-]999$/.test(numbers),
+      ends.some((key, index) => key < (ends[index - 1] ?? 0) || !exists(book, key)) || /[:-]999$/.test(ranges),
   };
 }

@@ -64,6 +64,7 @@ test('a doubtful row is named by its number, and the rest are read', async () =>
 test.each([
   ['noHeader', 'Jonah 1,Text'],
   ['noHeader', ''],
+  ['noHeader', 'a,'.repeat(5_000_000)],
   ['noPassages', 'reference,guide\n'],
   ['notUtf8', 'r\0e\0f\0'],
   ['notUtf8', Buffer.from('reference\nGenèse 1', 'latin1')],
@@ -133,4 +134,41 @@ test('any passages come back the same from their export, in which no cell is a f
 
 test('the template imports without a warning', async () => {
   expect(await readSheet(TEMPLATE)).toMatchObject({ problems: [], passages: [{ reference: 'Jonah 1:1-2' }] });
+});
+
+test("a reference that can't be read is named and kept as typed, and a story's name is no fault", async () => {
+  const { codes, passages } = await readSheet('reference\nMrak 1:1-8\nMark 1:1 to 8\nMark 1:08-janv\nStory 3\nMark');
+  expect(codes).toEqual(['2 unreadReference', '3 unreadReference', '4 unreadReference']);
+  expect(passages).toHaveLength(5);
+});
+
+test('verses under an empty chapter or book, as merged cells leave them, are not taken for something else', async () => {
+  const { codes, passages } = await readSheet('Book,Chapter,Verses\nMark,1,1-8\nMark,,9-11\n,1,12-13\nJude,,3-4');
+  expect(passages.map(({ reference }) => reference)).toEqual(['Mark 1:1-8', 'Jude 3-4', '1:12-13']);
+  expect(codes).toEqual(['3 badVerse', '4 unreadReference']);
+});
+
+test.each([
+  ['Book,Reference\nयोना,योना 1:1', 'योना 1:1'],
+  ['Chapter,Passage\n1,Mark 1:1-8', 'Mark 1:1-8'],
+  ['Set #,Passage,Book,Breaks\n1,,Luk,1:1-4', 'Luk 1:1-4'],
+])('the columns %j give %s', async (text, reference) => {
+  expect(await readSheet(text)).toMatchObject({ passages: [{ reference }], problems: [] });
+});
+
+test("an extra column gives way to the template's own of the same meaning", async () => {
+  expect(await readSheet('Verses,Reference,Source,Source text,Passage\n8,Mark 1:1-8,WEB,Text,1')).toMatchObject({
+    passages: [{ reference: 'Mark 1:1-8', sourceText: 'Text' }],
+    problems: [{ code: 'ignoredColumns', value: 'Verses, Source, Passage' }],
+  });
+});
+
+test('the limit on rows is exact, and empty ones at the end do not count', async () => {
+  expect((await readSheet(CLEAN + ',,,\n'.repeat(100_000))).passages).toMatchObject([PASSAGE]);
+  expect((await readSheet(`reference\n${'x\n'.repeat(50_000)}`)).passages).toHaveLength(1);
+  expect(await refusalOf({ 'a.csv': `reference\n${'x\n'.repeat(50_001)}` })).toBe('tooManyRows');
+});
+
+test.each(['terms', 'questions'])('a cell of %s that runs to megabytes is named', async (column) => {
+  expect((await readSheet(`reference,${column}\nMark 1,${'x'.repeat(20_000_000)}`)).codes).toEqual(['2 tooLong']);
 });

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { ImportRefused, MAX_ROWS } from './parts';
 
 const HEADER_WITHIN_LINES = 30;
+const LONGEST_HEADER = 10_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 
 const HEADINGS = {
@@ -30,21 +31,26 @@ const COLUMNS = new Map(
   Object.entries(HEADINGS).flatMap(([column, names]) => names.map((name) => [name, column as Column])),
 );
 
-export const columnOf = (heading: string) => COLUMNS.get(heading.toLowerCase().replace(/[\s_*:"'’-]/g, ''));
-
-/** Some sheets call their only reference column Passage. */
 function columnsOf(headings: string[]): (Column | undefined)[] {
-  const columns = headings.map(columnOf);
-  const isMain = (column?: Column) =>
-    !columns.includes('reference') && column === (columns.includes('chapter') ? 'chapter' : 'passage');
-  return columns.map((column) => (isMain(column) ? 'reference' : column));
+  const names = headings.map((heading) => heading.toLowerCase().replace(/[\s_*:"'’-]/g, ''));
+  const present = new Set(names);
+  // Beside "source text", a column called "source" is about something else.
+  const columns = names.map((name) => {
+    const column = COLUMNS.get(name);
+    const [usual = name] = column ? HEADINGS[column] : [];
+    return usual === name || !present.has(usual) ? column : undefined;
+  });
+  if (columns.includes('reference')) return columns;
+  // Some sheets call their only reference column Chapter or Passage.
+  const isByChapter = columns.includes('chapter') && (columns.includes('book') || !columns.includes('passage'));
+  return columns.map((column) => (column === (isByChapter ? 'chapter' : 'passage') ? 'reference' : column));
 }
 
 const isHeader = (cells: string[]) => columnsOf(cells).includes('reference');
 
 export interface Table {
   file: string;
-  headings: string[];
+  headings: { text: string; column: Column | undefined }[];
   has(column: Column): boolean;
   /** `cell` is undefined for a column that the table lacks. */
   rows: { row: number; hasExtraCells: boolean; cell(column: Column): string | undefined }[];
@@ -75,7 +81,13 @@ export function tableOf(file: string, grid: string[][]): Table | undefined {
     const cell = (column: Column) => (columns.includes(column) ? (cells[columns.indexOf(column)] ?? '') : undefined);
     return { row: index + 1, hasExtraCells: cells.slice(headings.length).some(Boolean), cell };
   });
-  return { file, headings, has: (column) => columns.includes(column), rows };
+  if (rows.length > MAX_ROWS) throw new ImportRefused({ code: 'tooManyRows', file });
+  return {
+    file,
+    headings: headings.map((text, index) => ({ text, column: columns[index] })),
+    has: (column) => columns.includes(column),
+    rows,
+  };
 }
 
 /** The header row decides the delimiter: scripture is too full of commas and semicolons to guess from. */
@@ -84,7 +96,7 @@ function delimiterOf(text: string): { delimiter: string; columns: (Column | unde
     DELIMITERS.map((delimiter) => ({
       // With one column, a comma belongs to the reference.
       delimiter: line.includes(delimiter) ? delimiter : '\t',
-      columns: columnsOf(line.split(delimiter)).filter(Boolean),
+      columns: columnsOf(line.slice(0, LONGEST_HEADER).split(delimiter)).filter(Boolean),
     })),
   );
   return readings
@@ -96,9 +108,17 @@ function delimiterOf(text: string): { delimiter: string; columns: (Column | unde
 const withoutSpaceBeforeQuotes = (text: string, delimiter: string) =>
   text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+)`, 'gm'), '$1$2');
 
-export function readTable(file: string, text: string): Table | undefined {
-  const { delimiter, columns = [] } = delimiterOf(text) ?? {};
+/** A spreadsheet saves every row that was ever formatted, which can be a million. */
+function withoutEmptyEnd(text: string, delimiter: string): string {
+  let end = text.length;
+  while (text[end - 1] === '\n' || text[end - 1] === delimiter) end--;
+  return `${text.slice(0, end)}\n`;
+}
+
+export function readTable(file: string, whole: string): Table | undefined {
+  const { delimiter, columns = [] } = delimiterOf(whole) ?? {};
   if (!delimiter) return undefined;
+  const text = withoutEmptyEnd(whole, delimiter);
   const options = { delimiter, newline: '\n' as const, preview: MAX_ROWS + HEADER_WITHIN_LINES + 1 };
   const { data, errors } = Papa.parse<string[]>(withoutSpaceBeforeQuotes(text, delimiter), options);
   const broken = errors.find(({ type }) => type === 'Quotes');
