@@ -20,13 +20,15 @@ export function addSource(book: UsfmBook, targets: Target[], makesPassages: bool
   }
   if (!makesPassages) return used.size > 0;
 
-  const hasHeadings = verses.some(({ heading }) => heading);
+  const chaptersIn = (some: HeadedVerse[]) => new Set(some.map(({ from }) => chapterOf(from))).size;
+  // Some Bibles head only the stanzas of Psalm 119, which would make one passage of 118 Psalms.
+  const isByChapter = chaptersIn(verses.filter(({ heading }) => heading)) < chaptersIn(verses) / 2;
   const sections: HeadedVerse[][] = [];
   for (const [index, verse] of verses.entries()) {
     const last = verses[index - 1];
     const isNewChapter = chapterOf(verse.from) !== chapterOf(last?.from ?? 0);
     if (used.has(verse)) continue;
-    if (!last || used.has(last) || (hasHeadings ? verse.heading : isNewChapter)) sections.push([]);
+    if (!last || used.has(last) || verse.heading || (isByChapter && isNewChapter)) sections.push([]);
     sections.at(-1)?.push(verse);
   }
   for (const section of sections) {

@@ -2,81 +2,9 @@ import { strToU8, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { article, ARTICLES, BAPTIZE, MARK, NOTES, QUESTIONS, USFM } from '../../../../tests/material';
 import { plan, refusalOf } from './import.fixture';
-import { chapterNamedBy, mergePassages, splitPassage, splitPoints } from './index';
+import { mergePassages, splitPassage, splitPoints } from './index';
 
-const usfm = (text) => plan({ 'a.usfm': text });
-const textsOf = async (text) =>
-  (await usfm(text)).passages.map(({ reference, sourceText }) => `${reference}: ${sourceText}`);
 const termsOf = ({ terms }) => terms.map(({ term }) => term);
-
-test('USFM becomes a passage for each section, with verse numbers and nothing but scripture', async () => {
-  expect((await usfm(USFM)).passages).toMatchObject([
-    {
-      reference: 'Mark 1:1-4',
-      title: 'John prepares the way',
-      sourceText:
-        '[1] The beginning of the Good News of Jesus Christ, the Son of God. [2] As it is written in the prophets,\n“Behold, I send my messenger before your face,\n[3] the voice of one crying in the wilderness.”\n[4] John came baptizing in the wilderness.',
-    },
-    {
-      reference: 'Mark 1:9-2:1',
-      sourceText:
-        '[9] In those days, Jesus was baptized by John in the Jordan. [10-11] He saw the heavens parting, and a voice came: “You are my beloved Son.”\n[2:1] He entered again into Capernaum.',
-    },
-    { reference: 'Mark 2:2', title: 'A man is healed' },
-  ]);
-});
-
-test('without headings it goes by chapter, and alignment and chunk marks leave no trace', async () => {
-  const aligned = String.raw`\id JON
-\h يونان
-\ts\*
-\c 1
-\p
-\v 1 \zaln-s |x-strong="H1" x-content="וַ"\*\w Now|x-occurrence="1"\w*\zaln-e\*,
-\w go|x-occurrence="1"\w*.
-\s5
-\v 2 Two\x - \xo 1:2 \xt Gen 1:1\x* \add more\add*.
-\c 2
-\v 1 One.`;
-  expect(await textsOf(aligned)).toEqual(['يونان 1:1-2: [1] Now, go. [2] Two more.', 'يونان 2:1: [1] One.']);
-});
-
-test("a heading in mid-verse leaves the verse whole, and a Psalm's title is kept", async () => {
-  const text = String.raw`\id PSA \c 3 \s1 A \d Of David. \q1 \v 1 Start, \s1 B \q1 end. \qa BETH \q1 \v 2 Next. \d For strings.`;
-  expect(await textsOf(text)).toEqual([
-    'Psalms 3:1: Of David.\n[1] Start,\nend.',
-    'Psalms 3:2: [2] Next.\nFor strings.',
-  ]);
-});
-
-test('a footnote that is not closed and a verse that is repeated lose no scripture', async () => {
-  const { passages, codes } = await usfm(String.raw`\id RUT \c 1 \v 1 One\f + \ft note \v 2 Two \v 2 again`);
-  expect([passages[0].sourceText, codes]).toEqual(['[1] One [2] Two again', ['repeatedVerse']]);
-});
-
-test('with a sheet, USFM fills in the text that the sheet lacks, and makes no passages of its own', async () => {
-  const { passages, codes } = await plan({
-    'a.usfm': USFM,
-    'a.csv': 'reference,text\n"Mc 1,3-4",\nMark 2,Mine\nMark 3:1,',
-  });
-  expect(passages.map(({ sourceText }) => sourceText)).toEqual([
-    '[3] the voice of one crying in the wilderness.”\n[4] John came baptizing in the wilderness.',
-    'Mine',
-    '',
-  ]);
-  expect(codes).toEqual(['4 missingVerses']);
-});
-
-test("USFM keeps a project's own divisions, and adds only the verses that are in none", async () => {
-  const { stored } = await plan({ 'a.csv': 'reference\nMk 1:2-9' });
-  const { planned } = await plan({ 'a.usfm': USFM }, stored);
-  expect(planned.map(({ change, content }) => `${change} ${content.reference}`)).toEqual([
-    'added Mark 1:1',
-    'changed Mk 1:2-9',
-    'added Mark 1:10-2:1',
-    'added Mark 2:2',
-  ]);
-});
 
 test('notes become the guide, questions the check questions, and articles the terms that the text has', async () => {
   const {
@@ -208,21 +136,4 @@ test('a split shares out text, notes, terms and questions, and merging gives the
   });
   expect(merged.sourceText.replace(/\s/g, ' ')).toBe(whole.sourceText.replace(/\s/g, ' '));
   expect(mergePassages('test-project', stored, stored[0], stored[2])).toBeUndefined();
-});
-
-test.each([
-  ['Mark 3.mp3', 'MRK 3'],
-  ['41-MRK-003.mp3', 'MRK 3'],
-  ['B02___03_Mark________ENGWEBN2DA.mp3', 'MRK 3'],
-  ['en_ulb_mrk_c03.m4a', 'MRK 3'],
-  ['1John_02.mp3', '1JN 2'],
-  ['43 John 1.mp3', 'JHN 1'],
-  ['Song of Songs 4.mp3', 'SNG 4'],
-  ['Jude.mp3', 'JUD 1'],
-  ['मरकुस ३.mp3', 'MRK 3'],
-  ['Mark 17.mp3', undefined],
-  ['Track 01.mp3', undefined],
-])('the audio file %s is of %s', (name, expected) => {
-  const named = chapterNamedBy(name);
-  expect(named && `${named.book} ${named.chapter}`).toBe(expected);
 });

@@ -25,9 +25,11 @@ export const isUsfm = (text: string) => /^\s*\\(id|usfm|c|v|h|mt\d?) /m.test(tex
 
 /** Footnotes, cross references, figures, sidebars, and other numberings. A note that is not closed ends with its verse. */
 const ASIDES = /\\(f|fe|ef|x|ex|fig|rq|va|vp|ca|cat)\s(?:[^\\]|\\(?!\1\*|[vc]\s))*(?:\\\1\*)?|\\esb\b[^]*?\\esbe/g;
-/** Milestones, such as word alignment, and the attributes of a word. */
-const MARKUP = /\\[a-z]+\d?(?:-[se])?\s*(?:\|[^\\]*)?\\\*|\|[^\\|\n]*(?=\\\+?[a-z]+\d?\*)/g;
+/** Milestones, such as word alignment, which older files don't close, and the attributes of a word. */
+const MARKUP = /\\[a-z]+\d?(?:-[se])?\s*(?:\|[^\\]*)?\\\*|\\[a-z]+\d?-s\s*\|[^\\]*|\|[^\\|\n]*(?=\\\+?[a-z]+\d?\*)/g;
 const MARKER = /\\\+?([a-z]+)(\d*)(?:\*|\s?)/;
+/** Such as `4`, `4-5` or `4b`, with the direction marks of Arabic files. A text may follow it without a space. */
+const VERSE_NUMBER = /^\s*((?:[\u200e\u200f]?[-–,]?\p{Nd}(?:[a-e](?![a-z]))?)+|\S*) ?([^]*)$/u;
 
 const NOT_SCRIPTURE = /^(id|ide|usfm|sts|rem|h|toc|toca|mt|mte|ms|mr|s|sr|sd|r|sp|qa|cl|cp|cd|i[a-z]+|periph|restore)$/;
 const STARTS_A_LINE = /^(p|m|po|pr|cls|pm[ocr]?|pi|mi|pc|ph|b|q|q[rcmd]|l[ihf]|lim|tr)$/;
@@ -51,7 +53,7 @@ function readBook(file: string, usfm: string, report: Report): UsfmBook {
   const [, id, remark = ''] = /^\\id\s+(\w{3})\b[ -]*([^\n\\]*)/.exec(usfm) ?? [];
   if (!id) throw new ImportRefused({ code: 'noBookId', file });
   const code = id.toUpperCase();
-  const sectionLevel = /\\s1? +\S/.test(usfm) ? '1' : '2';
+  const sectionLevel = /\\s1?(?: +\S|\s+[^\s\\])/.test(usfm) ? '1' : '2';
   const parts = usfm
     .replace(ASIDES, '')
     .replace(MARKUP, '')
@@ -78,7 +80,7 @@ function readBook(file: string, usfm: string, report: Report): UsfmBook {
       addToVerse(`\n${lead}\n`);
       [chapter, lead, within] = [parseInt(plain(text), 10) || chapter + 1, '', 'c'];
     } else if (marker === 'v') {
-      const [, number = '', rest = ''] = /^\s*(\S*) ?([^]*)$/.exec(text) ?? [];
+      const [, number = '', rest = ''] = VERSE_NUMBER.exec(text) ?? [];
       const [first = 0, last = first] = (plain(number).match(/\d+/g) ?? []).map(Number);
       const span = { from: verseKey(chapter || 1, first), to: verseKey(chapter || 1, Math.max(first, last)) };
       if (span.from > (verses.at(-1)?.to ?? 0)) {
@@ -90,7 +92,7 @@ function readBook(file: string, usfm: string, report: Report): UsfmBook {
       }
       [text, within] = [rest, 'v'];
     } else if (marker === 'd' || (NOT_SCRIPTURE.test(marker) && marker !== 'it')) {
-      within = marker === 's' && (level || '1') === sectionLevel && text.trim() ? 'heading' : marker + level;
+      within = marker === 's' && (level || '1') === sectionLevel ? 'heading' : marker + level;
       if (within === 'heading') [heading, lead] = ['', ''];
       // unfoldingWord marks its chunks with an empty heading, after which the verse goes on.
       if (marker === 's' && !text.trim() && level === '5') within = 'v';
@@ -114,5 +116,5 @@ function readBook(file: string, usfm: string, report: Report): UsfmBook {
     ? (names.find((each) => !/.\d/.test(plain(each)) && findBook(plain(each))?.code === code) ?? bookOf(code)?.name)
     : names[0];
   const rights = /copyright|©|licen[sc]e|public domain/i.test(header.rem ?? '') ? header.rem : '';
-  return { file, code, name: name ?? code, credit: tidy(`${remark} ${rights}`).trim(), verses };
+  return { file, code, name: name ?? code, credit: `${remark} ${rights}`.replace(/\s+/g, ' ').trim(), verses };
 }
