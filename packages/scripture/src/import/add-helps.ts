@@ -1,37 +1,37 @@
 import { fields } from '@obt/rules';
 import { bookOf, englishBookName } from '../books';
 import { distinctQuestions, questionOf } from '../cells';
-import { chapterOf, formatSpan, verseKey, type Span } from '../spans';
+import { chapterOf, formatSpan, type Span } from '../spans';
 import { foldTerm } from '../terms';
 import type { Glossary } from './glossary';
 import { guideFrom, type Help, type HelpRow } from './helps';
 import { ImportRefused, type Report } from './parts';
 import { covers, sourceOf, targetOf, type Target } from './targets';
 
+/** A passage for each chapter that notes or questions speak of. */
+function chaptersFor(helps: Help[]): Target[] {
+  const files = new Map<string, string>();
+  for (const { file, book = '', rows } of helps.filter(({ kind }) => kind !== 'links')) {
+    const name = englishBookName(book);
+    for (const { from } of rows) files.set(bookOf(book)?.chapters === 1 ? name : `${name} ${chapterOf(from)}`, file);
+  }
+  return [...files].map(([reference, file]) => targetOf({ file, reference }));
+}
+
 /** Notes become guides and questions check questions. Gives the word links, which wait for their articles. */
 export function addHelps(helps: Help[], targets: Target[], report: Report): Help[] {
   const books = new Set(targets.flatMap(({ book }) => book ?? []));
   const [onlyBook] = books.size === 1 ? books : [];
   for (const help of helps) {
-    const book = (help.book ??= onlyBook);
-    if (!book) throw new ImportRefused({ code: 'noBook', file: help.file });
-    if (help.kind === 'links' || books.has(book)) continue;
-    // Helps for a book that has no passages yet make one for each chapter.
-    for (const chapter of new Set(help.rows.map(({ from }) => chapterOf(from)))) {
-      const isThere = targets.some((target) =>
-        covers(target, book, { from: verseKey(chapter, 0), to: verseKey(chapter, 999) }),
-      );
-      const name = englishBookName(book);
-      if (!isThere)
-        targets.push(
-          targetOf({ file: help.file, reference: bookOf(book)?.chapters === 1 ? name : `${name} ${chapter}` }),
-        );
-    }
+    help.book ??= onlyBook;
+    if (!help.book) throw new ImportRefused({ code: 'noBook', file: help.file });
   }
+  // Helps come a whole Bible to a download, so those of other books are spare once any has a place.
+  if (!helps.some(({ book = '' }) => books.has(book))) targets.push(...chaptersFor(helps));
 
   const placed = new Set<HelpRow>();
   for (const target of targets) {
-    const { given } = target;
+    const { given, before } = target;
     const own = helps.filter(({ book }) => book === target.book);
     const rowsOf = (kind: Help['kind'], spanOf: (row: HelpRow) => Span) => {
       const rows = own.flatMap((help) =>
@@ -46,7 +46,9 @@ export function addHelps(helps: Help[], targets: Target[], report: Report): Help
     const asked = rowsOf('questions', ({ to }) => ({ from: to, to })).map(({ text, response, to }) =>
       questionOf(text, response, formatSpan({ from: to, to })),
     );
-    if (asked.length > 0) given.questions = distinctQuestions([...(given.questions ?? []), ...asked]);
+    // One without a verse was typed by someone, and one with a verse gives way to the new edition.
+    const kept = given.questions ?? before?.questions.filter(({ verse }) => !verse) ?? [];
+    if (asked.length > 0) given.questions = distinctQuestions([...kept, ...asked]);
   }
   for (const { file, kind, rows } of helps) {
     const unplaced = kind === 'links' ? 0 : rows.filter((row) => !placed.has(row)).length;

@@ -1,4 +1,5 @@
 import type { Span } from '../spans';
+import { stemOf } from './file-names';
 import { withoutLinks } from './markdown';
 import { parseSpans } from './references';
 
@@ -51,7 +52,7 @@ export function readWordArticle(file: string, text: string): Articles | undefine
     .replace(/^## .*\n/, '')
     .replace(/^\(.*\]\(.*\)\s*$/gm, '');
   const article = {
-    name: file.replace(/^.*[\\/]|\.\w+$/g, ''),
+    name: stemOf(file),
     title,
     forms: formsOf(title),
     gloss: withoutLinks(gloss),

@@ -1,18 +1,22 @@
-import { unzipSync } from 'fflate';
+import { unzipSync, type UnzipFileFilter } from 'fflate';
 import { readFiaJson, readFiaMarkdown, readWordArticle, unfoldingWordCredit, type Article } from './articles';
-import { helpKindOf, readHelp, type Help } from './helps';
+import { helpKindOf, readHelps, type Help } from './helps';
 import { withoutLinks } from './markdown';
 import { ImportRefused, MAX_FILE_BYTES, MAX_IMPORT_BYTES, type Given, type InputFile, type Report } from './parts';
 import { readSheet } from './sheet';
 import { readTable, tableOf, type Table } from './table';
 import { isUsfm, readUsfm, type UsfmBook } from './usfm';
+import { tablesIn, type Worksheet } from './workbook';
+
+const READABLE = /\.(csv|tsv|txt|u?sfm|ptx|md|json|xlsx?|zip)$/i;
+const LICENCE = /(^|[\\/])licen[sc]e([-_ ][\w -]*)?(\.md|\.txt)?$/i;
 
 /** What differs from one platform to the next. */
 export interface Readers {
   /** Throws unless the bytes are UTF-8. */
   decodeText(utf8: Uint8Array): string;
   /** Gives the rows of each sheet. Phones have none. */
-  readWorkbook?(xlsx: ArrayBuffer): Promise<{ sheet: string; data: unknown[][] }[]>;
+  readWorkbook?(xlsx: ArrayBuffer): Promise<Worksheet[]>;
   /** Awaited between pieces of work, so that a screen can draw. */
   onProgress?(share: number): unknown;
 }
@@ -35,10 +39,10 @@ export class Material {
 
   static async read(files: InputFile[], readers: Readers, report: Report): Promise<Material> {
     const material = new Material(readers, report);
-    for (const { name, size } of files) material.spend(name, size);
-    for (const [index, file] of files.entries()) {
+    const wanted = files.filter(({ name, size }) => material.admit(name, size, files.length > 1));
+    for (const [index, file] of wanted.entries()) {
       await material.add(file.name, await file.bytes(), files.length > 1);
-      await readers.onProgress?.((index + 1) / files.length);
+      await readers.onProgress?.((index + 1) / wanted.length);
     }
     return material;
   }
@@ -48,12 +52,16 @@ export class Material {
     if ((this.bytesLeft -= size) < 0) throw new ImportRefused({ code: 'tooMuch' });
   }
 
-  /** Among many, a file that is plainly something else, such as a picture or a README, is passed over. */
+  /** Among many, a file that is plainly something else, such as a picture, is passed over unread. */
+  private admit(file: string, size: number, isAmongMany: boolean): boolean {
+    const isWanted = !isAmongMany || READABLE.test(file) || LICENCE.test(file);
+    if (isWanted) this.spend(file, size);
+    else this.report({ code: 'ignoredFile', file });
+    return isWanted;
+  }
+
   private async add(file: string, bytes: Uint8Array, isAmongMany: boolean): Promise<void> {
     const startsWith = (...magic: number[]) => magic.every((byte, index) => bytes[index] === byte);
-    if (isAmongMany && !/\.(csv|tsv|txt|u?sfm|ptx|md|json|xlsx?|zip)$|(^|[\\/])licen[sc]e$/i.test(file)) {
-      return this.report({ code: 'ignoredFile', file });
-    }
     if (startsWith(0x50, 0x4b, 3, 4)) return this.addArchive(file, bytes);
     if (startsWith(0xd0, 0xcf, 0x11, 0xe0)) throw new ImportRefused({ code: 'oldWorkbook', file });
     if (this.addText(file, this.decode(file, bytes))) return;
@@ -73,7 +81,7 @@ export class Material {
 
   /** False if it is nothing that can be imported. */
   private addText(file: string, text: string): boolean {
-    if (/(^|[\\/])licen[sc]e[^\\/]*$/i.test(file))
+    if (LICENCE.test(file))
       return !!this.credits.add(withoutLinks(text).replace(/[*#]/g, '').replace(/\s+/g, ' ').trim().slice(0, 3_000));
     if (isUsfm(text)) {
       for (const book of readUsfm(file, text, this.report)) {
@@ -114,50 +122,38 @@ export class Material {
       for (const passage of readSheet(table, this.report)) this.passages.push(passage);
       return;
     }
-    const help = readHelp(table, kind, this.report);
-    if (help.rows.length === 0) throw new ImportRefused({ code: 'emptyHelp', file });
-    this.helps.push(help);
+    const helps = readHelps(table, kind, this.report);
+    if (helps.length === 0) throw new ImportRefused({ code: 'emptyHelp', file });
+    this.helps.push(...helps);
     if (kind === 'notes') this.credits.add(unfoldingWordCredit('Translation notes', 'utn'));
     if (kind === 'questions') this.credits.add(unfoldingWordCredit('Translation questions', 'utq'));
   }
 
   private async addArchive(file: string, bytes: Uint8Array): Promise<void> {
-    const broken = (error: unknown) =>
-      error instanceof ImportRefused ? error : new ImportRefused({ code: 'brokenArchive', file });
-    const names: string[] = [];
-    let entries: Record<string, Uint8Array> = {};
-    try {
-      // The sizes are read before anything is unpacked.
-      unzipSync(bytes, { filter: ({ name, originalSize }) => (this.spend(file, originalSize), !names.push(name)) });
-      if (!names.includes('[Content_Types].xml'))
-        entries = unzipSync(bytes, { filter: ({ name }) => !/\/$|(^|\/)(\.|__MACOSX)|\.zip$/.test(name) });
-    } catch (error) {
-      throw broken(error);
+    const broken = new ImportRefused({ code: 'brokenArchive', file });
+    function unzip(filter: UnzipFileFilter) {
+      try {
+        return unzipSync(bytes, { filter });
+      } catch {
+        throw broken;
+      }
     }
+    // The sizes are read before anything is unpacked.
+    const sizes = new Map<string, number>();
+    unzip(({ name, originalSize }) => !sizes.set(name, originalSize));
+
+    if (sizes.has('[Content_Types].xml')) {
+      for (const size of sizes.values()) this.spend(file, size);
+      if (!this.readers.readWorkbook) throw new ImportRefused({ code: 'noWorkbooks', file });
+      const sheets = await this.readers.readWorkbook(new Uint8Array(bytes).buffer).catch(() => Promise.reject(broken));
+      for (const table of tablesIn(file, sheets, this.report)) this.addTable(table);
+      return;
+    }
+    for (const [name, size] of sizes) {
+      if (/\/$|(^|\/)(\.|__MACOSX)|\.zip$/.test(name) || !this.admit(`${file}/${name}`, size, true)) sizes.delete(name);
+    }
+    const entries = unzip(({ name, originalSize }) => sizes.get(name) === originalSize);
     for (const name of Object.keys(entries).sort())
       await this.add(`${file}/${name}`, entries[name] as Uint8Array, true);
-    if (!names.includes('[Content_Types].xml')) return;
-
-    if (!this.readers.readWorkbook) throw new ImportRefused({ code: 'noWorkbooks', file });
-    const sheets = await this.readers
-      .readWorkbook(new Uint8Array(bytes).buffer)
-      .catch((error: unknown) => Promise.reject(broken(error)));
-    const tables = sheets.flatMap(
-      ({ sheet, data }) =>
-        tableOf(
-          sheets.length > 1 ? `${file} (${sheet})` : file,
-          data.map((row) => row.map(cellText)),
-        ) ?? [],
-    );
-    if (tables.length === 0) throw new ImportRefused({ code: 'noHeader', file });
-    const filled = tables.filter(({ rows }) => rows.length > 0);
-    for (const table of filled.length > 0 ? filled : tables) this.addTable(table);
   }
-}
-
-/** A date is shown as one, so that it is named and not taken for a reference. */
-function cellText(cell: unknown): string {
-  if (!(cell instanceof Date)) return String(cell ?? '').replace(/\r\n?/g, '\n');
-  const [day = '', time = ''] = cell.toISOString().split(/[T.]/);
-  return day < '1901' ? time : day;
 }

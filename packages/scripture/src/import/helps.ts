@@ -1,5 +1,6 @@
 import { formatSpan, verseKey, type Span } from '../spans';
 import { findBookExactly } from './book-names';
+import { bookNamedBy } from './file-names';
 import { withoutLinks } from './markdown';
 import type { Report } from './parts';
 import { parseSpans } from './references';
@@ -46,19 +47,18 @@ function spanOf(reference: string): (Span & { isIntro: boolean }) | undefined {
     : undefined;
 }
 
-export function readHelp(table: Table, kind: Help['kind'], report: Report): Help {
-  const { file } = table;
-  const named = file
-    .replace(/^.*[\\/]|\.\w+$/g, '')
-    .split(/[^\p{L}\p{N}]+/u)
-    .filter((word) => word.length >= 3);
-  const [book] = [table.rows[0]?.cell('book') ?? '', ...named.reverse()].flatMap(
-    (name) => findBookExactly(name)?.code ?? [],
-  );
-  const rows = table.rows.flatMap(({ row, cell }) => {
+/** One for each book that its rows are about. */
+export function readHelps({ file, rows }: Table, kind: Help['kind'], report: Report): Help[] {
+  const helps = new Map<string | undefined, Help>();
+  let book = bookNamedBy(file)?.code;
+  for (const { row, cell } of rows) {
+    book = findBookExactly(cell('book') ?? '')?.code ?? book;
     const reference = [cell('chapter'), cell('reference')].filter(Boolean).join(':');
     const span = spanOf(reference);
-    if (!span) return (report({ code: 'badVerse', file, row, value: reference }), []);
+    if (!span) {
+      report({ code: 'badVerse', file, row, value: reference });
+      continue;
+    }
     const quote = cell('quote') ?? '';
     const note = markdownOf(cell('note'));
     const text = {
@@ -66,13 +66,17 @@ export function readHelp(table: Table, kind: Help['kind'], report: Report): Help
       questions: markdownOf(cell('question')),
       links: cell('link')?.replace(/^.*\/|\.md$/g, '') ?? '',
     }[kind];
-    return text ? { ...span, text, response: markdownOf(cell('response')) } : [];
-  });
-  return { file, kind, book, rows };
+    if (!text) continue;
+    const help = helps.get(book) ?? { file, kind, book, rows: [] };
+    help.rows.push({ ...span, text, response: markdownOf(cell('response')) });
+    helps.set(book, help);
+  }
+  return [...helps.values()];
 }
 
 /** Each verse's notes under its number, which is also where a split passage's guide divides. Introductions come last. */
-export function guideFrom(notes: HelpRow[]): string {
+export function guideFrom(rows: HelpRow[]): string {
+  const notes = [...new Map(rows.map((row) => [`${formatSpan(row)} ${row.text}`, row])).values()];
   const byVerse = new Map<string, string[]>();
   for (const note of notes.filter(({ isIntro }) => !isIntro).sort((a, b) => a.from - b.from)) {
     byVerse.set(formatSpan(note), [...(byVerse.get(formatSpan(note)) ?? []), note.text]);

@@ -64,6 +64,34 @@ test('the older notes, with nine columns, name their book and quote the text', a
   ]);
 });
 
+const referencesIn = async (files) => (await plan(files)).passages.map(({ reference }) => reference);
+
+test('notes go to the book that each row names, or else to the whole of the name in the file name', async () => {
+  const notes = 'Book\tChapter\tVerse\tOccurrence\tOccurrenceNote\nRUT\t1\t2\t1\tOne.\nJON\t2\t1\t1\tTwo.';
+  expect(await referencesIn({ 'notes.tsv': notes })).toEqual(['Ruth 1', 'Jonah 2']);
+  expect(await referencesIn({ 'Mark/notes 1 John.tsv': NOTES })).toEqual(['1 John 1']);
+  expect(await referencesIn({ 'en_tn_09-1SA (2).tsv': NOTES })).toEqual(['1 Samuel 1']);
+});
+
+test("of a whole Bible's helps, those for books with no passages make none, and a second copy adds nothing", async () => {
+  const { passages, problems } = await plan({ ...MARK, 'tn_RUT.tsv': NOTES, 'copy/tn_MRK.tsv': NOTES });
+  expect(passages).toEqual((await plan(MARK)).passages);
+  expect(problems).toEqual([{ code: 'unplaced', file: 'tn_RUT.tsv', value: '4' }]);
+});
+
+test('a question that someone typed stays when questions are imported', async () => {
+  const { stored } = await plan({ 'a.csv': 'reference,questions\nMark 1:4,"Mine?\n[1:4] Of an older edition?"' });
+  const [{ questions }] = (await plan({ 'tq_MRK.tsv': QUESTIONS }, stored)).passages;
+  expect(questions.map(({ text }) => text)).toEqual(['Mine?', 'Where did John baptize?']);
+});
+
+test('a large file that is not used stops nothing, and only a licence is taken for one', async () => {
+  const film = new Uint8Array(51_000_000);
+  const files = { 'licensed passages.csv': strToU8('reference\nMark 1'), LICENSE: strToU8('Free.'), 'film.mp4': film };
+  for (const given of [files, { 'all.zip': zipSync(files, { level: 1 }) }])
+    expect(await plan(given)).toMatchObject({ passages: [{}], codes: ['ignoredFile'], credits: 'Free.' });
+});
+
 test('word links choose among articles', async () => {
   const links =
     'Reference\tID\tTags\tOrigWords\tOccurrence\tTWLink\n1:4\tx\t\tx\t1\trc://*/tw/dict/bible/names/johnthebaptist';

@@ -1,5 +1,5 @@
 /** Apart from the rest of the package, since it is large and only an admin needs it. */
-export { chapterNamedBy } from './audio-names';
+export { chapterNamedBy } from './file-names';
 export { mergePassages, splitPassage, splitPoints } from './divide';
 export { toCsv, writeSheet, TEMPLATE } from './write-sheet';
 export { ImportRefused, MAX_FILE_BYTES, type Content, type Existing, type Given, type InputFile } from './parts';

@@ -5,6 +5,6 @@ export const withoutLinks = (markdown: string) =>
     .replace(/ ?\([^()[\]]{0,30}(?:\[\[[^\]]*\]\][^()[\]]{0,8})+\)/g, '')
     .replace(/\[\[[^\]]*?([^/\]]*)\]\]/g, '$1')
     .replace(/\[([^\]]*)\]\([^)]*\)/g, '$1')
-    .replace(/[ \t]+$/gm, '')
+    .replace(/.+/g, (line) => line.trimEnd())
     .replace(/\n{3,}/g, '\n\n')
     .trim();

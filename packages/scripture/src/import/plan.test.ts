@@ -40,3 +40,9 @@ test('passages that name no book come last, in the order that they were added', 
     'Song of the river',
   ]);
 });
+
+test('of two passages with one reference, the one that is not archived is updated', async () => {
+  const [live] = (await plan(sheet('Mark 1'))).stored;
+  const { planned } = await plan(sheet('Mark 1'), [live, { ...live, id: 'test-archived', archived: true }]);
+  expect(planned).toMatchObject([{ passageId: live.id }]);
+});

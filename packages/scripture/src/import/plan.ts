@@ -4,6 +4,7 @@ import { OTHER_ORDER } from '../spans';
 import { hashId } from '../topics';
 import type { Content, Existing, Given, Report } from './parts';
 import { parseReference, type Place } from './references';
+import { byReference } from './targets';
 
 const FIELDS = ['reference', 'title', 'sourceText', 'guide', 'terms', 'questions'] as const;
 
@@ -32,7 +33,7 @@ export function planPassages(
   passages: readonly Given[],
   report: Report,
 ): Planned[] {
-  const byKey = new Map(existing.map((passage) => [parseReference(passage.reference).key, passage]));
+  const byKey = byReference(existing);
   const taken = new Set(existing.map(({ id }) => id));
   let lastOther = existing.reduce((last, { order }) => Math.max(last, order), OTHER_ORDER);
 

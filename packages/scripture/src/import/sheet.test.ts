@@ -99,6 +99,17 @@ test("Audio Project Manager's layout gives its passages their section's title, a
   expect(await refusalOf(WORKBOOK)).toBe('noWorkbooks');
 });
 
+test('a worksheet that is not used is named', async () => {
+  const sheets = [
+    { sheet: 'Mark', data: [['Reference'], ['Mark 1']] },
+    { sheet: 'Luke', data: [['Luke 1']] },
+    { sheet: 'Empty', data: [] },
+  ];
+  expect((await plan(WORKBOOK, [], { readWorkbook: async () => sheets })).problems).toEqual([
+    { code: 'ignoredFile', file: 'plan.xlsx (Luke)' },
+  ]);
+});
+
 test('book, chapter and verses may be columns of their own', async () => {
   const { passages } = await readSheet('Book,Chapter,Verses\nMark,1,1-8\nMark,2,');
   expect(passages.map(({ reference }) => reference)).toEqual(['Mark 1:1-8', 'Mark 2']);

@@ -19,13 +19,21 @@ export function targetOf(given: Given, before?: Existing): Target {
   return { given, before, book: place?.book ?? null, spans };
 }
 
+/** By the keys of their references. Where two share one, an archived passage gives way. */
+export const byReference = (existing: readonly Existing[]) =>
+  new Map(
+    [...existing]
+      .sort((a, b) => Number(b.archived) - Number(a.archived))
+      .map((passage) => [parseReference(passage.reference).key, passage]),
+  );
+
 /** A sheet says which passages are meant. Without one, they are the project's own. */
 export function targetsFor(sheet: Given[] | undefined, existing: Existing[], report: Report): Target[] {
   if (!sheet)
     return existing
       .filter(({ archived }) => !archived)
       .map((before) => targetOf({ reference: before.reference }, before));
-  const byKey = new Map(existing.map((passage) => [parseReference(passage.reference).key, passage]));
+  const byKey = byReference(existing);
   const keys = new Set<string>();
   return sheet.flatMap((given) => {
     const { key } = parseReference(given.reference);

@@ -77,8 +77,10 @@ test("USFM keeps a project's own divisions, and adds only the verses that are in
 
 test('a verse number that touches its text takes none of it', async () => {
   expect(
-    await textsOf(String.raw`\id GEN \c 1 \v 1起初，神創造天地。 \v 2“The earth \v 3-4and \v 5a day \v 5b one`),
-  ).toEqual(['Genesis 1:1-5: [1] 起初，神創造天地。 [2] “The earth [3-4] and [5] day one']);
+    await textsOf(
+      String.raw`\id GEN \c 1 \v 1起初，神創造天地。 \v 2“The earth \v 3-4and \v 5a day \v 5b one \v 6. Then`,
+    ),
+  ).toEqual(['Genesis 1:1-6: [1] 起初，神創造天地。 [2] “The earth [3-4] and [5] day one [6] Then']);
 });
 
 test('a heading may begin with a marked word, or stand on the next line', async () => {

@@ -29,7 +29,7 @@ const ASIDES = /\\(f|fe|ef|x|ex|fig|rq|va|vp|ca|cat)\s(?:[^\\]|\\(?!\1\*|[vc]\s)
 const MARKUP = /\\[a-z]+\d?(?:-[se])?\s*(?:\|[^\\]*)?\\\*|\\[a-z]+\d?-s\s*\|[^\\]*|\|[^\\|\n]*(?=\\\+?[a-z]+\d?\*)/g;
 const MARKER = /\\\+?([a-z]+)(\d*)(?:\*|\s?)/;
 /** Such as `4`, `4-5` or `4b`, with the direction marks of Arabic files. A text may follow it without a space. */
-const VERSE_NUMBER = /^\s*((?:[\u200e\u200f]?[-–,]?\p{Nd}(?:[a-e](?![a-z]))?)+|\S*) ?([^]*)$/u;
+const VERSE_NUMBER = /^\s*((?:[\u200e\u200f]?[\p{Pd},]?\p{Nd}(?:[a-e](?![a-z]))?)+\.?|\S*) ?([^]*)$/u;
 
 const NOT_SCRIPTURE = /^(id|ide|usfm|sts|rem|h|toc|toca|mt|mte|ms|mr|s|sr|sd|r|sp|qa|cl|cp|cd|i[a-z]+|periph|restore)$/;
 const STARTS_A_LINE = /^(p|m|po|pr|cls|pm[ocr]?|pi|mi|pc|ph|b|q|q[rcmd]|l[ihf]|lim|tr)$/;
