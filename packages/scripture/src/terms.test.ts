@@ -57,3 +57,20 @@ test('Arabic matches with or without its vowel points and joined letters, and Hi
   expect(marked('إِنْجِيلِ يَسُوعَ ٱبْنِ ٱللهِ', 'الله', 'يسوع', 'انجيل')).toBe('[إِنْجِيلِ] [يَسُوعَ] ٱبْنِ [ٱللهِ]');
   expect(marked('परमेश्वर के पुत्र, पुत्री', 'पुत्र', 'परमेश')).toBe('परमेश्वर के [पुत्र], पुत्री');
 });
+
+test.each([
+  ['رب', 'الرب والرب لربي ربنا', 'اقترب أربعين يشرب تربة ربح'],
+  ['دم', 'دمي دمها بالدم', 'عندما تقدم خادم بدموع'],
+  ['أب', 'الأب أبوكم لأبيه أباهما', 'أجاب إبراهيم كتاب ابن ابني'],
+  ['غفر', 'يغفر فتغفر تغفروا', 'مغفر'],
+])(
+  'the Arabic term %s takes the small words that are joined on, and is not found inside other words',
+  (term, forms, others) => {
+    expect(
+      marked(forms, term)
+        .split(' ')
+        .filter((word) => !word.includes('[')),
+    ).toEqual([]);
+    expect(marked(others, term)).toBe(others);
+  },
+);

@@ -1,3 +1,5 @@
+import { isInOtherArabicWord } from './arabic';
+
 export interface Segment {
   text: string;
   termIndex?: number;
@@ -66,6 +68,7 @@ export function findTerms(
       const [from, to] = [offsets[at], offsets[end]];
       if (from === undefined || to === undefined || joins(term[0], folded[at - 1]) || joins(term.at(-1), folded[end]))
         continue;
+      if (UNSPACED.test(term) && isInOtherArabicWord(folded, at, end)) continue;
       if (taken.subarray(from, to).includes(1) || !fits({ from, to, termIndex })) continue;
       taken.fill(1, from, to);
       found.push({ from, to, termIndex });
