@@ -1,4 +1,4 @@
-import { BOOKS } from './books';
+import { bookOf, BOOKS } from './books';
 
 /** A verse as one number, so that verses compare: 3:16 is 3016. Verse 0 is a chapter's start and 999 its end. */
 export const verseKey = (chapter: number, verse: number) => 1000 * chapter + verse;
@@ -29,7 +29,7 @@ export const OTHER_ORDER = orderOf(BOOKS.length, { from: 0, to: 0 });
 
 /** The chapters that a passage touches. None if it names no book. */
 export function chaptersOf({ book, order }: { book: string | null; order: number }): number[] {
-  const last = BOOKS.find(({ code }) => code === book)?.chapters ?? 0;
+  const last = bookOf(book)?.chapters ?? 0;
   const { from, to } = spanOf(order);
   const first = Math.max(1, chapterOf(from));
   const length = last && Math.max(first, Math.min(last, chapterOf(to))) - first + 1;

@@ -11,7 +11,8 @@ import { forBurrito } from './burrito';
 import type { Converter } from './converter';
 import { inMemory, zipOf, type Contents, type Stored } from './files';
 import { forPlayers } from './players';
-import { recordCsv, recordPage } from './record';
+import { recordCsv } from './record-csv';
+import { recordPage } from './record-page';
 import { select, type Selection } from './selection';
 import { DRAFT, mp3Of, tracksOf, type Converted, type Track } from './tracks';
 

@@ -8,7 +8,6 @@ import { Refusal } from '../errors';
 
 /** The passages that an export is of. */
 export interface Selection {
-  orgId: string;
   team: Scope;
   project: Project;
   language: { name: string; code: string };
@@ -32,7 +31,6 @@ export async function select(db: Db, orgId: string, { projectId, book, passageId
   );
   const part = passageId ? passages[0]?.reference : book && englishBookName(book);
   return {
-    orgId,
     team,
     project,
     language,
