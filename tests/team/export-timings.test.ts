@@ -7,6 +7,8 @@ import { VOICE } from '../sample';
 import { audioIn, projectOf, startOf, TAKES, textOf, WORDS } from './export.fixture';
 import { goOffline } from './harness';
 
+const scopeIn = ({ files }) => JSON.parse(textOf(files['metadata.json'])).type.flavorType.currentScope;
+
 describe('a passage that crosses a chapter', () => {
   const both = joinSounds([TAKES[1], TAKES[2]].map(({ bytes }) => readM4a(bytes)));
   const crossing = { ...VOICE, bytes: writeM4a(both), durationMs: TAKES[1].durationMs + TAKES[2].durationMs };
@@ -27,8 +29,7 @@ describe('a passage that crosses a chapter', () => {
     expect(audioIn(files).map((name) => wordsIn(files[name]))).toEqual([[0, 1, 2], [3]]);
     expect(labelsIn(files['timings/43-LUK-01-timing.txt'])).toEqual(['1-56', '57-80']);
     expect(textOf(files['about.txt'])).toContain('not marked:\r\nLuke 1:57-2:7');
-    const metadata = JSON.parse(textOf((await exported('burrito')).files['metadata.json']));
-    expect(metadata.type.flavorType.currentScope).toEqual({ LUK: ['1:1-2:7', '2:8-52'] });
+    expect(scopeIn(await exported('burrito'))).toEqual({ LUK: ['1:1-2:7', '2:8-52'] });
   });
 
   test('is cut where the chapter is marked', async () => {
@@ -62,6 +63,26 @@ describe('a passage that crosses a chapter', () => {
     ]);
     expect((await share(reviewer, 2)).missing.map(({ why }) => why)).toEqual(['audioElsewhere', 'audioElsewhere']);
   });
+});
+
+test('a chapter is whole without a verse that modern Bibles leave out, but not without another', async () => {
+  const passages = [
+    ['Mark 7:1-37', '[1] A [15] B [17] C [37] D'],
+    'Mark 11:1-25',
+    'Mark 11:27-33',
+    'Mark 12:1-25',
+    'Mark 12:27-44',
+  ];
+  const { record, exported } = await projectOf(passages);
+  await record('Mark 7:1-37', TAKES[0], { marks: [{ verse: 7_017, atMs: 1_000 }] });
+  for (const reference of passages.slice(1)) await record(reference, VOICE);
+  expect(scopeIn(await exported('burrito'))).toEqual({ MRK: ['7', '11', '12:1-25', '12:27-44'] });
+});
+
+test('a text whose numbers begin again at 1 has gone on into the next chapter', async () => {
+  const { record, exported } = await projectOf([['Luke 1:80-2:2', '[80] A [1] B [2] C']]);
+  await record('Luke 1:80-2:2', VOICE);
+  expect(scopeIn(await exported('burrito'))).toEqual({ LUK: ['1:80-2:2'] });
 });
 
 test.each([1, 2])('silence of %i channels decodes as silence', (channels) => {

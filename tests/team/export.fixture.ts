@@ -1,3 +1,4 @@
+import { toCsv } from '@obt/scripture/import';
 import { unzipSync } from 'fflate';
 import { expect } from 'vitest';
 import { speak, toTake } from '../../demo/speech';
@@ -14,11 +15,14 @@ export const TAKES = WORDS.map(toTake);
 export const textOf = (bytes) => Buffer.from(bytes).toString();
 export const audioIn = (files) => Object.keys(files).filter((name) => /\.(mp3|m4a)$/.test(name));
 
-/** A project whose only step is final approval. */
-export async function projectOf(references, ffmpeg) {
+/** A project whose only step is final approval. A passage is a reference, or a reference and its source text. */
+export async function projectOf(passages, ffmpeg) {
   const team = await teamOnDisk('record', { ffmpeg });
   const { admin, translator, coordinator, host, syncAll } = team;
-  const sheet = `reference,source text\n${references.map((reference) => `"${reference.replaceAll('"', '""')}",Text`).join('\n')}`;
+  const sheet = toCsv([
+    ['reference', 'source text'],
+    ...passages.map((each) => (Array.isArray(each) ? each : [each, 'Text'])),
+  ]);
   const { projectId } = await admin.importProject('Test/tongue', 'Stories', sheet);
   await admin.run('setSteps', { projectId, steps: [] });
   await syncAll();

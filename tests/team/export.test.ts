@@ -78,6 +78,27 @@ describe('for players', () => {
     expect(textOf(files['about.txt'])).toContain('not approved:\r\nMark 1:9-11');
   });
 
+  test('a passage has one name in every export, so that a card which is added to has it once and in order', async () => {
+    const { record, exported, idOf } = await projectOf(['Ruth 1', 'Mark 2', 'Mark 10', 'Story A', 'Story B']);
+    const namesIn = async (format, more) => audioIn((await exported(format, more)).files);
+    const story = '67 Other/67-002 Story B.mp3';
+    await record('Mark 10', VOICE);
+    await record('Story B', VOICE);
+    expect(await namesIn('passages')).toEqual(['41 Mark/41-002 Mark 10.mp3', story]);
+    expect(await namesIn('passages', { passageId: idOf('Mark 10') })).toEqual(['41 Mark/41-002 Mark 10.mp3']);
+    expect(await namesIn('chapters')).toContain(story);
+  });
+
+  test('the parts of one verse play in order, and a verse that is heard twice is named', async () => {
+    const parts = ['a', 'b', 'c', 'd', 'e'].map((part) => `Mark 1:9${part}`);
+    const references = [...[...parts].reverse(), 'Mark 1:1-8', 'Mark 1:5-8'];
+    const { record, exported } = await projectOf(references);
+    for (const reference of references) await record(reference, VOICE);
+    const names = audioIn((await exported('m4a')).files).slice(2);
+    expect(names.map((name) => name.at(-5)).join('')).toBe('abcde');
+    expect(textOf((await exported('chapters')).files['about.txt'])).toMatch(/passage has too:\r\nMark 1:5-8\r\n$/);
+  });
+
   test('without ffmpeg, MP3 is refused in plain words and .m4a works', async () => {
     const { record, exported, prepare, obt } = await projectOf(['Mark 1:1-8'], 'no-such-ffmpeg');
     await record('Mark 1:1-8', TAKES[0]);
@@ -93,7 +114,7 @@ describe('for players', () => {
     await record('Mark 1:3', VOICE);
     const { files, missing } = await exported('passages');
     expect(missing.map(({ why }) => why)).toEqual(['audioElsewhere', 'unreadable']);
-    expect(audioIn(files)).toEqual(['41 Mark/41-001 Mark 1_3.mp3']);
+    expect(audioIn(files)).toEqual(['41 Mark/41-003 Mark 1_3.mp3']);
   });
 
   test('a second export, of any kind, converts only what changed', async () => {

@@ -27,7 +27,8 @@ export function splitVerses(sourceText: string, firstChapter: number): Verse[] {
   const marks = [...sourceText.matchAll(MARK)];
   let chapter = firstChapter;
   return marks.map(({ 0: mark, 1: newChapter, 2: first, 3: last = first, index }, at) => {
-    chapter = Number(newChapter ?? chapter);
+    // People who number a text themselves begin a chapter with a bare [1].
+    chapter = Number(newChapter ?? (first === '1' && at > 0 ? chapter + 1 : chapter));
     const text = sourceText.slice(index + mark.length, marks[at + 1]?.index);
     const lead = at === 0 ? sourceText.slice(0, index) : '';
     return {

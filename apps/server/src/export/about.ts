@@ -1,6 +1,6 @@
 import type { Missing } from '@obt/rules';
 import type { Selection } from './selection';
-import { uncutIn, type Track } from './tracks';
+import { overlappingIn, uncutIn, type Track } from './tracks';
 
 const WHY: Record<Missing['why'], string> = {
   notRecorded: 'no take is kept',
@@ -33,6 +33,7 @@ export function aboutText(
       'Whole in the chapter where they begin, since their verses are not marked:',
       references(byChapter ? tracks.flatMap(uncutIn) : []),
     ),
+    ...section('With verses that an earlier passage has too:', references(overlappingIn(tracks))),
     ...section('Translated with the help of:', project.credits ? project.credits.split('\n') : []),
     '',
   ].join('\r\n');

@@ -109,7 +109,7 @@ export async function makeExport(
   const { pieces, missing } = await convertAll(wanted, convert, onProgress);
   if (pieces.length === 0) throw new Refusal('nothingToExport');
 
-  const tracks = tracksOf(pieces, byChapter);
+  const tracks = tracksOf(selection, pieces, byChapter);
   const contents = (await lay(selection, tracks)).set(
     'about.txt',
     inMemory(aboutText(selection, tracks, missing, byChapter)),

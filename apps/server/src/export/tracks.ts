@@ -1,5 +1,5 @@
 import type { Range } from '@obt/rules';
-import { bookOf, BOOKS, chapterOf, overlap, type Book, type Piece, type Span } from '@obt/scripture';
+import { bookOf, BOOKS, chapterOf, overlap, spanOf, type Book, type Piece, type Span } from '@obt/scripture';
 import { ID3Writer } from 'browser-id3-writer';
 import { MP3, mp3DurationMs } from './ffmpeg';
 import { endToEnd, inMemory, type Stored } from './files';
@@ -26,7 +26,7 @@ export const DRAFT = 'DRAFT';
 export const padded = (number: number, width: number) => String(number).padStart(width, '0');
 
 /** A passage that names no book is always a track of its own. */
-export function tracksOf(pieces: Converted[], byChapter: boolean): Track[] {
+export function tracksOf({ numberOf }: Selection, pieces: Converted[], byChapter: boolean): Track[] {
   const inOrder = byChapter ? [...pieces].sort((a, b) => placeOf(a) - placeOf(b)) : pieces;
   const tracks: Track[] = [];
   for (const piece of inOrder) {
@@ -39,14 +39,7 @@ export function tracksOf(pieces: Converted[], byChapter: boolean): Track[] {
     } else if (byChapter && book) {
       tracks.push({ book, chapter, number: chapter, title: `${book.name} ${chapter}`, isDraft, pieces: [piece] });
     } else {
-      tracks.push({
-        book,
-        chapter,
-        number: (last?.number ?? 0) + 1,
-        title: passage.reference,
-        isDraft,
-        pieces: [piece],
-      });
+      tracks.push({ book, chapter, number: numberOf(passage), title: passage.reference, isDraft, pieces: [piece] });
     }
   }
   return tracks;
@@ -90,3 +83,15 @@ export const uncutIn = (track: Track) =>
   track.pieces.filter(({ timings, verses, chapter }) =>
     verses.some((verse) => chapterOf(verse.from) > chapter && timings.some((timing) => overlap(verse, timing))),
   );
+
+/** The passages that begin before an earlier one ends. Two may meet in one verse, as 1-11a and 11b-18 do. */
+export function overlappingIn(tracks: Track[]): Converted[] {
+  const ends = new Map<string | null, number>();
+  const whole = new Map(tracks.flatMap(({ pieces }) => pieces).map((piece) => [piece.passage.id, piece]));
+  return [...whole.values()].filter(({ passage: { book, order } }) => {
+    const { from, to } = spanOf(order);
+    const end = ends.get(book) ?? 0;
+    ends.set(book, Math.max(end, to));
+    return book !== null && from < end;
+  });
+}

@@ -6,6 +6,7 @@ import { Material, type Readers } from './files';
 import { Glossary } from './glossary';
 import { ImportRefused, type Existing, type InputFile, type Report } from './parts';
 import { callsFor, planPassages, type Planned } from './plan';
+import { inBibleOrder } from './references';
 import { sourceOf, targetsFor } from './targets';
 
 export interface Plan {
@@ -18,6 +19,8 @@ export interface Plan {
 }
 
 const PASSAGES_BETWEEN_BREATHS = 50;
+
+const placed = ({ place: { order }, content: { reference } }: Planned) => ({ order, reference });
 
 /** Works out what importing these files would do, and changes nothing. Throws `ImportRefused`. */
 export async function planImport(
@@ -57,7 +60,9 @@ export async function planImport(
   const spokenOf = targets
     .filter(({ given, before }) => !before || Object.keys(given).length > 1)
     .map(({ given }) => given);
-  const planned = planPassages(project.id, existing, spokenOf, report).sort((a, b) => a.place.order - b.place.order);
+  const planned = planPassages(project.id, existing, spokenOf, report).sort((a, b) =>
+    inBibleOrder(placed(a), placed(b)),
+  );
   const lines = new Set([...project.credits.split('\n'), ...credits].filter(Boolean));
   const allCredits = [...lines].join('\n').slice(0, fields.credits.maxLength ?? undefined);
   const calls = callsFor(project.id, planned);

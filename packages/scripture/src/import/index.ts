@@ -5,7 +5,7 @@ export { toCsv, writeSheet, TEMPLATE } from './write-sheet';
 export { ImportRefused, MAX_FILE_BYTES, type Content, type Existing, type Given, type InputFile } from './parts';
 export { callsFor, planPassages, type Planned } from './plan';
 export { planImport, type Plan } from './import';
-export { parseReference } from './references';
+export { inBibleOrder, parseReference } from './references';
 export { usualVersesIn } from './book-names';
 export { versesOf } from './verse-list';
 export type { Readers } from './files';

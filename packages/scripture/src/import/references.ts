@@ -105,3 +105,9 @@ export function parseReference(reference: string): ParsedReference {
       ends.some((key, index) => key < (ends[index - 1] ?? 0) || !exists(book, key)) || /[:-]999$/.test(ranges),
   };
 }
+
+type Placed = Pick<Place, 'order'> & { reference: string };
+
+/** The parts of one verse, such as 11a and 11b, share an `order`. */
+export const inBibleOrder = (a: Placed, b: Placed) =>
+  a.order - b.order || (parseReference(a.reference).key < parseReference(b.reference).key ? -1 : 1);
