@@ -28,8 +28,8 @@ export class Material {
   readonly helps: Help[] = [];
   readonly articles: Article[] = [];
   readonly credits = new Set<string>();
-  /** Even one whose rows were all skipped says which passages are meant. */
-  hasSheet = false;
+  /** Stories or a sheet say which passages are meant, even a sheet whose rows were all skipped. */
+  listsPassages = false;
   private bytesLeft = MAX_IMPORT_BYTES;
 
   private constructor(
@@ -99,6 +99,7 @@ export class Material {
     }
     const [, number, title, story = ''] = /^\s*# +(\d+)\. *(.+)\n([^]*!\[OBS[^]*)$/.exec(text) ?? [];
     if (number) {
+      this.listsPassages = true;
       this.passages.push({
         file,
         reference: `Story ${number}`,
@@ -118,7 +119,7 @@ export class Material {
     const kind = helpKindOf(table);
     if (!kind && table.has('occurrence')) throw new ImportRefused({ code: 'emptyHelp', file });
     if (!kind) {
-      this.hasSheet = true;
+      this.listsPassages = true;
       for (const passage of readSheet(table, this.report)) this.passages.push(passage);
       return;
     }

@@ -115,6 +115,13 @@ test("FIA's terms take the sense that is tied to the passage, as Markdown and as
   expect((await plan({ 'a.usfm': USFM, 'terms.md': markdown })).credits).toContain('Test Terms © 2023 Test-Makers');
 });
 
+test('an Open Bible Story becomes a passage without its pictures', async () => {
+  const story = '# 3. The Flood\n\n![OBS Image](https://example.org/1.jpg)\n\nIt rained.\n\n_From Genesis 6-8_\n';
+  expect((await plan({ '03.md': story })).passages).toMatchObject([
+    { reference: 'Story 3', title: 'The Flood', sourceText: 'It rained.\n\nFrom Genesis 6-8' },
+  ]);
+});
+
 test('a name needs its capital, and a term that someone typed is not replaced', async () => {
   const articles = { 'job.md': article('Job', 'A man.'), 'fish.md': article('fish', 'An animal.') };
   const { passages } = await plan({

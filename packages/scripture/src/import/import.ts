@@ -36,13 +36,13 @@ export async function planImport(
     { ...readers, onProgress: (share) => readers.onProgress?.(share / 2) },
     report,
   );
-  const { passages, books, helps, articles, credits, hasSheet } = material;
-  if (!hasSheet && books.length + helps.length + articles.length === 0)
+  const { passages, books, helps, articles, credits, listsPassages } = material;
+  if (!listsPassages && books.length + helps.length + articles.length === 0)
     throw new ImportRefused({ code: 'nothingToRead' });
 
-  const targets = targetsFor(hasSheet ? passages : undefined, existing, report);
+  const targets = targetsFor(listsPassages ? passages : undefined, existing, report);
   for (const book of books) {
-    const used = addSource(book, targets, !hasSheet, report);
+    const used = addSource(book, targets, !listsPassages, report);
     if (used && book.credit) credits.add(book.credit);
   }
   const links = addHelps(helps, targets, report);
