@@ -12,7 +12,7 @@ const LANGUAGE_TAG = /^[a-z]{2,3}(-[a-z]{4})?(-([a-z]{2}|\d{3}))?(-x(-[a-z\d]{1,
 const en = (text: string) => ({ en: text.replace(/\s+/g, ' ').trim() });
 const timecode = (ms: number) => new Date(ms).toISOString().slice(11, 23);
 
-/** Verses that the oldest manuscripts lack, and that many Bibles therefore skip. */
+/** Many Bibles skip these numbers, mostly because the oldest manuscripts lack the verses. */
 const OFTEN_LEFT_OUT: Record<string, number[]> = {
   MAT: [12_047, 17_021, 18_011, 23_014],
   MRK: [7_016, 9_044, 9_046, 11_026, 15_028],
@@ -20,19 +20,22 @@ const OFTEN_LEFT_OUT: Record<string, number[]> = {
   JHN: [5_004],
   ACT: [8_037, 15_034, 24_007, 28_029],
   ROM: [16_024],
+  '3JN': [1_015],
 };
 
 /** The chapter's number if the file is just that chapter, and all of it. Otherwise its runs of verses. */
 function scopeOf(book: Book, chapter: number, cues: Span[]): string[] {
+  const nextNeeded = (verse: number) => verse + (OFTEN_LEFT_OUT[book.code]?.includes(verse + 1) ? 2 : 1);
   const runs: Span[] = [];
   for (const { from, to } of cues) {
     const last = runs.at(-1);
-    const step = OFTEN_LEFT_OUT[book.code]?.includes(from - 1) ? 2 : 1;
-    if (last && from <= last.to + step) last.to = Math.max(last.to, to);
+    if (last && from <= nextNeeded(last.to)) last.to = Math.max(last.to, to);
     else runs.push({ from, to });
   }
   const isWhole = ({ from, to }: Span) =>
-    from === verseKey(chapter, 1) && chapterOf(to) === chapter && verseOf(to) >= usualVersesIn(book, chapter);
+    from === verseKey(chapter, 1) &&
+    chapterOf(to) === chapter &&
+    verseOf(nextNeeded(to)) > usualVersesIn(book, chapter);
   return runs.some(isWhole) ? [String(chapter)] : runs.map(formatSpan);
 }
 
