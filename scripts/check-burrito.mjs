@@ -17,6 +17,10 @@ const schemas = readdirSync(folder, { recursive: true })
   .map((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')));
 const ajv = addFormats(new Ajv({ schemas, strict: false, allErrors: true, unicodeRegExp: false }));
 const files = unzipSync(readFileSync(zip));
+if (!files['metadata.json']) {
+  console.error('This zip has no metadata.json. Export it with --format burrito.');
+  process.exit(1);
+}
 const metadata = JSON.parse(strFromU8(files['metadata.json']));
 
 const faults = ajv.validate('https://burrito.bible/schema/metadata.schema.json', metadata)

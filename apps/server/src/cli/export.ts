@@ -8,7 +8,8 @@ import { Option, type Command } from 'commander';
 import type { Db } from '../db/tables';
 import { Refusal, UsageError } from '../errors';
 import { Converter } from '../export/converter';
-import { convertedIn, existing, openStorage } from '../storage';
+import type { Export } from '../export/make';
+import { convertedIn, existing, withStorage } from '../storage';
 import { progress } from './progress';
 import type { Settings } from './settings';
 import { listProjects, theOne } from './teams';
@@ -31,6 +32,19 @@ async function partNamed(db: Db, orgId: string, projectId: string, typed: string
   throw new UsageError(`The project has no book or passage ${JSON.stringify(typed)}.`);
 }
 
+/** Gives the path that it wrote. */
+async function save(made: Export, target: string, force = false): Promise<string> {
+  const file = statSync(target, { throwIfNoEntry: false })?.isDirectory() ? join(target, made.name) : target;
+  if (existsSync(file) && !force) throw new UsageError(`${file} exists. Give --force to replace it.`);
+  const draft = `${file}.part`;
+  await pipeline(made.open(), createWriteStream(draft)).catch(async (error: Error) => {
+    await rm(draft, { force: true });
+    throw new UsageError(`Can't write ${file}: ${error.message}`);
+  });
+  await rename(draft, file);
+  return file;
+}
+
 export function addExportCommand(program: Command, settings: () => Settings, print: (line: string) => void): void {
   program
     .command('export [file]')
@@ -48,28 +62,17 @@ export function addExportCommand(program: Command, settings: () => Settings, pri
       const { OBT_DATA_DIR, OBT_FFMPEG } = settings();
       const { makeExport } = await import('../export/make');
       const { describeMissing } = await import('../export/about');
-      const library = await openStorage(existing(settings()));
-      const { db } = library;
-      const converter = new Converter(library, convertedIn(OBT_DATA_DIR), OBT_FFMPEG);
-      try {
+      await withStorage(existing(settings()), async (library) => {
+        const { db } = library;
+        const converter = new Converter(library, convertedIn(OBT_DATA_DIR), OBT_FFMPEG);
         const { id: projectId, orgId } = theOne(await listProjects(db), wanted, 'project');
         const request = { projectId, format, drafts, ...(only && (await partNamed(db, orgId, projectId, only))) };
-        const made = await makeExport(db, converter, orgId, request, progress('Converting passages'));
-        const file = statSync(target, { throwIfNoEntry: false })?.isDirectory() ? join(target, made.name) : target;
-        if (existsSync(file) && !force) throw new UsageError(`${file} exists. Give --force to replace it.`);
-        const draft = `${file}.part`;
-        await pipeline(made.open(), createWriteStream(draft)).catch(async (error: Error) => {
-          await rm(draft, { force: true });
-          throw new UsageError(`Can't write ${file}: ${error.message}`);
-        });
-        await rename(draft, file);
+        const made = await makeExport(db, converter, orgId, request, progress('Converting passages'))
+          .catch((error: unknown) => Promise.reject(error instanceof Refusal ? new UsageError(error.message) : error))
+          .finally(() => converter.stop());
+        const file = await save(made, target, force);
         for (const missing of made.missing) print(`missing: ${describeMissing(missing)}`);
         print(`Wrote ${file} (${(made.size / 1e6).toFixed(1)} MB).`);
-      } catch (error) {
-        throw error instanceof Refusal ? new UsageError(error.message) : error;
-      } finally {
-        await converter.stop();
-        await db.destroy();
-      }
+      });
     });
 }
