@@ -4,7 +4,7 @@ import { helpKindOf, readHelps, type Help } from './helps';
 import { withoutLinks } from './markdown';
 import { ImportRefused, MAX_FILE_BYTES, MAX_IMPORT_BYTES, type Given, type InputFile, type Report } from './parts';
 import { readSheet } from './sheet';
-import { readTable, tableOf, type Table } from './table';
+import { readTable, type Table } from './table';
 import { isUsfm, readUsfm, type UsfmBook } from './usfm';
 import { tablesIn, type Worksheet } from './workbook';
 
