@@ -148,9 +148,11 @@ test('the template imports without a warning', async () => {
 });
 
 test("a reference that can't be read is named and kept as typed, and a story's name is no fault", async () => {
-  const { codes, passages } = await readSheet('reference\nMrak 1:1-8\nMark 1:1 to 8\nMark 1:08-janv\nStory 3\nMark');
-  expect(codes).toEqual(['2 unreadReference', '3 unreadReference', '4 unreadReference']);
-  expect(passages).toHaveLength(5);
+  const { codes, passages } = await readSheet(
+    'reference\nMrak 1:1-8\nMark 1:1 to 8\nMark 1:08-janv\nMark #N/A:1-8\nStory 3\nMark',
+  );
+  expect(codes).toEqual(['2 unreadReference', '3 unreadReference', '4 unreadReference', '5 unreadReference']);
+  expect(passages).toHaveLength(6);
 });
 
 test('verses under an empty chapter or book, as merged cells leave them, are not taken for something else', async () => {

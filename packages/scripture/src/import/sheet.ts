@@ -82,6 +82,6 @@ function doubtAbout(reference: string, namesBooks: boolean) {
   const { place, spans, impossible } = parseReference(reference);
   if (impossible) return 'impossibleRange';
   const isMeant =
-    place !== null || (/\d[:.,]\d/.test(plain(reference)) && (namesBooks || /^.?.?\p{L}/u.test(reference)));
+    place !== null || (/(:|\d[.,])\d/.test(plain(reference)) && (namesBooks || /^.?.?\p{L}/u.test(reference)));
   return isMeant && spans.length === 0 ? 'unreadReference' : undefined;
 }
