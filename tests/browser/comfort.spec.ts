@@ -3,6 +3,7 @@ import { toTake } from '../../demo/speech';
 import { compare } from '../listening';
 import { CSV } from '../sample';
 import {
+  answerQuestions,
   badge,
   BUILT_APP,
   button,
@@ -14,6 +15,7 @@ import {
   record,
   shown,
   SPEECH,
+  syncNow,
   test,
   wordsIn,
 } from './harness';
@@ -149,4 +151,41 @@ test.describe(() => {
     await expect(badge(page)).toHaveText('synced');
     await expect(button(page, 'Update now')).toBeHidden();
   });
+});
+
+test('coral alone leads from Home to a submitted take, and from a pinned fault to a return', async ({
+  team,
+  openDevice,
+}) => {
+  const coralOn = (page) =>
+    page
+      .getByRole('button')
+      .evaluateAll((buttons) =>
+        buttons
+          .filter(
+            (each) => each.style.backgroundColor === 'rgb(255, 148, 112)' || each.querySelector('[fill="#FF9470"]'),
+          )
+          .map(({ ariaLabel }) => ariaLabel),
+      );
+  async function follow(page, name, act = () => press(page, name)) {
+    await expect.poll(() => coralOn(page)).toEqual([name]);
+    await act();
+  }
+
+  const translator = await openDevice({ as: team.translator });
+  await follow(translator, 'Record: Jonah 1:1-3');
+  await follow(translator, 'Record');
+  await expect(shown(translator, 'Record your first take')).toBeVisible();
+  await follow(translator, 'Record', () => record(translator, 4));
+  for (const name of ['Keep', 'Submit for review', 'Go to Home']) await follow(translator, name);
+  await syncNow(translator);
+
+  const reviewer = await openDevice({ as: team.reviewer });
+  await follow(reviewer, 'Peer review: Jonah 1:1-3');
+  await answerQuestions(reviewer);
+  await follow(reviewer, 'Approve', () => press(reviewer, 'Play Translation'));
+  await press(reviewer, 'Pause Translation');
+  await record(reviewer, 1, 'Say a note here: Translation');
+  await follow(reviewer, 'Return with notes');
+  await follow(reviewer, 'Go to Home');
 });

@@ -45,6 +45,7 @@ export async function teamForTour(server) {
 export function tourOf({ passages, takeId, projectId, languageId, invite, Translator }, t) {
   const at = (name, rest = '') => `/passage/${passages[name]}${rest}`;
   const tap = (key, values) => (page) => press(page, new RegExp(`^${t(key, values).replace(/[().?]/g, '\\$&')}`));
+  const sees = (key, values) => (page) => button(page, t(key, values)).waitFor();
   const first = (page) => page.getByRole('radio').first().click();
   return {
     Nobody: [
@@ -62,9 +63,15 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
       ['term', '', (page) => page.getByRole('link').first().click()],
       ['record-empty', at('fresh', '?tab=record')],
       ['recording', '', (page) => press(page, t('record.record')), (page) => page.getByText('0:02').waitFor()],
-      ['record-take', '', tap('record.stop'), (page) => button(page, t('record.keep')).waitFor()],
-      ['record-kept', '', tap('record.keep'), (page) => button(page, t('record.kept')).waitFor()],
-      ['submitted', '', tap('record.submit'), (page) => button(page, t('record.withdraw')).waitFor()],
+      ['record-take', '', tap('record.stop'), sees('record.keep')],
+      ['record-kept', '', tap('record.keep'), sees('record.kept')],
+      [
+        'submitted',
+        '',
+        tap('record.submit'),
+        sees('record.withdraw'),
+        sees('sync.badgeLabel', { state: t('sync.synced') }),
+      ],
       ['returned', at('pinned', '?tab=record')],
       ['edit', at('pinned', `/edit?takeId=${takeId}`)],
       ['join-takes', at('pinned', '/join?kind=draft')],

@@ -19,3 +19,6 @@ export function isInOtherArabicWord(text: string, from: number, to: number): boo
   const beginsWord = PREFIXES.test(before) || (to - from >= SHORTEST_VERB && VERB_PREFIXES.test(before));
   return !beginsWord || !SUFFIXES.test(after);
 }
+
+/** A term, and how it is written after "to", which swallows the article's first letter: "to God", "to the Lord". */
+export const arabicSpellings = (term: string) => (term.startsWith('ال') ? [term, term.replace(/^الل?/, 'لل')] : [term]);

@@ -55,6 +55,7 @@ test('a text takes the direction of its first letter', () => {
 
 test('Arabic matches with or without its vowel points and joined letters, and Hindi only whole words', () => {
   expect(marked('إِنْجِيلِ يَسُوعَ ٱبْنِ ٱللهِ', 'الله', 'يسوع', 'انجيل')).toBe('[إِنْجِيلِ] [يَسُوعَ] ٱبْنِ [ٱللهِ]');
+  expect(marked('وَمَا لِلهِ لِلرَّبِّ', 'الله', 'الرب')).toBe('وَمَا [لِلهِ] [لِلرَّبِّ]');
   expect(marked('परमेश्वर के पुत्र, पुत्री', 'पुत्र', 'परमेश')).toBe('परमेश्वर के [पुत्र], पुत्री');
 });
 

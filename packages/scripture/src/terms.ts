@@ -1,4 +1,4 @@
-import { isInOtherArabicWord } from './arabic';
+import { arabicSpellings, isInOtherArabicWord } from './arabic';
 
 export interface Segment {
   text: string;
@@ -60,7 +60,7 @@ export function findTerms(
   const found: Match[] = [];
   const taken = new Uint8Array(text.length);
   const wanted = terms
-    .map(({ term }, termIndex) => ({ term: foldTerm(term), termIndex }))
+    .flatMap(({ term: typed }, termIndex) => arabicSpellings(foldTerm(typed)).map((term) => ({ term, termIndex })))
     .filter(({ term }) => term !== '');
   for (const { term, termIndex } of wanted.sort((a, b) => b.term.length - a.term.length)) {
     for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {

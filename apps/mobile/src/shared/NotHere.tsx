@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import { useTranslation } from '@/i18n/words';
-import { Button, EmptyState, Screen } from '@/ui';
+import { EmptyState, Screen } from '@/ui';
+import { HomeButton } from './HomeButton';
 
 export function NotHere() {
   const { t } = useTranslation();
-  const footer = <Button kind="main" icon="next" label={t('common.goHome')} onPress={() => router.dismissTo('/')} />;
   return (
-    <Screen title={t('common.appName')} footer={footer}>
+    <Screen title={t('common.appName')} footer={<HomeButton />}>
       <EmptyState icon="download" title={t('common.notHere')} text={t('common.notHereText')} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import type { ComponentType, ReactNode } from 'react';
 import { useCan, useMe } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { Banner, Button, Row, Screen, STAGE_OF_NEXT, STATUS_LOOK, StepPath, Stone, Tabs, Tag, Text } from '@/ui';
+import { HomeButton } from './HomeButton';
 import { nextStepHref } from './nextStep';
 import { NoticeBanner } from './NoticeBanner';
 import { SyncBadge } from './SyncBadge';
@@ -26,6 +27,18 @@ export function passageTabs(screens: Record<Tab, ComponentType<{ view: PassageVi
   };
 }
 
+function PassageTabs() {
+  const { t } = useTranslation();
+  const { tabs, tab } = useTabs();
+  return (
+    <Tabs
+      tabs={tabs.map((value) => ({ value, label: t(`passage.${value}`), icon: TAB_ICONS[value] }))}
+      value={tab}
+      onChange={(value) => router.setParams({ tab: value })}
+    />
+  );
+}
+
 interface Props {
   view: PassageView;
   /** In place of the button for the next step. */
@@ -36,7 +49,7 @@ interface Props {
 /** The frame of each of a passage's tabs. */
 export function PassageScreen({ view: { passage, project }, footer, children }: Props) {
   const { t } = useTranslation();
-  const { tabs, tab } = useTabs();
+  const { tab } = useTabs();
   const href = nextStepHref(useMe().member, passage);
   const step = t(`nextStep.${passage.next}`);
   const stage = STAGE_OF_NEXT[passage.next];
@@ -46,14 +59,8 @@ export function PassageScreen({ view: { passage, project }, footer, children }: 
       help={tab === 'record' && passage.returned ? 'mend' : TAB_HELP[tab]}
       title={passage.reference}
       end={<SyncBadge />}
-      header={
-        <Tabs
-          tabs={tabs.map((value) => ({ value, label: t(`passage.${value}`), icon: TAB_ICONS[value] }))}
-          value={tab}
-          onChange={(value) => router.setParams({ tab: value })}
-        />
-      }
-      footer={footer ?? (href && <Button kind="main" icon={stage} label={step} onPress={goOn} />)}
+      header={<PassageTabs />}
+      footer={footer ?? (href ? <Button kind="main" icon={stage} label={step} onPress={goOn} /> : <HomeButton />)}
     >
       <NoticeBanner passageId={passage.id} />
       {passage.archived && <Banner icon="archive" tone="plain" text={t('passage.archived')} />}

@@ -38,6 +38,7 @@ import { GraduationCapIcon } from 'phosphor-react-native/src/icons/GraduationCap
 import { HandArrowUpIcon } from 'phosphor-react-native/src/icons/HandArrowUp';
 import { HardDriveIcon } from 'phosphor-react-native/src/icons/HardDrive';
 import { HeadphonesIcon } from 'phosphor-react-native/src/icons/Headphones';
+import { HouseIcon } from 'phosphor-react-native/src/icons/House';
 import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
 import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { KeyboardIcon } from 'phosphor-react-native/src/icons/Keyboard';
@@ -123,6 +124,7 @@ export const ICONS = {
   guide: LightbulbIcon,
   handOver: HandArrowUpIcon,
   handsFree: UserSoundIcon,
+  home: HouseIcon,
   info: InfoIcon,
   invite: UserPlusIcon,
   join: LinkSimpleIcon,

@@ -1,5 +1,6 @@
 import type { Take } from '@obt/rules';
 import { router } from 'expo-router';
+import { memo } from 'react';
 import { useAudioPlace, useCan, useCommands, useMe, useNameOf } from '@/data';
 import { useTranslation } from '@/i18n/words';
 import { FaultTag } from '@/shared/audio/FaultTag';
@@ -16,14 +17,24 @@ interface Props {
 }
 
 export function TakeCard({ take, work, isNext }: Props) {
+  const { passageId, submission, submitCommand, hasVerses } = work;
+  const facts = { passageId, submission, submitCommand, hasVerses, isKept: work.kept?.id === take.id };
+  return <Card {...facts} take={take} number={work.numberOf(take)} isNext={isNext} />;
+}
+
+type Facts = Omit<Props, 'work'> &
+  Pick<Work, 'passageId' | 'submission' | 'submitCommand' | 'hasVerses'> & { isKept: boolean; number: number };
+
+/** `work` is new after every change to the passage, and these facts only after a change to this take. */
+const Card = memo(function Card(facts: Facts) {
+  const { take, passageId, hasVerses, isKept, number } = facts;
   const { t } = useTranslation();
   const { memberId } = useMe();
   const nameOf = useNameOf();
   const place = useAudioPlace(take.id);
   const canRecord = useCan('record');
   const isMine = canRecord && take.authorId === memberId;
-  const isKept = work.kept?.id === take.id;
-  const label = t('record.take', { number: work.numberOf(take) });
+  const label = t('record.take', { number });
   return (
     <Stone gap="s" tone={isKept ? 'good' : undefined} role="group" aria-label={label}>
       <Row gap="s" wrap>
@@ -35,27 +46,33 @@ export function TakeCard({ take, work, isNext }: Props) {
         {place === 'onPhone' && <Tag icon="phone" tone="caution" label={t('record.onPhone')} />}
         {place === 'sent' && isMine && <Tag icon="synced" tone="good" label={t('record.sent')} />}
       </Row>
-      <Player label={label} passageId={work.passageId} take={take} />
-      {isMine && <Actions take={take} work={work} isNext={isNext} label={label} />}
-      {canRecord && isKept && work.hasVerses && (
+      <Player label={label} passageId={passageId} take={take} />
+      {isMine && <Actions {...facts} label={label} />}
+      {canRecord && isKept && hasVerses && (
         <Button
           kind="bare"
           icon="verses"
           label={t('verses.title')}
-          onPress={() => router.push(`${passageHref(work.passageId)}/verses`)}
+          onPress={() => router.push(`${passageHref(passageId)}/verses`)}
         />
       )}
     </Stone>
   );
-}
+});
 
-function Actions({ take, work, isNext, label }: Props & { label: string }) {
+function Actions({
+  take,
+  passageId,
+  submission,
+  submitCommand: command,
+  isKept,
+  isNext,
+  label,
+}: Facts & { label: string }) {
   const { t } = useTranslation();
   const { run, runAll, newId } = useCommands();
   const toast = useToast();
-  const { passageId, submission, submitCommand: command } = work;
   const args = { passageId, takeId: take.id };
-  const isKept = work.kept?.id === take.id;
 
   async function remove() {
     if (!(await run('deleteTake', args))) return;

@@ -28,8 +28,7 @@ export function Takes({ view, work }: { view: PassageView; work: Work }) {
       {work.submission && <SendPassage passageId={work.passageId} />}
       {shown.length === 0 && (
         <EmptyState
-          icon="record"
-          tone="record"
+          icon="waveform"
           title={t(canRecord ? `record.${prompt}` : 'record.noTakes')}
           text={canRecord ? t(`record.${prompt}Text`) : undefined}
         />

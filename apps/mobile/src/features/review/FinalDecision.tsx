@@ -9,6 +9,7 @@ import { SyncBadge } from '@/shared/SyncBadge';
 import { Banner, Button, Loading, Row, Screen, Section, stageLook, Tag } from '@/ui';
 import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
 import { UnsentPins } from './Pins';
+import { Verdict } from './Verdict';
 
 /** Final approval or, for a passage that has it, reopening. */
 export function FinalDecision({ view }: { view: PassageView }) {
@@ -48,16 +49,13 @@ function Decision({ view, draft, isApproved }: { view: PassageView; draft: Submi
   const footer = isApproved ? (
     <Button kind="main" icon="returned" label={t('checks.reopen')} onPress={decide('reopened')} />
   ) : (
-    <>
-      <Button
-        kind="caution"
-        icon="returned"
-        label={t('checks.return')}
-        disabled={lacksAudio}
-        onPress={decide('returned')}
-      />
-      <Button kind="main" icon="final" label={t('checks.approve')} disabled={lacksAudio} onPress={decide('approved')} />
-    </>
+    <Verdict
+      view={view}
+      jotter={jotter}
+      disabled={lacksAudio}
+      onReturn={decide('returned')}
+      onApprove={decide('approved')}
+    />
   );
   return (
     <Screen

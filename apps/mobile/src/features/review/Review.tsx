@@ -25,6 +25,7 @@ import { Heard, NothingToDecide, showTimeline, SourceOnRequest } from './Heard';
 import { UnsentPins } from './Pins';
 import { answersTo, Asked, questionsFor, Thumbs, Written } from './QuestionField';
 import { SideBySide } from './SideBySide';
+import { Verdict } from './Verdict';
 
 interface Subject {
   step: Step;
@@ -125,16 +126,13 @@ function Questions({ view, step, draft, back }: Subject & { view: PassageView })
         {next}
       </>
     ) : (
-      <>
-        <Button kind="caution" icon="returned" label={t('checks.return')} disabled={lacksAudio} onPress={sendBack} />
-        <Button
-          kind="main"
-          icon="approve"
-          label={t('checks.approve')}
-          disabled={lacksAudio}
-          onPress={() => decide('approved')}
-        />
-      </>
+      <Verdict
+        view={view}
+        jotter={jotter}
+        disabled={lacksAudio}
+        onReturn={sendBack}
+        onApprove={() => decide('approved')}
+      />
     );
   const where = question ? t('checks.question', { number: page + 1, count: questions.length }) : t('checks.response');
   return (

@@ -68,15 +68,14 @@ export function Carry() {
         )
       }
     >
-      <Banner icon="carry" text={t('carry.intro')} />
       <Choices label={t('carry.what')} choices={choices} value={what} onChange={setWhat} grow />
       {planned && (
         <>
           <Facts
             facts={[
+              [t('carry.size'), formatBytes(t, planned.bytes)],
               [t('sync.changesWaiting'), t('sync.changes', { count: planned.ops })],
               [t('sync.audioWaiting'), formatAmount(t, amountOf(planned.audio))],
-              [t('carry.size'), formatBytes(t, planned.bytes)],
             ]}
           />
           <Text variant="detail" quiet>
@@ -84,6 +83,7 @@ export function Carry() {
           </Text>
         </>
       )}
+      <Banner icon="carry" text={t('carry.intro')} />
       {outcome instanceof CarryRefused ? (
         <Sheet title={t('carry.title')} onClose={() => setOutcome(undefined)}>
           <Banner icon="warning" tone="danger" text={t(`carry.refused.${outcome.why}`)} />

@@ -21,7 +21,7 @@ export const prompt = {
   question:
     'Press play and listen. If you hear a mistake, press the pin and say what is wrong. Press the loudspeaker to hear the question. Answer with a thumb or with the microphone. Then press the orange arrow.',
   decide:
-    'If the recording is good, press the orange button. If something must change, press the microphone and say what. Then press the yellow button with the bent arrow.',
+    'If the recording is good, press the thumb. If something must change, press the microphone and say what. Then press the button with the bent arrow.',
   timeline: 'Here is all that has happened to this passage, the newest first. Press a play button to listen.',
   inPerson: 'Write down where the check was held and who came. Record what people said. Then press the orange button.',
   listen: 'Press the big orange button to hear the passages one after another.',
