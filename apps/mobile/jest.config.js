@@ -21,7 +21,6 @@ const SHIPPED_AS_MODULES = [
   'expo',
   '@expo',
   '@noble',
-  '@shopify',
   'bible-passage-reference-parser',
   'kysely',
   'marked',

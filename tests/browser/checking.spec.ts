@@ -133,7 +133,7 @@ test('a passage is returned at each step with a pinned voice note, mended in one
   await test.step('back translation', async () => {
     await sayBack(['1', '2', '3']);
     await open(reviewer, 'Check back translation');
-    await reviewer.getByRole('tab', { name: 'Part 3' }).click();
+    await press(reviewer, 'Part 3', 'tab');
     await pin(reviewer, 'Back translation', 0.5);
     await snap(reviewer, 'side-by-side');
     await answerAloud(reviewer);

@@ -67,7 +67,7 @@ test('the lock hides the app when it starts and when it comes back', async ({ te
   await typePin('1234');
   await expect(shown(page, 'Type the PIN again')).toBeVisible();
   await typePin('1234');
-  await page.getByRole('switch', { name: 'Lock the app' }).click();
+  await press(page, 'Lock the app', 'switch');
   await expect(page.getByRole('switch', { checked: true })).toHaveAttribute('aria-busy', 'false');
   await press(page, /^Language/);
   const leave = () => {

@@ -32,7 +32,7 @@ test('a translator marks verses and shares offline, and a coordinator exports th
   await page.goto(`/listen/${team.projectId}?book=JON&chapter=1`);
   await press(page, 'Share Jonah 1');
   await expect(button(page, 'Share the audio')).toBeDisabled();
-  await page.getByRole('switch', { name: 'Add drafts' }).click();
+  await press(page, 'Add drafts', 'switch');
   await expect(shown(page, 'No take is kept: Jonah 1:4-6')).toBeVisible();
   await snap(page, 'share');
   const shared = await downloaded(page, 'Share the audio');

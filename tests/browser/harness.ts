@@ -130,8 +130,8 @@ const pressedAt = new WeakMap();
 const SLOWER_THAN_A_DOUBLE_TAP_MS = 360;
 
 /** Presses as a person does. The app takes two presses in one place, in quick succession, for one. */
-export async function press(within, name) {
-  const target = button(within, name);
+export async function press(within, name, role = 'button') {
+  const target = within.getByRole(role, { name, exact: true });
   const sinceMs = performance.now() - (pressedAt.get(target.page()) ?? -Infinity);
   await setTimeout(Math.max(0, SLOWER_THAN_A_DOUBLE_TAP_MS - sinceMs));
   await target.click();

@@ -46,7 +46,7 @@ const played = (page, take) => lastPlayed(page, () => press(page, `Play ${take}`
 test('acceptance 4: hands-free makes two takes of speech, a 2 s pause and speech', async ({ openDevice, team }) => {
   const page = await openDevice({ as: team.translator, speech: inSequence(3, FIRST, 2, SECOND, 3) });
   await page.goto(`/passage/${team.passageId}?tab=record`);
-  await page.getByRole('switch', { name: 'Hands-free' }).click();
+  await press(page, 'Hands-free', 'switch');
   await press(page, 'Record');
   await expect(page.getByRole('meter', { name: 'Sound level' })).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText('2 takes', { timeout: 60_000 });

@@ -1,5 +1,5 @@
 import { VOICE } from '../sample';
-import { button, expect, group, press, speakFor, test } from './harness';
+import { button, expect, group, openTab, press, record, speakFor, test } from './harness';
 
 /** Runs in the page. React tells its developer tools of each commit, and this notes the elements that it drew again. */
 function watchRedraws() {
@@ -52,4 +52,28 @@ test('keeping a take redraws no player, tab or older take, nor Home, and the met
   });
   expect(names).toContain('Kept');
   expect(names.filter((name) => /Jonah|Study|Take [12]|(Play|Move within) Take 3/.test(name))).toEqual([]);
+});
+
+test('a long list stays short and keeps its place under a passage, and then shows what changed', async ({
+  team,
+  openDevice,
+}) => {
+  const psalms = Array.from({ length: 150 }, (_, index) => `Psalm ${index + 1}`);
+  await team.admin.importFiles(team.projectId, { 'psalms.csv': ['reference', ...psalms].join('\n') });
+  await team.admin.sync();
+  const page = await openDevice({ as: team.translator });
+  await press(page, /^Jonah, /);
+  const row = button(page, /^Psalm 50,/);
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    await expect(row).toBeInViewport({ timeout: 150 });
+  }).toPass({ intervals: [0] });
+  await row.click();
+  await openTab(page, 'Record');
+  await record(page, 1);
+  expect(await page.getByLabel(/^Psalm \d+,/).count()).toBeLessThan(40);
+  await press(page, 'Back');
+  await expect(row).toBeInViewport();
+  await expect(row).toContainText('Recording');
 });

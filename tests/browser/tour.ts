@@ -91,7 +91,7 @@ export function tourOf({ passages, takeId, projectId, languageId, invite, Transl
         'hands-free',
         at('back', '/back-translate'),
         (page) => openTab(page, t('record.inOneGo')),
-        (page) => page.getByRole('switch').click(),
+        (page) => press(page, t('record.handsFree'), 'switch'),
       ],
       [
         'sync-offline',

@@ -61,7 +61,7 @@ test('the installed server takes a new organization from its first link to an MP
   await admin.goto('/');
   await syncNow(admin);
   await press(admin, 'Export');
-  await admin.getByRole('switch', { name: 'Add drafts' }).click();
+  await press(admin, 'Add drafts', 'switch');
   await press(admin, /^Memory cards, by passage/);
   const files = Object.entries(unzipSync((await downloaded(admin, /^Download/)).bytes));
   const tracks = files.filter(([name]) => name.endsWith('.mp3'));

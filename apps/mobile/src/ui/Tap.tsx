@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTranslation } from '@/i18n/words';
+import { useIsLongWait } from './later';
 import { SecondTapContext } from './SecondTap';
 import { useToast } from './Toast';
 
@@ -16,7 +17,7 @@ export interface TapProps extends Omit<PressableProps, 'onPress' | 'style' | 'ch
   /** May be async: the control is busy until it ends, and a failure is shown. */
   onPress(): unknown;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode | ((busy: boolean) => ReactNode);
+  children: ReactNode | ((isLongWait: boolean) => ReactNode);
 }
 
 /** Everything that can be pressed. A double tap acts once. */
@@ -24,6 +25,7 @@ export function Tap({ label, onPress, style, children, disabled, ...rest }: TapP
   const { t } = useTranslation();
   const toast = useToast();
   const [busy, setBusy] = useState(false);
+  const isLongWait = useIsLongWait(busy);
   const isRunning = useRef(false);
   const isSecondTap = use(SecondTapContext);
 
@@ -54,7 +56,7 @@ export function Tap({ label, onPress, style, children, disabled, ...rest }: TapP
       onPress={press}
       style={({ pressed }) => [style, disabled && { opacity: 0.45 }, pressed && { opacity: 0.7 }]}
     >
-      {typeof children === 'function' ? children(busy) : children}
+      {typeof children === 'function' ? children(isLongWait) : children}
     </Pressable>
   );
 }

@@ -4,6 +4,7 @@ export { Chip, Choices, type Choice } from './Choices';
 export { Fold } from './Fold';
 export { Icon } from './Icon';
 export type { IconName } from './icons';
+export { Later } from './later';
 export { Column, Row, Section, Stone, useStoneStyle } from './layout';
 export { ListRow } from './ListRow';
 export { Banner, EmptyState, Loading } from './messages';

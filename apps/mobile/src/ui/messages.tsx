@@ -4,6 +4,7 @@ import Svg, { Ellipse } from 'react-native-svg';
 import { useTranslation } from '@/i18n/words';
 import { Icon } from './Icon';
 import type { IconName } from './icons';
+import { useIsLongWait } from './later';
 import { Column, Row, Stone } from './layout';
 import { Pebble } from './Pebble';
 import { useIsLargeText } from './reading';
@@ -71,9 +72,15 @@ export function EmptyState({ icon, tone = 'river', title, text, children }: Prop
 export function Loading() {
   const { t } = useTranslation();
   const palette = usePalette();
+  const isLongWait = useIsLongWait(true);
   return (
-    <View style={{ flex: 1, justifyContent: 'center', padding: space.xl, backgroundColor: palette.ground }}>
-      <ActivityIndicator size="large" color={palette.tones.river.strong} aria-label={t('common.loading')} />
+    <View
+      accessible
+      role="status"
+      aria-label={t('common.loading')}
+      style={{ flex: 1, justifyContent: 'center', padding: space.xl, backgroundColor: palette.ground }}
+    >
+      {isLongWait && <ActivityIndicator aria-hidden size="large" color={palette.tones.river.strong} />}
     </View>
   );
 }

@@ -139,7 +139,7 @@ export const PHONE_MIGRATIONS: Migration[] = [
       scope text not null, op text not null, confirmed integer not null, status text, reason text,
       unread integer not null, receipt text, is_carried integer not null default 0, signature text,
       delivered integer not null default 0)`,
-    `create index unconfirmed_ops on ops (confirmed, org_id, scope)`,
+    `create index unconfirmed_ops on ops (confirmed, org_id, scope, member_id, is_carried, delivered)`,
     `create index ops_by_status on ops (status, member_id)`,
     `create table people (
       user_id text primary key, server_url text not null, server_key text not null, email text, cursor text,

@@ -6,7 +6,20 @@ import { formatNumber, formatWhen } from '@/i18n/format';
 import { useTranslation } from '@/i18n/words';
 import { SyncBadge } from '@/shared/SyncBadge';
 import { sumTallies } from '@/shared/tally';
-import { Button, Column, EmptyState, Loading, Pebble, ProgressBar, Row, Screen, STATUS_LOOK, Stone, Text } from '@/ui';
+import {
+  Button,
+  Column,
+  EmptyState,
+  Later,
+  Loading,
+  Pebble,
+  ProgressBar,
+  Row,
+  Screen,
+  STATUS_LOOK,
+  Stone,
+  Text,
+} from '@/ui';
 import { LastSyncs } from './LastSyncs';
 
 export function Progress() {
@@ -20,15 +33,19 @@ export function Progress() {
       projects: team.projects.filter((p) => p.languageId === language.id && !p.archived),
     }))
     .filter(({ projects }) => projects.length > 0);
+  const [first, ...others] = languages.map((props) => (
+    <LanguageProgress key={props.language.id} {...props} tallies={tallies} />
+  ));
   return (
     <Screen help="progress" title={t('progress.title')} end={<SyncBadge />}>
       {languages.length === 0 && (
         <EmptyState icon="progress" title={t('progress.empty')} text={t('progress.emptyText')} />
       )}
-      {languages.map((props) => (
-        <LanguageProgress key={props.language.id} {...props} tallies={tallies} />
-      ))}
-      <LastSyncs />
+      {first}
+      <Later>
+        {others}
+        <LastSyncs />
+      </Later>
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { keepInSync, openServices, ServicesContext, showStoredLanguage, waitingUpdate, type Services } from '@/data';
 import { createCatalog } from '@/i18n';
 import { isRightToLeft } from '@/i18n/direction';
@@ -18,12 +17,12 @@ import {
   Text,
   Theme,
   ToastHost,
-  usePalette,
   useToast,
   useTypeface,
 } from '@/ui';
 import { Help } from './Help';
 import { Lock } from './Lock';
+import { Screens } from './Screens';
 
 type Start = { is: 'opening' | 'waiting' } | { is: 'open'; services: Services } | { is: 'failed'; error: unknown };
 
@@ -109,25 +108,6 @@ function Started() {
         </Lock>
       </QueryClientProvider>
     </ServicesContext>
-  );
-}
-
-export function Screens() {
-  const { ground } = usePalette();
-  const [isStill, setIsStill] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsStill);
-    const change = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsStill);
-    return () => change.remove();
-  }, []);
-  return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation: isStill ? 'none' : 'default',
-        contentStyle: { backgroundColor: ground },
-      }}
-    />
   );
 }
 

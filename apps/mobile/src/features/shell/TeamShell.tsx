@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { MembershipContext, usePresence } from '@/data';
 import { RecordingOverlay } from '@/shared/audio/RecordingOverlay';
 import { HelpButton, InSidePane, Loading, useHasTwoPanes, usePalette } from '@/ui';
-import { Screens } from './AppShell';
 import { TeamHelp } from './Help';
+import { Screens } from './Screens';
 
 /** The list that stands beside the screens under each first part of an address, and `overview` beside any other. */
 type Panes = { overview: ComponentType } & Record<string, ComponentType>;

@@ -11,7 +11,7 @@ import { directionOf } from '@/shared/direction';
 import { Markdown } from '@/shared/Markdown';
 import { PassageScreen } from '@/shared/PassageScreen';
 import { SourceText } from '@/shared/SourceText';
-import { Banner, Button, Column, Fold, Section, Stone, Text } from '@/ui';
+import { Banner, Button, Column, Fold, Later, Section, Stone, Text } from '@/ui';
 import { Terms } from './Terms';
 
 export function StudyTab({ view }: { view: PassageView }) {
@@ -32,33 +32,35 @@ export function StudyTab({ view }: { view: PassageView }) {
       ) : null}
       <SourceAudio view={view} canRecord />
       {text?.sourceText ? <SourceText view={view} /> : <Banner icon="book" tone="plain" text={t('passage.noSource')} />}
-      {text && text.terms.length > 0 && <Terms terms={text.terms} languageId={project.languageId} />}
-      {text?.guide ? (
-        <Section title={t('passage.guide')}>
-          {guideAudio}
-          <Stone>
-            <Markdown text={text.guide} />
-          </Stone>
-        </Section>
-      ) : (
-        guideAudio
-      )}
-      {text && text.questions.length > 0 && <Questions text={text} />}
-      {project.credits ? (
-        <Fold icon="info" label={t('study.credits')}>
-          <Text variant="detail" quiet selectable>
-            {project.credits}
-          </Text>
-        </Fold>
-      ) : null}
-      {isAdmin && (
-        <Button
-          kind="bare"
-          icon="edit"
-          label={t('passage.edit')}
-          onPress={() => router.push(`/setup/passage/${passage.id}`)}
-        />
-      )}
+      <Later>
+        {text && text.terms.length > 0 && <Terms terms={text.terms} languageId={project.languageId} />}
+        {text?.guide ? (
+          <Section title={t('passage.guide')}>
+            {guideAudio}
+            <Stone>
+              <Markdown text={text.guide} />
+            </Stone>
+          </Section>
+        ) : (
+          guideAudio
+        )}
+        {text && text.questions.length > 0 && <Questions text={text} />}
+        {project.credits ? (
+          <Fold icon="info" label={t('study.credits')}>
+            <Text variant="detail" quiet selectable>
+              {project.credits}
+            </Text>
+          </Fold>
+        ) : null}
+        {isAdmin && (
+          <Button
+            kind="bare"
+            icon="edit"
+            label={t('passage.edit')}
+            onPress={() => router.push(`/setup/passage/${passage.id}`)}
+          />
+        )}
+      </Later>
     </PassageScreen>
   );
 }
