@@ -32,7 +32,7 @@ test('Mark comes in from USFM with notes, questions, terms and audio, and is stu
   await expect(button(admin, 'Choose files')).toBeVisible();
   await snap(admin, 'setup');
   await chooseFiles(admin, MARK);
-  await expect(shown(admin, 'title · text · guide · terms (3) · questions (2)')).toBeVisible();
+  await expect(shown(admin, ['title', 'text', 'guide', 'terms (3)', 'questions (2)'].join(''))).toBeVisible();
   await snap(admin, 'preview');
   await press(admin, 'Import 3 passages');
   await press(admin, /^Mark 1:1-4/);

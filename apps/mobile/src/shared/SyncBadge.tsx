@@ -16,16 +16,20 @@ const ARRIVING: Look = { icon: 'download', tone: 'river' };
 export function SyncBadge() {
   const { t } = useTranslation();
   const status = useSyncStatus(useMe().userId);
-  const arriving = useWatched(usePhone().sync.arriving);
+  const { sync } = usePhone();
+  const arriving = useWatched(sync.arriving);
+  const hasTried = useWatched(sync.hasTried);
   const { tones } = usePalette();
   if (!status) return null;
-  // A phone that is still taking in the team's records is not synced yet.
-  const percent = status.badge === 'synced' && arriving ? Math.floor(100 * (1 - arriving.left / arriving.total)) : null;
-  const { icon, tone } = percent === null ? BADGE_LOOK[status.badge] : ARRIVING;
+  // A phone that has not asked yet, or is still taking in the team's records, is not synced.
+  const isCatchingUp = status.badge === 'synced' && (arriving !== null || !hasTried);
+  const { icon, tone } = isCatchingUp ? ARRIVING : BADGE_LOOK[status.badge];
   const { soft, strong } = tones[tone];
   const shape = { minHeight: size.touch - space.xs, minWidth: size.touch, maxWidth: 92, borderRadius: radius.field };
-  const state =
-    percent !== null ? t('progress.percent', { percent }) : t(`sync.${status.badge}`, { count: status.pending });
+  const share = arriving
+    ? t('progress.percent', { percent: Math.floor(100 * (1 - arriving.left / arriving.total)) })
+    : '…';
+  const state = isCatchingUp ? share : t(`sync.${status.badge}`, { count: status.pending });
   return (
     <Tap
       label={t('sync.badgeLabel', { state })}

@@ -24,6 +24,8 @@ export type Connection = 'online' | 'offline' | 'failing' | 'appTooOld' | 'serve
 export class Syncer {
   /** Null unless rows are arriving in several pages. */
   readonly arriving = new Watched<{ left: number; total: number } | null>(null);
+  /** Until the first round has ended, nothing is known of the connection or of the server's news. */
+  readonly hasTried = new Watched(false);
   private readonly records = new Lane(() => this.syncRecords());
   private readonly audio = new Lane(() => this.syncAudio());
   /** Their server may be gone for good, so nothing waits for them. */
@@ -108,6 +110,7 @@ export class Syncer {
       this.recordFailures = new Map([[EVERYONE, error]]);
     }
     this.arriving.set(null);
+    this.hasTried.set(true);
     const failed = this.recordFailures.size > 0 && !anyGotThrough;
     this.failuresInARow.records = failed ? this.failuresInARow.records + 1 : 0;
     if (anyGotThrough) void this.audio.run();
