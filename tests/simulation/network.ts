@@ -16,6 +16,11 @@ const FAULTS = {
       await deliver({ ...request, body: body.subarray(0, dice.between(0, body.length)) });
     return reset();
   },
+  garbledUpload({ request, deliver }) {
+    const { url, body } = request;
+    const garbled = url.includes('/media/') && body?.map((byte, at) => (at === 0 ? ~byte : byte));
+    return deliver({ ...request, body: garbled || body });
+  },
   async cutReply({ request, deliver, dice }) {
     const { status, body } = await deliver(request);
     return { status, body: body.subarray(0, dice.between(0, body.length)) };
