@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { simulate } from './world';
 
-const SEEDS = Array.from({ length: 36 }, (_, index) => index + 1);
+/** A waiting op uses a take that the trash has let go; a restore comes while a phone is about to drop some audio. */
+const RARE_SEEDS = [1293, 1413];
+const SEEDS = [...Array.from({ length: 36 }, (_, index) => index + 1), ...RARE_SEEDS];
 const happened = {};
 
 test.each(SEEDS)('every guarantee holds in the world of seed %i', (seed) =>

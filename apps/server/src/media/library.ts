@@ -2,7 +2,7 @@ import { row } from '@obt/rules';
 import type { AppOptions } from '../context';
 import { changeScope } from '../db/counter';
 import type { Db, Media } from '../db/tables';
-import { scheduleEmptying } from '../jobs/schedule';
+import { ABANDONED_MS, schedule, scheduleEmptying } from '../jobs/schedule';
 import { sha256Of, type MediaStore } from './store';
 
 /** The audio files together with the database that lists them. */
@@ -54,13 +54,16 @@ export async function setStored(trx: Db, { org_id, take_id }: Media, isStored: b
 }
 
 /** Makes the records say whether the file is there. Phones that hold a take which is not `uploaded` send it. */
-export function announce({ db, media: store }: Library, media: Media): Promise<void> {
+export function announce({ db, media: store, clock }: Library, media: Media): Promise<void> {
   return db.transaction().execute((trx) =>
     changeScope(trx, media.org_id, media.passage_id, async (scope) => {
       const uploaded = await store.isStored(keyOf(media));
       if (!(await setStored(trx, media, uploaded))) return undefined;
       const take = scope.get('take', media.take_id);
-      if (take) await scheduleEmptying(trx, media.org_id, take);
+      const { org_id, take_id } = media;
+      // A phone sends an emptied take again because a waiting op uses it, and would do so after every emptying.
+      if (take?.purged) await schedule(trx, { kind: 'emptyTrash', org_id, take_id }, clock() + ABANDONED_MS);
+      else if (take) await scheduleEmptying(trx, org_id, take);
       return take ? [row('take', { ...take, uploaded })] : [];
     }),
   );

@@ -99,10 +99,11 @@ export class Syncer {
     this.cancelAfterWrite = undefined;
     let anyGotThrough = false;
     try {
-      await finishDroppingAudio(this.parts.device);
       this.recordFailures = await exchangeRecords(this.parts, (left) =>
         this.arriving.set(left > 0 ? { left, total: Math.max(left, this.arriving.get()?.total ?? 0) } : null),
       );
+      // Only now, since a restored server may have just turned out to need that audio.
+      await finishDroppingAudio(this.parts.device);
       anyGotThrough = (await listLiveSeats(this.parts.device.db)).some(
         ({ userId }) => !this.recordFailures.has(userId),
       );
